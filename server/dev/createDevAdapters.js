@@ -1,0 +1,14 @@
+import pino from 'pino';
+import { createAdapters } from '../src/createAdapters.js';
+import { createFailableObjectStore } from './failableObjectStore.js';
+
+/** The production adapters, with a stand-in for each one that needs an outside service. */
+export function createDevAdapters(settings) {
+  const adapters = createAdapters(settings);
+  return {
+    ...adapters,
+    // Unlike the production logger, this one prints error messages.
+    logger: pino({ level: settings.logLevel, serializers: { error: pino.stdSerializers.err } }),
+    objectStore: createFailableObjectStore(adapters.objectStore),
+  };
+}

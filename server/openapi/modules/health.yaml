@@ -1,0 +1,17 @@
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the server and its database answer
+      security: []
+      responses:
+        '200':
+          description: The database answers.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, enum: [ok] }
+        default: { $ref: '../common.yaml#/responses/Problem' }

@@ -1,0 +1,104 @@
+openapi: 3.0.3
+info:
+  title: Roomtone API
+  version: 1.0.0
+  description: >-
+    JSON is camelCase, ids are UUIDs and instants are ISO 8601 with an offset. A list is `{ items,
+    nextCursor }`. An error is RFC 9457 problem JSON with a stable `code`.
+servers:
+  - url: /
+security:
+  - bearerAuth: []
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+    signedPath:
+      type: apiKey
+      in: query
+      name: signature
+      description: Identifies a user on a GET of one path for a few hours. Access is still checked.
+  parameters:
+    Id:
+      $ref: common.yaml#/parameters/Id
+    UserId:
+      $ref: common.yaml#/parameters/UserId
+    Cursor:
+      $ref: common.yaml#/parameters/Cursor
+    Limit:
+      $ref: common.yaml#/parameters/Limit
+    Query:
+      $ref: common.yaml#/parameters/Query
+  responses:
+    NoContent:
+      $ref: common.yaml#/responses/NoContent
+    Problem:
+      $ref: common.yaml#/responses/Problem
+  schemas:
+    Id:
+      $ref: common.yaml#/schemas/Id
+    Instant:
+      $ref: common.yaml#/schemas/Instant
+    Date:
+      $ref: common.yaml#/schemas/Date
+    Name:
+      $ref: common.yaml#/schemas/Name
+    Message:
+      $ref: common.yaml#/schemas/Message
+    Email:
+      $ref: common.yaml#/schemas/Email
+    Count:
+      $ref: common.yaml#/schemas/Count
+    NextCursor:
+      $ref: common.yaml#/schemas/NextCursor
+    Permission:
+      $ref: common.yaml#/schemas/Permission
+    Problem:
+      $ref: common.yaml#/schemas/Problem
+    UserSummary:
+      $ref: common.yaml#/schemas/UserSummary
+    EmailCode:
+      $ref: modules/auth.yaml#/schemas/EmailCode
+    SignIn:
+      $ref: modules/auth.yaml#/schemas/SignIn
+    AuthToken:
+      $ref: modules/auth.yaml#/schemas/AuthToken
+    Notification:
+      $ref: modules/notifications.yaml#/schemas/Notification
+    ShareResourceType:
+      $ref: modules/shares.yaml#/schemas/ShareResourceType
+    SharePermission:
+      $ref: modules/shares.yaml#/schemas/SharePermission
+    Share:
+      $ref: modules/shares.yaml#/schemas/Share
+    Account:
+      $ref: modules/users.yaml#/schemas/Account
+# `npm run generate:api` writes every $ref in this file.
+paths:
+  /auth/code:
+    $ref: modules/auth.yaml#/paths/~1auth~1code
+  /auth/verify:
+    $ref: modules/auth.yaml#/paths/~1auth~1verify
+  /auth/sign-out:
+    $ref: modules/auth.yaml#/paths/~1auth~1sign-out
+  /auth/tokens:
+    $ref: modules/auth.yaml#/paths/~1auth~1tokens
+  /auth/tokens/{id}:
+    $ref: modules/auth.yaml#/paths/~1auth~1tokens~1{id}
+  /events:
+    $ref: modules/events.yaml#/paths/~1events
+  /health:
+    $ref: modules/health.yaml#/paths/~1health
+  /notifications:
+    $ref: modules/notifications.yaml#/paths/~1notifications
+  /notifications/read:
+    $ref: modules/notifications.yaml#/paths/~1notifications~1read
+  /shares:
+    $ref: modules/shares.yaml#/paths/~1shares
+  /shares/{id}:
+    $ref: modules/shares.yaml#/paths/~1shares~1{id}
+  /me:
+    $ref: modules/users.yaml#/paths/~1me
+  /users:
+    $ref: modules/users.yaml#/paths/~1users

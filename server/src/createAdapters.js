@@ -1,0 +1,18 @@
+import { createDiskObjectStore } from './adapters/diskObjectStore.js';
+import { createFfmpegProcessor } from './adapters/ffmpegProcessor.js';
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { systemClock } from './adapters/systemClock.js';
+import { createLogger } from './http/logging.js';
+
+/** Creates the production adapters. The dev entry and the tests replace some of them. */
+export function createAdapters(settings) {
+  const logger = createLogger(settings.logLevel);
+  return {
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+    objectStore: createDiskObjectStore(settings.storageDirectory),
+    mediaProcessor: createFfmpegProcessor(logger),
+    paymentProvider: null,
+  };
+}

@@ -1,0 +1,3 @@
+import { sendQueuedMail } from './service.js';
+
+export default [{ name: 'sendQueuedMail', run: sendQueuedMail }];

@@ -1,0 +1,24 @@
+import { sendPage } from '../rendering.js';
+
+const APP_URL_PREFIX = 'roomtone://';
+
+export default function registerAppLinkRoutes(router) {
+  router.get('/', (_request, response) => {
+    sendPage(response, 'templates/message', {
+      icon: 'audio-lines',
+      title: 'Roomtone',
+      text: 'From the first line to the first sale. No subscription, no cut, and your work stays yours.',
+      action: { label: 'Open the app', url: APP_URL_PREFIX },
+    });
+  });
+
+  router.get('/web/open/*segments', ({ params }, response) => {
+    const linkPath = params.segments.map(encodeURIComponent).join('/');
+    sendPage(response, 'templates/message', {
+      icon: 'smartphone',
+      title: 'Open in Roomtone',
+      text: 'This link opens in the Roomtone app. Sign in there with the address it was sent to.',
+      action: { label: 'Open the app', url: `${APP_URL_PREFIX}${linkPath}` },
+    });
+  });
+}

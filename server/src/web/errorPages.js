@@ -1,0 +1,32 @@
+import { sendPage } from './rendering.js';
+
+const MESSAGES_BY_STATUS = {
+  403: {
+    icon: 'lock',
+    title: 'Not allowed',
+    text: 'This page is private. Ask its owner for access.',
+  },
+  404: {
+    icon: 'search-x',
+    title: 'Nothing here',
+    text: 'This page was moved or taken down. Check the link with whoever sent it.',
+  },
+  429: { icon: 'timer', title: 'Too many tries', text: 'Wait a few minutes, then try again.' },
+};
+const DEFAULT_MESSAGE = {
+  icon: 'circle-alert',
+  title: 'That didn’t work',
+  text: 'Go back and try again in a moment.',
+};
+
+export function sendErrorPage(response, { status }) {
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  sendPage(
+    response.status(status),
+    'templates/message',
+    MESSAGES_BY_STATUS[status] ?? DEFAULT_MESSAGE
+  );
+}

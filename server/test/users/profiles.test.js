@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+
+async function searchHandles(user, query) {
+  const { body } = await user.get('/users').query({ query }).expect(200);
+  return body.items.map((item) => item.handle);
+}
+
+test('stores a handle without its @ sign, spaces and capitals', async () => {
+  const user = await server.createUser();
+
+  const response = await user.patch('/me', { handle: ' @Cello_Ada ' });
+
+  expect(response.body.handle).toBe('cello_ada');
+});
+
+test('rejects a handle that another user has', async () => {
+  const { handle } = await server.createUser();
+  const user = await server.createUser();
+
+  const response = await user.patch('/me', { handle });
+
+  expect(response.body.code).toBe('handle_taken');
+});
+
+test('rejects a handle that cannot be part of a link', async () => {
+  const user = await server.createUser();
+
+  const response = await user.patch('/me', { handle: 'a/b' });
+
+  expect(response.body.code).toBe('invalid_handle');
+});
+
+test('finds a person whatever the case and accents', async () => {
+  const person = await server.createUser({ displayName: 'Zoë Lefèvre' });
+
+  const handles = await searchHandles(await server.createUser(), 'ZOE LEFEVRE');
+
+  expect(handles).toEqual([person.handle]);
+});
+
+test('lists the exact handle first', async () => {
+  await server.createUser({ handle: 'akim' });
+  await server.createUser({ handle: 'kim' });
+
+  const handles = await searchHandles(await server.createUser(), '@kim');
+
+  expect(handles).toEqual(['kim', 'akim']);
+});
+
+test('treats % in a search as text', async () => {
+  await server.createUser();
+
+  const handles = await searchHandles(await server.createUser(), '%');
+
+  expect(handles).toEqual([]);
+});
