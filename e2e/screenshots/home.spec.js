@@ -1,0 +1,4 @@
+import { captureScreenStates } from '../support/screenshots';
+
+captureScreenStates('home', '/');
+captureScreenStates('notifications', '/notifications');

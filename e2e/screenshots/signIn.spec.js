@@ -1,0 +1,36 @@
+import { createEmailAddress, readLatestCode } from '../../test/support/serverApi';
+import { openApp, openWebPage, test } from '../support/preview';
+import { captureScreen, captureWebPage } from '../support/screenshots';
+
+test('sign-in steps', async ({ page }) => {
+  const email = createEmailAddress();
+  await openApp(page);
+  await page.getByLabel('Email').waitFor();
+  await captureScreen(page, 'sign-in');
+
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await page.getByLabel('Code', { exact: true }).fill('482');
+  await captureScreen(page, 'sign-in-code');
+
+  await page.getByLabel('Code', { exact: true }).fill(await readLatestCode(email));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen(page, 'sign-in-profile');
+});
+
+test('sign-in demo accounts', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Try a demo account' }).click();
+  await page.getByText('Mira Solen').waitFor();
+  await captureScreen(page, 'sign-in-demo-accounts');
+});
+
+for (const [name, path] of [
+  ['sign-in', '/web/sign-in'],
+  ['not-found', '/web/missing'],
+]) {
+  test(`web ${name}`, async ({ page }) => {
+    await openWebPage(page, path);
+    await captureWebPage(page, name);
+  });
+}

@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+import { createUser } from '../../test/support/serverApi';
+import { openApp, test } from './preview';
+
+const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 640 },
+  desktop: { width: 1280, height: 860 },
+};
+
+export function signInDemoUser(handle) {
+  return createUser({ email: `${handle}@example.com` });
+}
+
+/** Resolves once fonts and pictures have loaded and the page has not changed for ten frames. */
+function waitUntilSettled(page) {
+  return page.evaluate(async () => {
+    let quietFrameCount = 0;
+    const observer = new MutationObserver(() => {
+      quietFrameCount = 0;
+    });
+    observer.observe(document, { subtree: true, childList: true, attributes: true });
+    // The frame limit ends the wait on a screen that never stops moving.
+    for (let frameIndex = 0; quietFrameCount < 10 && frameIndex < 60; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+      const isLoading =
+        document.fonts.status === 'loading' ||
+        [...document.images].some((image) => !image.complete);
+      quietFrameCount = isLoading ? 0 : quietFrameCount + 1;
+    }
+    observer.disconnect();
+  });
+}
+
+async function saveScreenshots(page, name, { viewportNames, fullPage }) {
+  for (const viewportName of viewportNames) {
+    await page.setViewportSize(VIEWPORTS[viewportName]);
+    await waitUntilSettled(page);
+    await page.screenshot({ path: `screenshots/${viewportName}/${name}.png`, fullPage });
+  }
+}
+
+/** Saves what the app shows now, at 320 and 390 pt wide. */
+export async function captureScreen(page, name, { isLoading = false } = {}) {
+  if (!isLoading) {
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  }
+  await saveScreenshots(page, name, { viewportNames: ['small', 'phone'] });
+}
+
+export function captureWebPage(page, name) {
+  return saveScreenshots(page, `web-${name}`, {
+    viewportNames: ['small', 'desktop', 'phone'],
+    fullPage: true,
+  });
+}
+
+const ROUTE_HANDLERS_BY_STATE = {
+  loading: () => {},
+  failed: (route) =>
+    route.fulfill({
+      status: 500,
+      json: { status: 500, code: 'internal_error' },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  offline: (route) => route.abort(),
+};
+
+async function captureLaunch(page, { user, path, name, state }) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  if (ROUTE_HANDLERS_BY_STATE[state]) {
+    await page.route(`${process.env.TEST_API_URL}/**`, ROUTE_HANDLERS_BY_STATE[state]);
+  }
+  await openApp(page, user, path);
+  await page.getByRole('button').first().waitFor();
+  await captureScreen(page, state ? `${name}-${state}` : name, { isLoading: state === 'loading' });
+}
+
+/**
+ * Declares tests that capture one screen filled, offline with its cache, loading, failed and, for
+ * a fixed path, empty.
+ *
+ * @param {string | ((user: object) => Promise<string>)} path The screen's deep link.
+ */
+export function captureScreenStates(name, path, { handle = 'mira' } = {}) {
+  async function prepareLaunch() {
+    const user = await signInDemoUser(handle);
+    return { user, name, path: typeof path === 'string' ? path : await path(user) };
+  }
+
+  test(`${name} filled and offline`, async ({ page }) => {
+    const launch = await prepareLaunch();
+    await captureLaunch(page, launch);
+    await captureLaunch(page, { ...launch, state: 'offline' });
+  });
+  for (const state of ['loading', 'failed']) {
+    test(`${name} ${state}`, async ({ page }) =>
+      captureLaunch(page, { ...(await prepareLaunch()), state }));
+  }
+  if (typeof path === 'string') {
+    test(`${name} empty`, async ({ page }) =>
+      captureLaunch(page, { user: await createUser(), path, name, state: 'empty' }));
+  }
+}

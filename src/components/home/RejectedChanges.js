@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { COLORS } from '../../constants/theme';
+import { useAccount } from '../../contexts/AccountContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useCopyText } from '../../hooks/useCopyText';
+import { getErrorMessage } from '../../utils/errors';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Stack from '../ui/Stack';
+
+function RejectedChange({ entry }) {
+  const { mutationQueue } = useAccount();
+  const { showToast, showError } = useToast();
+  const copyText = useCopyText();
+  const title = `Not sent: ${entry.label}`;
+
+  // Home is always mounted, so the toast reaches the user on any screen.
+  useEffect(() => showToast(`${title}. It’s kept on Home.`), [showToast, title]);
+
+  return (
+    <Card tint={COLORS.danger}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="caption" color={COLORS.danger}>
+        {getErrorMessage(entry.problem)}
+      </AppText>
+      {entry.userText ? <AppText numberOfLines={4}>{entry.userText}</AppText> : null}
+      <Stack isRow gap="xl">
+        <Button
+          variant="link"
+          label="Try again"
+          onPress={() => mutationQueue.retryEntry(entry).catch(showError)}
+        />
+        {entry.userText ? (
+          <Button variant="link" label="Copy text" onPress={() => copyText(entry.userText)} />
+        ) : null}
+        <Button
+          variant="link"
+          label="Discard"
+          onPress={() => mutationQueue.removeEntry(entry.id)}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+/** Queued writes that the server refused for good. Each stays until the user discards it. */
+export default function RejectedChanges() {
+  const { mutationQueue } = useAccount();
+  const selectRejectedEntries = useShallow(({ entries }) =>
+    entries.filter((entry) => entry.problem)
+  );
+  const entries = useStore(mutationQueue.store, selectRejectedEntries);
+  return entries.map((entry) => <RejectedChange key={entry.id} entry={entry} />);
+}

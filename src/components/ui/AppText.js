@@ -1,0 +1,36 @@
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, TYPOGRAPHY } from '../../constants/theme';
+
+/**
+ * @param {keyof typeof TYPOGRAPHY} [props.variant]
+ * @param {boolean} [props.isTabular] Equal-width figures, for time and money.
+ */
+export default function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...textProps}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        color && { color },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { color: COLORS.text },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,47 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import Button from './Button';
+import Stack from './Stack';
+
+/**
+ * One choice among more options than Segments can hold. The pills wrap, or scroll sideways.
+ *
+ * @param {{ value: any, label: string, icon?: Function }[]} props.options
+ */
+export default function ChoicePills({ options, value, onChange, isScrollable }) {
+  const pills = (
+    <Stack role="radiogroup" isRow isWrapping={!isScrollable} gap="sm">
+      {options.map((option) => (
+        <Button
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          icon={option.icon}
+          variant={option.value === value ? 'primary' : 'secondary'}
+          isCompact
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Stack>
+  );
+  if (!isScrollable) {
+    return pills;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {pills}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
+  scrollContent: { paddingHorizontal: SPACING.gutter },
+});

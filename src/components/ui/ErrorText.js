@@ -1,0 +1,10 @@
+import { COLORS } from '../../constants/theme';
+import AppText from './AppText';
+
+export default function ErrorText({ message }) {
+  return message ? (
+    <AppText role="alert" aria-live="polite" variant="caption" color={COLORS.danger}>
+      {message}
+    </AppText>
+  ) : null;
+}

@@ -1,0 +1,34 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { COLORS, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import AppText from './AppText';
+import Stack from './Stack';
+
+/** A label, a slider and its value as text. Other props go to the community Slider. */
+export default function SliderRow({ label, valueText, ...sliderProps }) {
+  return (
+    <Stack isRow gap="sm">
+      <AppText variant="caption" style={styles.label}>
+        {label}
+      </AppText>
+      <Slider
+        aria-label={label}
+        minimumTrackTintColor={COLORS.accent}
+        maximumTrackTintColor={COLORS.track}
+        thumbTintColor={COLORS.white}
+        tapToSeek
+        {...sliderProps}
+        style={styles.slider}
+      />
+      <AppText variant="captionStrong" color={COLORS.accent} isTabular style={styles.value}>
+        {valueText}
+      </AppText>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: 96 },
+  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  value: { minWidth: 58, textAlign: 'right' },
+});

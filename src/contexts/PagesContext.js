@@ -1,0 +1,3 @@
+export function PagesProvider({ children }) {
+  return children;
+}

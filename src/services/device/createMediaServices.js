@@ -1,0 +1,4 @@
+/** Creates the services for files and audio. */
+export function createMediaServices() {
+  return {};
+}

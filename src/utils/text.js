@@ -1,0 +1,28 @@
+/** Returns "1 take" or "1,200 takes". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName({ displayName }) {
+  return displayName.split(' ')[0];
+}
+
+/** Returns the form in which searches compare text: lower case, without accents. */
+export function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function matchesSearch(text, query) {
+  return foldText(text).includes(foldText(query.trim()));
+}
+
+export function isEmailAddress(text) {
+  return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text.trim());
+}
+
+export function formatLengthLimit(maxLength) {
+  return `Keep it to ${formatCount(maxLength, 'character')}.`;
+}

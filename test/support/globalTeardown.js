@@ -1,0 +1,3 @@
+module.exports = function stopSharedServer() {
+  return globalThis.temporaryServer.stop();
+};

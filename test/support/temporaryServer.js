@@ -1,0 +1,24 @@
+const { fork } = require('node:child_process');
+const { once } = require('node:events');
+const path = require('node:path');
+
+const ENTRY_PATH = path.join(__dirname, '../../server/dev/temporaryMain.js');
+
+/** Starts the real server on a temporary database, in its own process. */
+async function startTemporaryServer({ shouldSeed = false } = {}) {
+  const child = fork(ENTRY_PATH, shouldSeed ? ['--seed'] : [], { execArgv: [] });
+  const exitPromise = once(child, 'exit');
+  const [message] = await Promise.race([once(child, 'message'), exitPromise]);
+  if (!message?.url) {
+    throw new Error(`The server exited during startup with exitCode=${message}`);
+  }
+  return {
+    url: message.url,
+    async stop() {
+      child.disconnect();
+      await exitPromise;
+    },
+  };
+}
+
+module.exports = { startTemporaryServer };
