@@ -21,13 +21,15 @@ async function exportPreview() {
 }
 
 export default async function startServers() {
-  const [server] = await Promise.all([startTemporaryServer({ shouldSeed: true }), exportPreview()]);
   const previewServer = createServer((request, response) =>
     serveFiles(request, response, SERVE_OPTIONS)
   );
   await once(previewServer.listen(0, '127.0.0.1'), 'listening');
-  process.env.TEST_API_URL = server.url;
   process.env.TEST_PREVIEW_URL = `http://localhost:${previewServer.address().port}`;
+  process.env.PASSKEY_ORIGINS = process.env.TEST_PREVIEW_URL;
+
+  const [server] = await Promise.all([startTemporaryServer({ shouldSeed: true }), exportPreview()]);
+  process.env.TEST_API_URL = server.url;
 
   return async () => {
     previewServer.close();

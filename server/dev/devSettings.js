@@ -12,6 +12,7 @@ export function readDevSettings(environment) {
     MAIL_FROM: 'Roomtone <roomtone@example.com>',
     STORAGE_DIRECTORY: path.join(import.meta.dirname, '../.storage'),
     IP_REQUESTS_PER_HOUR: '1000000',
+    PASSKEY_ORIGINS: `http://localhost:${environment.EXPO_PORT ?? 8081}`,
     LOG_LEVEL: 'warn',
     ...environment,
   });

@@ -7,7 +7,8 @@ import { createTemporaryEnvironment } from './temporaryEnvironment.js';
 
 try {
   const environment = await createTemporaryEnvironment();
-  const server = await startDevServer(environment.variables);
+  const { PASSKEY_ORIGINS } = process.env;
+  const server = await startDevServer({ ...environment.variables, PASSKEY_ORIGINS });
   process.once('disconnect', async () => {
     await server.stop();
     await environment.remove();

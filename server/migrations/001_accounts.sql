@@ -64,6 +64,25 @@ CREATE TABLE auth_tokens (
 );
 CREATE INDEX ON auth_tokens (user_id);
 
+CREATE TABLE passkeys (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  credential_id text NOT NULL UNIQUE,
+  public_key bytea NOT NULL,
+  signature_count bigint NOT NULL,
+  device_name text NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  last_used_at timestamptz
+);
+CREATE INDEX ON passkeys (user_id);
+
+CREATE TABLE passkey_challenges (
+  challenge_hash text PRIMARY KEY,
+  -- Null for a sign-in, where the passkey identifies the user.
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+
 -- The layout that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

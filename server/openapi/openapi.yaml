@@ -66,6 +66,10 @@ components:
       $ref: modules/auth.yaml#/schemas/AuthToken
     Notification:
       $ref: modules/notifications.yaml#/schemas/Notification
+    PasskeyCredential:
+      $ref: modules/passkeys.yaml#/schemas/PasskeyCredential
+    Passkey:
+      $ref: modules/passkeys.yaml#/schemas/Passkey
     ShareResourceType:
       $ref: modules/shares.yaml#/schemas/ShareResourceType
     SharePermission:
@@ -86,6 +90,10 @@ paths:
     $ref: modules/auth.yaml#/paths/~1auth~1tokens
   /auth/tokens/{id}:
     $ref: modules/auth.yaml#/paths/~1auth~1tokens~1{id}
+  /me/avatar:
+    $ref: modules/avatars.yaml#/paths/~1me~1avatar
+  /avatars/{id}:
+    $ref: modules/avatars.yaml#/paths/~1avatars~1{id}
   /events:
     $ref: modules/events.yaml#/paths/~1events
   /health:
@@ -94,6 +102,14 @@ paths:
     $ref: modules/notifications.yaml#/paths/~1notifications
   /notifications/read:
     $ref: modules/notifications.yaml#/paths/~1notifications~1read
+  /auth/passkey/begin:
+    $ref: modules/passkeys.yaml#/paths/~1auth~1passkey~1begin
+  /auth/passkey/finish:
+    $ref: modules/passkeys.yaml#/paths/~1auth~1passkey~1finish
+  /auth/passkeys:
+    $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys
+  /auth/passkeys/{id}:
+    $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys~1{id}
   /shares:
     $ref: modules/shares.yaml#/paths/~1shares
   /shares/{id}:

@@ -1,5 +1,6 @@
 import { createDiskObjectStore } from './adapters/diskObjectStore.js';
 import { createFfmpegProcessor } from './adapters/ffmpegProcessor.js';
+import { createS3ObjectStore } from './adapters/s3ObjectStore.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
 import { createLogger } from './http/logging.js';
@@ -11,7 +12,9 @@ export function createAdapters(settings) {
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(settings),
-    objectStore: createDiskObjectStore(settings.storageDirectory),
+    objectStore: settings.s3
+      ? createS3ObjectStore(settings.s3)
+      : createDiskObjectStore(settings.storageDirectory),
     mediaProcessor: createFfmpegProcessor(logger),
     paymentProvider: null,
   };

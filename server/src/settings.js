@@ -3,14 +3,24 @@ import { StartupError } from './startupErrors.js';
 
 const MIN_SECRET_LENGTH = 32;
 
-const secret = makeValidator((value) => {
-  if (value.length < MIN_SECRET_LENGTH) {
-    throw new Error(`Expected at least ${MIN_SECRET_LENGTH} characters`);
-  }
-  return value;
-});
+function createValidator(parseValue, isValid) {
+  return makeValidator((text) => {
+    const value = parseValue(text);
+    if (!isValid(value)) {
+      throw new Error('The value is invalid');
+    }
+    return value;
+  });
+}
 
-const VARIABLES = {
+const splitList = (text) => text.split(',').map((item) => item.trim());
+const secret = createValidator(String, (value) => value.length >= MIN_SECRET_LENGTH);
+const urlList = createValidator(splitList, (items) => items.every((item) => URL.canParse(item)));
+const fingerprintList = createValidator(splitList, (items) =>
+  items.every((item) => /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i.test(item))
+);
+
+const CORE_VARIABLES = {
   DATABASE_URL: url({ desc: 'the PostgreSQL connection URL' }),
   DATABASE_POOL_SIZE: num({ default: 20, desc: 'connections per process' }),
   HOST: str({ default: undefined, desc: 'the address to listen on' }),
@@ -19,7 +29,6 @@ const VARIABLES = {
   SECRET_KEY: secret({ desc: `at least ${MIN_SECRET_LENGTH} random characters` }),
   SMTP_URL: url({ desc: 'such as smtps://user:password@host' }),
   MAIL_FROM: str({ desc: 'the sender of every mail' }),
-  STORAGE_DIRECTORY: str({ desc: 'where uploaded files are stored' }),
   TRUSTED_PROXY_COUNT: num({ default: 0, desc: 'proxies in front of this server' }),
   IP_REQUESTS_PER_HOUR: num({ default: 60, desc: 'per action that needs no account' }),
   LOG_LEVEL: str({
@@ -27,20 +36,47 @@ const VARIABLES = {
     choices: ['debug', 'info', 'warn', 'error', 'silent'],
     desc: 'debug, info, warn, error or silent',
   }),
+  APP_ID: str({ default: 'app.roomtone', desc: 'the bundle identifier and package name' }),
+  APPLE_TEAM_ID: str({ default: undefined, desc: 'the team that signs the iOS app' }),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintList({
+    default: undefined,
+    desc: 'comma-separated SHA-256 fingerprints, as AB:CD:…',
+  }),
+  PASSKEY_ORIGINS: urlList({ default: undefined, desc: 'comma-separated extra web origins' }),
 };
 
-function reportInvalidVariables({ errors }) {
-  const lines = Object.entries(errors).map(([name, error]) => {
-    const problem = error instanceof EnvMissingError ? 'missing' : 'invalid';
-    return `  ${name} is ${problem}: ${VARIABLES[name].desc}`;
-  });
-  if (lines.length > 0) {
-    throw new StartupError(['The server cannot start with these settings:', ...lines].join('\n'));
+const DISK_VARIABLES = {
+  STORAGE_DIRECTORY: str({ desc: 'where uploaded files are stored, unless S3_ENDPOINT is set' }),
+};
+
+const S3_VARIABLES = {
+  S3_ENDPOINT: url({ desc: 'the address of an S3-compatible store' }),
+  S3_REGION: str({ desc: 'the region of the bucket' }),
+  S3_BUCKET: str({ desc: 'an existing private bucket' }),
+  S3_ACCESS_KEY: str({ desc: 'the access key id' }),
+  S3_SECRET_KEY: str({ desc: 'the secret access key' }),
+};
+
+function validateVariables(environment, specifications) {
+  function reportInvalidVariables({ errors }) {
+    const lines = Object.entries(errors).map(([name, error]) => {
+      const problem = error instanceof EnvMissingError ? 'missing' : 'invalid';
+      return `  ${name} is ${problem}: ${specifications[name].desc}`;
+    });
+    if (lines.length > 0) {
+      throw new StartupError(['The server cannot start with these settings:', ...lines].join('\n'));
+    }
   }
+  return cleanEnv(environment, specifications, { reporter: reportInvalidVariables });
 }
 
 export function readSettings(environment) {
-  const variables = cleanEnv(environment, VARIABLES, { reporter: reportInvalidVariables });
+  const hasS3 = Boolean(environment.S3_ENDPOINT);
+  const variables = validateVariables(environment, {
+    ...CORE_VARIABLES,
+    ...(hasS3 ? S3_VARIABLES : DISK_VARIABLES),
+  });
+
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -50,9 +86,20 @@ export function readSettings(environment) {
     secretKey: variables.SECRET_KEY,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
-    storageDirectory: variables.STORAGE_DIRECTORY,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     ipRequestsPerHour: variables.IP_REQUESTS_PER_HOUR,
     logLevel: variables.LOG_LEVEL,
+    appId: variables.APP_ID,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS ?? [],
+    passkeyOrigins: variables.PASSKEY_ORIGINS ?? [],
+    storageDirectory: hasS3 ? null : variables.STORAGE_DIRECTORY,
+    s3: hasS3 && {
+      endpoint: variables.S3_ENDPOINT,
+      region: variables.S3_REGION,
+      bucket: variables.S3_BUCKET,
+      accessKey: variables.S3_ACCESS_KEY,
+      secretKey: variables.S3_SECRET_KEY,
+    },
   };
 }

@@ -1,4 +1,6 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { createAvatar, sendAvatar } from '../support/avatars.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -56,4 +58,28 @@ test('treats % in a search as text', async () => {
   const handles = await searchHandles(await server.createUser(), '%');
 
   expect(handles).toEqual([]);
+});
+
+test('serves a profile picture without its location data', async () => {
+  const avatarPath = await createAvatar(await server.createUser());
+
+  const response = await server.anonymous.get(avatarPath);
+
+  expect(await sharp(response.body).metadata()).not.toHaveProperty('exif');
+});
+
+test('stops serving a profile picture that was replaced', async () => {
+  const user = await server.createUser();
+  const firstPath = await createAvatar(user);
+  await createAvatar(user);
+
+  const response = await server.anonymous.get(firstPath);
+
+  expect(response.status).toBe(404);
+});
+
+test('rejects a profile picture that is not an image', async () => {
+  const response = await sendAvatar(await server.createUser(), Buffer.from('verse one'));
+
+  expect(response.body.code).toBe('unreadable_picture');
 });

@@ -15,5 +15,8 @@ export default {
   code_attempts_exceeded: 'Too many wrong tries. Ask for a new code.',
   invalid_handle: 'Use 2 to 30 letters (a–z), numbers, dashes or underscores.',
   handle_taken: 'Someone already has that handle.',
+  passkey_rejected: 'That passkey wasn’t accepted. Try again, or use an email code.',
+  passkey_unavailable: 'This phone has no passkey to offer. Use an email code instead.',
+  unreadable_picture: 'Couldn’t read this picture. Try a JPEG or PNG.',
   self_invitation: 'That’s you. Pick someone else.',
 };

@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet } from 'react-native';
 import { useSendEmailCode } from '../../api/auth';
 import BrandWaveform from '../../components/auth/BrandWaveform';
+import PasskeySignInButton from '../../components/auth/PasskeySignInButton';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import ErrorText from '../../components/ui/ErrorText';
@@ -14,7 +15,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { requireText, useApiForm } from '../../hooks/useApiForm';
 
 export default function SignInScreen({ navigation }) {
-  const { SignInFooter } = useServices();
+  const { passkeyClient, SignInFooter } = useServices();
   const sendEmailCode = useSendEmailCode();
   const form = useApiForm({
     defaultValues: { email: '' },
@@ -60,6 +61,7 @@ export default function SignInScreen({ navigation }) {
           isLoading={form.isSubmitting}
           onPress={form.submit}
         />
+        {passkeyClient ? <PasskeySignInButton /> : null}
         <AppText variant="caption" isCentered>
           500 MB free. No card, no subscription.
         </AppText>

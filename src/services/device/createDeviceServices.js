@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 import { createMediaServices } from './createMediaServices';
 import NativeRichTextInput from './NativeRichTextInput';
 import { createNetworkMonitor } from './networkMonitor';
+import { nativePasskeyClient } from './passkeyClient';
 import { inactivePushGateway } from './pushGateway';
 import { secureTokenStore } from './tokenStore';
 
@@ -17,6 +18,7 @@ export function createDeviceServices({ apiUrl }) {
     keyValueStore: AsyncStorage,
     tokenStore: secureTokenStore,
     networkMonitor: createNetworkMonitor(),
+    passkeyClient: nativePasskeyClient,
     pushGateway: inactivePushGateway,
     // No store or card vendor is configured: buyers pay by bank transfer.
     billing: null,

@@ -5,6 +5,7 @@ import { activateAccount } from '../users/service.js';
 import { consumeEmailCode } from './emailCodes.js';
 import * as queries from './queries.js';
 
+export const DEFAULT_DEVICE_NAME = 'Unknown device';
 const DAY_MS = 86_400_000;
 export const AUTH_TOKEN_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
@@ -13,7 +14,7 @@ export async function issueAuthToken({ database, clock }, { userId, deviceName }
   await queries.insertAuthToken(database, {
     userId,
     tokenHash: hashToken(token),
-    deviceName: deviceName ?? 'Unknown device',
+    deviceName: deviceName ?? DEFAULT_DEVICE_NAME,
     currentTime: clock.getCurrentTime(),
   });
   publishChange(database, { userIds: [userId], resource: 'authTokens' });

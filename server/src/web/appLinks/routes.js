@@ -1,8 +1,17 @@
 import { sendPage } from '../rendering.js';
+import { buildAndroidAssociation, buildAppleAssociation } from './associations.js';
 
 const APP_URL_PREFIX = 'roomtone://';
 
-export default function registerAppLinkRoutes(router) {
+export default function registerAppLinkRoutes(router, { settings }) {
+  router.get('/.well-known/apple-app-site-association', (_request, response) => {
+    response.json(buildAppleAssociation(settings));
+  });
+
+  router.get('/.well-known/assetlinks.json', (_request, response) => {
+    response.json(buildAndroidAssociation(settings));
+  });
+
   router.get('/', (_request, response) => {
     sendPage(response, 'templates/message', {
       icon: 'audio-lines',

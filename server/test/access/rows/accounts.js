@@ -1,4 +1,10 @@
+import { createAvatar, createGeotaggedPhoto } from '../../support/avatars.js';
 import { createEmailAddress, requestEmailCode } from '../../support/emailCodes.js';
+import {
+  createAuthenticator,
+  createSignInCredential,
+  registerPasskey,
+} from '../../support/passkeys.js';
 
 export default {
   getHealth: { expected: { anonymous: 200 } },
@@ -21,6 +27,37 @@ export default {
       const { body } = await owner.get('/auth/tokens');
       return { params: { id: body.items[0].id } };
     },
+  },
+  beginPasskeyCeremony: {
+    expected: { owner: 200, anonymous: 200 },
+    prepareRequest: () => ({ body: {} }),
+  },
+  finishPasskeyCeremony: {
+    expected: { anonymous: 200, stranger: 422 },
+    async prepareRequest({ server, owner }) {
+      const authenticator = createAuthenticator(server.url);
+      await registerPasskey(owner, authenticator);
+      return { body: { credential: await createSignInCredential(server, authenticator) } };
+    },
+  },
+  listPasskeys: { expected: { owner: 200, anonymous: 401 } },
+  deletePasskey: {
+    expected: { owner: 204, stranger: 404, anonymous: 401 },
+    async prepareRequest({ server, owner }) {
+      const { body } = await registerPasskey(owner, createAuthenticator(server.url));
+      return { params: { id: body.id } };
+    },
+  },
+  setAvatar: {
+    expected: { owner: 204, anonymous: 401 },
+    prepareRequest: async () => ({ body: await createGeotaggedPhoto() }),
+  },
+  deleteAvatar: { expected: { owner: 204, anonymous: 401 } },
+  getAvatar: {
+    expected: { anonymous: 200 },
+    prepareRequest: async ({ owner }) => ({
+      params: { id: (await createAvatar(owner)).split('/').at(-1) },
+    }),
   },
   getAccount: { expected: { owner: 200, anonymous: 401 } },
   updateProfile: {

@@ -1,0 +1,3 @@
+import { deleteAvatarObject } from './service.js';
+
+export default [{ name: 'deleteAvatarObject', run: deleteAvatarObject }];

@@ -1,0 +1,5 @@
+import { deleteExpiredChallenges } from './service.js';
+
+export default [
+  { name: 'deleteExpiredChallenges', run: deleteExpiredChallenges, schedule: '20 * * * *' },
+];
