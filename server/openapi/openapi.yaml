@@ -64,8 +64,56 @@ components:
       $ref: modules/auth.yaml#/schemas/SignIn
     AuthToken:
       $ref: modules/auth.yaml#/schemas/AuthToken
+    SavedFontLook:
+      $ref: modules/fontLooks.yaml#/schemas/SavedFontLook
     Notification:
       $ref: modules/notifications.yaml#/schemas/Notification
+    PageComment:
+      $ref: modules/pageComments.yaml#/schemas/PageComment
+    PageItemId:
+      $ref: modules/pageContent.yaml#/schemas/PageItemId
+    PageText:
+      $ref: modules/pageContent.yaml#/schemas/PageText
+    PageTitle:
+      $ref: modules/pageContent.yaml#/schemas/PageTitle
+    PageKind:
+      $ref: modules/pageContent.yaml#/schemas/PageKind
+    FontLook:
+      $ref: modules/pageContent.yaml#/schemas/FontLook
+    TextMarks:
+      $ref: modules/pageContent.yaml#/schemas/TextMarks
+    PageColumn:
+      $ref: modules/pageContent.yaml#/schemas/PageColumn
+    KanbanCard:
+      $ref: modules/pageContent.yaml#/schemas/KanbanCard
+    TableRow:
+      $ref: modules/pageContent.yaml#/schemas/TableRow
+    GraphPoint:
+      $ref: modules/pageContent.yaml#/schemas/GraphPoint
+    PageBlocks:
+      $ref: modules/pageContent.yaml#/schemas/PageBlocks
+    PageBlock:
+      $ref: modules/pageContent.yaml#/schemas/PageBlock
+    PageContent:
+      $ref: modules/pageContent.yaml#/schemas/PageContent
+    PageImport:
+      $ref: modules/pageTransfers.yaml#/schemas/PageImport
+    PageVersionNumber:
+      $ref: modules/pageVersions.yaml#/schemas/PageVersionNumber
+    PageVersionSummary:
+      $ref: modules/pageVersions.yaml#/schemas/PageVersionSummary
+    PageChangeStatus:
+      $ref: modules/pageVersions.yaml#/schemas/PageChangeStatus
+    PageBlockChange:
+      $ref: modules/pageVersions.yaml#/schemas/PageBlockChange
+    PageVersion:
+      $ref: modules/pageVersions.yaml#/schemas/PageVersion
+    FoldState:
+      $ref: modules/pages.yaml#/schemas/FoldState
+    PageSummary:
+      $ref: modules/pages.yaml#/schemas/PageSummary
+    Page:
+      $ref: modules/pages.yaml#/schemas/Page
     PasskeyCredential:
       $ref: modules/passkeys.yaml#/schemas/PasskeyCredential
     Passkey:
@@ -96,12 +144,42 @@ paths:
     $ref: modules/avatars.yaml#/paths/~1avatars~1{id}
   /events:
     $ref: modules/events.yaml#/paths/~1events
+  /font-looks:
+    $ref: modules/fontLooks.yaml#/paths/~1font-looks
+  /font-looks/{id}:
+    $ref: modules/fontLooks.yaml#/paths/~1font-looks~1{id}
   /health:
     $ref: modules/health.yaml#/paths/~1health
   /notifications:
     $ref: modules/notifications.yaml#/paths/~1notifications
   /notifications/read:
     $ref: modules/notifications.yaml#/paths/~1notifications~1read
+  /pages/{id}/comments:
+    $ref: modules/pageComments.yaml#/paths/~1pages~1{id}~1comments
+  /page-comments/{id}:
+    $ref: modules/pageComments.yaml#/paths/~1page-comments~1{id}
+  /pages/import:
+    $ref: modules/pageTransfers.yaml#/paths/~1pages~1import
+  /pages/{id}/markdown:
+    $ref: modules/pageTransfers.yaml#/paths/~1pages~1{id}~1markdown
+  /pages/{id}/fountain:
+    $ref: modules/pageTransfers.yaml#/paths/~1pages~1{id}~1fountain
+  /pages/{id}/version-groups:
+    $ref: modules/pageVersions.yaml#/paths/~1pages~1{id}~1version-groups
+  /pages/{id}/versions:
+    $ref: modules/pageVersions.yaml#/paths/~1pages~1{id}~1versions
+  /pages/{id}/versions/{version}:
+    $ref: modules/pageVersions.yaml#/paths/~1pages~1{id}~1versions~1{version}
+  /pages/{id}/restore:
+    $ref: modules/pageVersions.yaml#/paths/~1pages~1{id}~1restore
+  /pages:
+    $ref: modules/pages.yaml#/paths/~1pages
+  /pages/{id}:
+    $ref: modules/pages.yaml#/paths/~1pages~1{id}
+  /pages/{id}/view:
+    $ref: modules/pages.yaml#/paths/~1pages~1{id}~1view
+  /pages/{id}/readers:
+    $ref: modules/pages.yaml#/paths/~1pages~1{id}~1readers
   /auth/passkey/begin:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkey~1begin
   /auth/passkey/finish:

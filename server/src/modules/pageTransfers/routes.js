@@ -1,0 +1,33 @@
+import express from 'express';
+import {
+  assertImportSize,
+  exportFountain,
+  exportMarkdown,
+  importPage,
+  MAX_IMPORT_BYTES,
+} from './service.js';
+
+function checkDeclaredSize({ headers }, _response, next) {
+  assertImportSize(Number(headers['content-length'] ?? 0));
+  next();
+}
+
+export default function registerPageTransferRoutes(router, context) {
+  const readBytes = [checkDeclaredSize, express.raw({ limit: MAX_IMPORT_BYTES })];
+
+  router.post('/pages/import', readBytes, async ({ userId, query, body }, response) => {
+    // The body parser skips a request without a body.
+    const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+    response.json(await importPage(context, { ...query, userId, bytes }));
+  });
+
+  router.get('/pages/:id/markdown', async ({ userId, params }, response) => {
+    const markdown = await exportMarkdown(context, { userId, pageId: params.id });
+    response.type('text/markdown').send(markdown);
+  });
+
+  router.get('/pages/:id/fountain', async ({ userId, params }, response) => {
+    const fountain = await exportFountain(context, { userId, pageId: params.id });
+    response.type('text/plain').send(fountain);
+  });
+}

@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+import { queryList } from '../../http/pagination.js';
+
+const AUTHOR = sql`(SELECT summary FROM users WHERE id = author_id) AS author`;
+
+export function selectVersions(executor, { pageId, minVersion, maxVersion, cursor, limit }) {
+  const statement = sql`
+    SELECT version AS id, version, origin, is_merge, created_at, ${AUTHOR} FROM page_versions
+    WHERE page_id = ${pageId} AND version BETWEEN ${minVersion} AND ${maxVersion}
+  `;
+  return queryList(executor, statement, { sortColumn: 'version', cursor, limit });
+}
+
+export function selectVersionGroups(executor, { pageId, currentVersion, cursor, limit }) {
+  const statement = sql`
+    SELECT first_version AS id, first_version, version, origin, created_at, ${AUTHOR}
+    FROM (
+      SELECT version AS first_version FROM page_versions WHERE page_id = ${pageId} AND starts_group
+    ) AS version_groups
+    JOIN page_versions ON page_id = ${pageId} AND version = (
+      SELECT coalesce(min(version) - 1, ${currentVersion}) FROM page_versions
+      WHERE page_id = ${pageId} AND starts_group AND version > first_version
+    )
+  `;
+  return queryList(executor, statement, { sortColumn: 'first_version', cursor, limit });
+}
+
+export function selectVersionData(executor, { pageId, minVersion, maxVersion }) {
+  return executor.queryRows(sql`
+    SELECT version, data FROM page_versions
+    WHERE page_id = ${pageId} AND version BETWEEN ${minVersion} AND ${maxVersion}
+    ORDER BY version
+  `);
+}

@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+import { createCollaborator, createPage, createTextBlocks, importFile } from '../support/pages.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+
+test('creates a page for a new title', async () => {
+  const { body } = await importFile(await server.createUser(), '# Ferry\n\nFirst line');
+
+  expect(body).toMatchObject({
+    previousVersion: null,
+    page: { title: 'Ferry', blocks: [{ text: 'First line' }] },
+  });
+});
+
+test('matches a title whatever its case, outer spaces and normal form', async () => {
+  const owner = await server.createUser();
+  const pageId = await createPage(owner, { title: ' ЁЛКА Café ' });
+
+  const { body } = await importFile(owner, '# ёлка café\n\nNew'.normalize('NFD'));
+
+  expect(body).toMatchObject({ previousVersion: 1, page: { id: pageId, version: 2 } });
+});
+
+test('keeps the ids of unchanged and of edited blocks', async () => {
+  const owner = await server.createUser();
+  await createPage(owner, { title: 'Ferry', blocks: createTextBlocks({ a: 'one', b: 'two' }) });
+
+  const { body } = await importFile(owner, '# Ferry\n\ntwo\n\none, edited');
+
+  expect(body.page.blocks.map((block) => block.id)).toEqual(['b', 'a']);
+});
+
+test('does not update a page that is only shared with the user', async () => {
+  const owner = await server.createUser();
+  const pageId = await createPage(owner, { title: 'Ferry' });
+  const editor = await createCollaborator(server, owner, { pageId, permission: 'edit' });
+
+  expect((await importFile(editor, '# Ferry')).body.previousVersion).toBeNull();
+});
+
+test('updates the page that the user picks among several with the title', async () => {
+  const owner = await server.createUser();
+  await Promise.all([1, 2].map(() => createPage(owner, { title: 'Ferry' })));
+  const { body: problem } = await importFile(owner, '# Ferry').expect(409);
+  const pageId = problem.candidates[1].id;
+
+  const { body } = await importFile(owner, '# Ferry', { pageId });
+
+  expect(body.page.id).toBe(pageId);
+});
+
+test('creates one page when a file is imported twice at once', async () => {
+  const owner = await server.createUser();
+
+  await Promise.all([1, 2].map(() => importFile(owner, '# Ferry').expect(200)));
+
+  expect((await owner.get('/pages')).body.items).toHaveLength(1);
+});
+
+test.each([
+  ['empty', []],
+  ['binary', [0x89, 0x50, 0x4e, 0x47, 0, 0]],
+  ['encoding', [0x43, 0x61, 0x66, 0xe9]],
+])('refuses an unreadable file with reason=%s', async (reason, bytes) => {
+  const { body } = await importFile(await server.createUser(), bytes);
+
+  expect(body).toMatchObject({ status: 422, code: 'unreadable_file', reason });
+});
+
+test('refuses a file over 1 MB', async () => {
+  const { body } = await importFile(await server.createUser(), 'a'.repeat(1024 * 1024 + 1));
+
+  expect(body.code).toBe('import_too_large');
+});
