@@ -64,6 +64,24 @@ components:
       $ref: modules/auth.yaml#/schemas/SignIn
     AuthToken:
       $ref: modules/auth.yaml#/schemas/AuthToken
+    FileComment:
+      $ref: modules/fileComments.yaml#/schemas/FileComment
+    FileKind:
+      $ref: modules/files.yaml#/schemas/FileKind
+    MediaType:
+      $ref: modules/files.yaml#/schemas/MediaType
+    FileUpload:
+      $ref: modules/files.yaml#/schemas/FileUpload
+    FileMedia:
+      $ref: modules/files.yaml#/schemas/FileMedia
+    File:
+      $ref: modules/files.yaml#/schemas/File
+    FileVersion:
+      $ref: modules/files.yaml#/schemas/FileVersion
+    ParentFolderId:
+      $ref: modules/folders.yaml#/schemas/ParentFolderId
+    Folder:
+      $ref: modules/folders.yaml#/schemas/Folder
     SavedFontLook:
       $ref: modules/fontLooks.yaml#/schemas/SavedFontLook
     Notification:
@@ -118,12 +136,16 @@ components:
       $ref: modules/passkeys.yaml#/schemas/PasskeyCredential
     Passkey:
       $ref: modules/passkeys.yaml#/schemas/Passkey
+    ReviewLink:
+      $ref: modules/reviewLinks.yaml#/schemas/ReviewLink
     ShareResourceType:
       $ref: modules/shares.yaml#/schemas/ShareResourceType
     SharePermission:
       $ref: modules/shares.yaml#/schemas/SharePermission
     Share:
       $ref: modules/shares.yaml#/schemas/Share
+    StorageAllocation:
+      $ref: modules/storage.yaml#/schemas/StorageAllocation
     Account:
       $ref: modules/users.yaml#/schemas/Account
 # `npm run generate:api` writes every $ref in this file.
@@ -144,6 +166,28 @@ paths:
     $ref: modules/avatars.yaml#/paths/~1avatars~1{id}
   /events:
     $ref: modules/events.yaml#/paths/~1events
+  /files/{id}/comments:
+    $ref: modules/fileComments.yaml#/paths/~1files~1{id}~1comments
+  /files/{id}/comments/{commentId}:
+    $ref: modules/fileComments.yaml#/paths/~1files~1{id}~1comments~1{commentId}
+  /files:
+    $ref: modules/files.yaml#/paths/~1files
+  /files/{id}:
+    $ref: modules/files.yaml#/paths/~1files~1{id}
+  /files/{id}/details:
+    $ref: modules/files.yaml#/paths/~1files~1{id}~1details
+  /files/{id}/copies:
+    $ref: modules/files.yaml#/paths/~1files~1{id}~1copies
+  /files/{id}/versions:
+    $ref: modules/files.yaml#/paths/~1files~1{id}~1versions
+  /files/{id}/versions/{versionId}:
+    $ref: modules/files.yaml#/paths/~1files~1{id}~1versions~1{versionId}
+  /files/{id}/versions/{versionId}/restore:
+    $ref: modules/files.yaml#/paths/~1files~1{id}~1versions~1{versionId}~1restore
+  /folders:
+    $ref: modules/folders.yaml#/paths/~1folders
+  /folders/{id}:
+    $ref: modules/folders.yaml#/paths/~1folders~1{id}
   /font-looks:
     $ref: modules/fontLooks.yaml#/paths/~1font-looks
   /font-looks/{id}:
@@ -188,10 +232,20 @@ paths:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys
   /auth/passkeys/{id}:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys~1{id}
+  /files/{id}/review-links:
+    $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links
+  /files/{id}/review-links/{linkId}:
+    $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links~1{linkId}
   /shares:
     $ref: modules/shares.yaml#/paths/~1shares
   /shares/{id}:
     $ref: modules/shares.yaml#/paths/~1shares~1{id}
+  /storage:
+    $ref: modules/storage.yaml#/paths/~1storage
+  /storage/allocations:
+    $ref: modules/storage.yaml#/paths/~1storage~1allocations
+  /storage/allocations/{id}/reclaim:
+    $ref: modules/storage.yaml#/paths/~1storage~1allocations~1{id}~1reclaim
   /me:
     $ref: modules/users.yaml#/paths/~1me
   /users:

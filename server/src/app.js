@@ -5,6 +5,7 @@ import { createProblemHandler } from './http/problems.js';
 import { sanitizeRequest } from './http/sanitizeText.js';
 import { createValidator } from './http/validation.js';
 import { createAuthentication } from './modules/auth/middleware.js';
+import { createUploadHandler } from './modules/files/uploadRoute.js';
 import { importModuleFiles } from './modules/importModuleFiles.js';
 import { createWebPages } from './web/createWebPages.js';
 
@@ -41,6 +42,7 @@ export async function createApp(context) {
   // The validator answers 404 for every path that it does not know, so web pages come first.
   app.use(await createWebPages(context));
   app.use(createAuthentication(context));
+  app.post('/files', createUploadHandler(context));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }), sanitizeRequest);
   app.use(createValidator(settings));
   for (const registerRoutes of await importModuleFiles('routes.js')) {

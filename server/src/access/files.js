@@ -1,0 +1,97 @@
+import sql from 'sql-template-tag';
+import {
+  assertFolderPermission,
+  buildFolderPermission,
+  buildReadableFolderIds,
+  buildSharedIds,
+} from './folders.js';
+import { assertPermission, buildSharePermission } from './permissions.js';
+
+/** Builds the user's permission on the row of `files` in scope, or null. */
+export function buildFilePermission(userId) {
+  return sql`CASE WHEN files.owner_id = ${userId} THEN 'owner'::permission ELSE greatest(
+    ${buildSharePermission({ resourceType: 'file', resourceId: sql`files.id`, userId })},
+    (
+      -- Owning a folder does not make a collaborator's file in it one's own.
+      SELECT CASE WHEN folders.owner_id = ${userId} THEN 'edit'
+        ELSE ${buildFolderPermission(userId)} END
+      FROM folders WHERE folders.id = files.folder_id
+    ),
+    (
+      SELECT 'comment'::permission FROM session_participants
+      WHERE session_id = files.session_id AND user_id = ${userId} AND can_see_files LIMIT 1
+    )
+  ) END`;
+}
+
+/** Builds a SELECT of the ids of every file that the user can read. An id may repeat. */
+export function buildReadableFileIds(userId) {
+  return sql`
+    SELECT id FROM files WHERE owner_id = ${userId}
+    UNION ALL ${buildSharedIds('file', userId)}
+    UNION ALL SELECT id FROM files WHERE folder_id IN (${buildReadableFolderIds(userId)})
+    UNION ALL
+    SELECT files.id FROM session_participants JOIN files USING (session_id)
+    WHERE user_id = ${userId} AND can_see_files
+  `;
+}
+
+/** Builds a condition that the user takes part in the row of `sessions` in scope. */
+export function buildParticipantCondition(userId) {
+  return sql`EXISTS (
+    SELECT FROM session_participants WHERE session_id = sessions.id AND user_id = ${userId}
+  )`;
+}
+
+/**
+ * Returns the file's `id`, `ownerId`, `name`, `kind`, `storedObjectId`, `mediaType` and the user's
+ * `permission`.
+ */
+export async function assertFilePermission(executor, { userId, fileId, permission }) {
+  const file = await executor.queryRow(sql`
+    SELECT files.id, owner_id, name, kind, stored_object_id, media_type,
+      ${buildFilePermission(userId)} AS permission
+    FROM files JOIN stored_objects ON stored_objects.id = stored_object_id
+    WHERE files.id = ${fileId}
+  `);
+  return assertPermission(file, permission, `fileId=${fileId}`);
+}
+
+/** Every participant may record in a session and list the files that they can read there. */
+export async function assertFileContainerAccess(executor, options) {
+  const { userId, folderId, sessionId, permission } = options;
+  if (folderId) {
+    await assertFolderPermission(executor, { userId, folderId, permission });
+  }
+  if (sessionId) {
+    const session = await executor.queryRow(sql`
+      SELECT CASE WHEN ${buildParticipantCondition(userId)} THEN 'edit' END AS permission
+      FROM sessions WHERE id = ${sessionId}
+    `);
+    assertPermission(session, permission, `sessionId=${sessionId}`);
+  }
+}
+
+/** A comment is deleted by its author or by the file's owner. */
+export function assertCanDeleteFileComment(executor, { userId, fileId, authorId }) {
+  const permission = authorId === userId ? 'view' : 'owner';
+  return assertFilePermission(executor, { userId, fileId, permission });
+}
+
+/** Returns the ids of the users in whose drive or sessions one of the files is listed. */
+export async function listFileReaderIds(executor, fileIds) {
+  const rows = await executor.queryRows(sql`
+    SELECT DISTINCT readers.user_id
+    FROM files LEFT JOIN folders ON folders.id = folder_id, LATERAL (
+      SELECT files.owner_id AS user_id
+      UNION ALL SELECT folders.owner_id
+      UNION ALL SELECT user_id FROM shares WHERE resource_type = 'file' AND resource_id = files.id
+      UNION ALL
+      SELECT user_id FROM shares WHERE resource_type = 'folder' AND resource_id = ANY(path_ids)
+      UNION ALL
+      SELECT user_id FROM session_participants WHERE session_id = files.session_id AND can_see_files
+    ) AS readers
+    WHERE files.id = ANY(${fileIds}) AND readers.user_id IS NOT NULL
+  `);
+  return rows.map((row) => row.userId);
+}

@@ -1,0 +1,68 @@
+import {
+  addGuestComment,
+  approveVersion,
+  getReview,
+  getReviewContent,
+} from '../../modules/reviewLinks/guestReviews.js';
+import { sendStoredObject } from '../../modules/storedObjects/service.js';
+import { formatDuration } from '../assets/durations.js';
+import { getFormError, readField, readId } from '../forms.js';
+import { sendPage } from '../rendering.js';
+import { ERROR_MESSAGES, parseApproval, parseComment } from './feedbackForm.js';
+
+function readForm(body) {
+  return {
+    name: readField(body, 'name'),
+    text: readField(body, 'text'),
+    time: readField(body, 'time'),
+  };
+}
+
+function sendReviewPage(request, response, { review, errorMessage }) {
+  sendPage(response, 'reviews/review', {
+    ...review,
+    title: review.file.name,
+    stylesheets: ['assets/audioPlayer.css', 'assets/review.css'],
+    scripts: ['assets/audioPlayer.js', 'assets/review.js'],
+    reviewPath: `/web/reviews/${request.params.token}`,
+    form: readForm(request.body),
+    errorMessage,
+    formatDuration,
+  });
+}
+
+function saveFeedback(context, { body, ip }, review) {
+  const form = readForm(body);
+  const target = { review, ipAddress: ip, versionId: readId(body, 'versionId') };
+  return readField(body, 'intent') === 'approve'
+    ? approveVersion(context, { ...target, ...parseApproval(form) })
+    : addGuestComment(context, { ...target, ...parseComment(form, review.version) });
+}
+
+export default function registerReviewRoutes(router, context) {
+  router.get('/web/reviews/:token', async (request, response) => {
+    sendReviewPage(request, response, { review: await getReview(context, request.params) });
+  });
+
+  router.post('/web/reviews/:token', async (request, response) => {
+    const review = await getReview(context, request.params);
+    try {
+      await saveFeedback(context, request, review);
+      response.redirect(303, request.path);
+    } catch (error) {
+      const errorMessage = getFormError(error, ERROR_MESSAGES);
+      sendReviewPage(request, response.status(error.status), { review, errorMessage });
+    }
+  });
+
+  for (const variant of ['original', 'stream', 'preview']) {
+    router.get(`/web/reviews/:token/${variant}`, async (request, response) => {
+      const { token } = request.params;
+      const content = await getReviewContent(context, {
+        token,
+        isDownload: variant === 'original',
+      });
+      await sendStoredObject(context, request, response, { ...content, variant });
+    });
+  }
+}
