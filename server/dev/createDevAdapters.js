@@ -1,6 +1,7 @@
 import pino from 'pino';
 import { createAdapters } from '../src/createAdapters.js';
 import { createFailableObjectStore } from './failableObjectStore.js';
+import { createFakePaymentProvider } from './payments/fakePaymentProvider.js';
 
 /** The production adapters, with a stand-in for each one that needs an outside service. */
 export function createDevAdapters(settings) {
@@ -10,5 +11,6 @@ export function createDevAdapters(settings) {
     // Unlike the production logger, this one prints error messages.
     logger: pino({ level: settings.logLevel, serializers: { error: pino.stdSerializers.err } }),
     objectStore: createFailableObjectStore(adapters.objectStore),
+    paymentProvider: createFakePaymentProvider(settings),
   };
 }

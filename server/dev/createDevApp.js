@@ -3,6 +3,7 @@ import { Eta } from 'eta';
 import express from 'express';
 import { createProblemHandler } from '../src/http/problems.js';
 import { DEMO_ACCOUNTS, signInWithoutCode } from './accounts.js';
+import { createPaymentRouter } from './payments/createPaymentRouter.js';
 
 const eta = new Eta({ views: import.meta.dirname });
 
@@ -33,6 +34,7 @@ export function createDevApp(app, { context, mailSink }) {
     response.status(204).end();
   });
 
+  devApp.use('/dev', createPaymentRouter(context.paymentProvider));
   devApp.use('/dev', createProblemHandler(context.logger));
   devApp.use(app);
   return devApp;

@@ -64,6 +64,14 @@ components:
       $ref: modules/auth.yaml#/schemas/SignIn
     AuthToken:
       $ref: modules/auth.yaml#/schemas/AuthToken
+    ApplicationStatus:
+      $ref: modules/camps.yaml#/schemas/ApplicationStatus
+    Application:
+      $ref: modules/camps.yaml#/schemas/Application
+    OwnApplication:
+      $ref: modules/camps.yaml#/schemas/OwnApplication
+    CampTemplate:
+      $ref: modules/camps.yaml#/schemas/CampTemplate
     FileComment:
       $ref: modules/fileComments.yaml#/schemas/FileComment
     FileKind:
@@ -84,8 +92,34 @@ components:
       $ref: modules/folders.yaml#/schemas/Folder
     SavedFontLook:
       $ref: modules/fontLooks.yaml#/schemas/SavedFontLook
+    LaunchBlockType:
+      $ref: modules/launchPages.yaml#/schemas/LaunchBlockType
+    LaunchBlockItem:
+      $ref: modules/launchPages.yaml#/schemas/LaunchBlockItem
+    LaunchBlocks:
+      $ref: modules/launchPages.yaml#/schemas/LaunchBlocks
+    RenderedLaunchBlock:
+      $ref: modules/launchPages.yaml#/schemas/RenderedLaunchBlock
+    LaunchPage:
+      $ref: modules/launchPages.yaml#/schemas/LaunchPage
+    LibraryItem:
+      $ref: modules/library.yaml#/schemas/LibraryItem
+    PurchasedFile:
+      $ref: modules/library.yaml#/schemas/PurchasedFile
     Notification:
       $ref: modules/notifications.yaml#/schemas/Notification
+    TicketQuantity:
+      $ref: modules/orders.yaml#/schemas/TicketQuantity
+    OrderStatus:
+      $ref: modules/orders.yaml#/schemas/OrderStatus
+    PaymentReference:
+      $ref: modules/orders.yaml#/schemas/PaymentReference
+    Order:
+      $ref: modules/orders.yaml#/schemas/Order
+    Sale:
+      $ref: modules/orders.yaml#/schemas/Sale
+    Pack:
+      $ref: modules/orders.yaml#/schemas/Pack
     PageComment:
       $ref: modules/pageComments.yaml#/schemas/PageComment
     PageItemId:
@@ -136,6 +170,24 @@ components:
       $ref: modules/passkeys.yaml#/schemas/PasskeyCredential
     Passkey:
       $ref: modules/passkeys.yaml#/schemas/Passkey
+    ProductType:
+      $ref: modules/products.yaml#/schemas/ProductType
+    ProductStatus:
+      $ref: modules/products.yaml#/schemas/ProductStatus
+    Currency:
+      $ref: modules/products.yaml#/schemas/Currency
+    PriceMinor:
+      $ref: modules/products.yaml#/schemas/PriceMinor
+    SeatLimit:
+      $ref: modules/products.yaml#/schemas/SeatLimit
+    PaymentWindowDays:
+      $ref: modules/products.yaml#/schemas/PaymentWindowDays
+    CoverFileId:
+      $ref: modules/products.yaml#/schemas/CoverFileId
+    Product:
+      $ref: modules/products.yaml#/schemas/Product
+    ManagedProduct:
+      $ref: modules/products.yaml#/schemas/ManagedProduct
     ReviewLink:
       $ref: modules/reviewLinks.yaml#/schemas/ReviewLink
     ShareResourceType:
@@ -146,8 +198,18 @@ components:
       $ref: modules/shares.yaml#/schemas/Share
     StorageAllocation:
       $ref: modules/storage.yaml#/schemas/StorageAllocation
+    Ticket:
+      $ref: modules/tickets.yaml#/schemas/Ticket
     Account:
       $ref: modules/users.yaml#/schemas/Account
+    WalletEntryType:
+      $ref: modules/wallet.yaml#/schemas/WalletEntryType
+    Wallet:
+      $ref: modules/wallet.yaml#/schemas/Wallet
+    WalletEntry:
+      $ref: modules/wallet.yaml#/schemas/WalletEntry
+    PayoutAccountState:
+      $ref: modules/wallet.yaml#/schemas/PayoutAccountState
 # `npm run generate:api` writes every $ref in this file.
 paths:
   /auth/code:
@@ -164,6 +226,16 @@ paths:
     $ref: modules/avatars.yaml#/paths/~1me~1avatar
   /avatars/{id}:
     $ref: modules/avatars.yaml#/paths/~1avatars~1{id}
+  /products/{id}/applications:
+    $ref: modules/camps.yaml#/paths/~1products~1{id}~1applications
+  /applications:
+    $ref: modules/camps.yaml#/paths/~1applications
+  /applications/{id}:
+    $ref: modules/camps.yaml#/paths/~1applications~1{id}
+  /camp-templates:
+    $ref: modules/camps.yaml#/paths/~1camp-templates
+  /camp-templates/{id}:
+    $ref: modules/camps.yaml#/paths/~1camp-templates~1{id}
   /events:
     $ref: modules/events.yaml#/paths/~1events
   /files/{id}/comments:
@@ -194,10 +266,34 @@ paths:
     $ref: modules/fontLooks.yaml#/paths/~1font-looks~1{id}
   /health:
     $ref: modules/health.yaml#/paths/~1health
+  /launch-pages/{handle}/{slug}:
+    $ref: modules/launchPages.yaml#/paths/~1launch-pages~1{handle}~1{slug}
+  /products/{id}/media/{fileId}:
+    $ref: modules/launchPages.yaml#/paths/~1products~1{id}~1media~1{fileId}
+  /library:
+    $ref: modules/library.yaml#/paths/~1library
+  /library/{id}:
+    $ref: modules/library.yaml#/paths/~1library~1{id}
+  /purchased-files/{id}:
+    $ref: modules/library.yaml#/paths/~1purchased-files~1{id}
   /notifications:
     $ref: modules/notifications.yaml#/paths/~1notifications
   /notifications/read:
     $ref: modules/notifications.yaml#/paths/~1notifications~1read
+  /orders:
+    $ref: modules/orders.yaml#/paths/~1orders
+  /orders/restore:
+    $ref: modules/orders.yaml#/paths/~1orders~1restore
+  /orders/{id}/confirm:
+    $ref: modules/orders.yaml#/paths/~1orders~1{id}~1confirm
+  /orders/{id}/cancel:
+    $ref: modules/orders.yaml#/paths/~1orders~1{id}~1cancel
+  /orders/{id}/refund:
+    $ref: modules/orders.yaml#/paths/~1orders~1{id}~1refund
+  /products/{id}/sales:
+    $ref: modules/orders.yaml#/paths/~1products~1{id}~1sales
+  /packs:
+    $ref: modules/orders.yaml#/paths/~1packs
   /pages/{id}/comments:
     $ref: modules/pageComments.yaml#/paths/~1pages~1{id}~1comments
   /page-comments/{id}:
@@ -232,6 +328,18 @@ paths:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys
   /auth/passkeys/{id}:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys~1{id}
+  /products:
+    $ref: modules/products.yaml#/paths/~1products
+  /products/{id}:
+    $ref: modules/products.yaml#/paths/~1products~1{id}
+  /products/{id}/cancel:
+    $ref: modules/products.yaml#/paths/~1products~1{id}~1cancel
+  /products/{id}/announcements:
+    $ref: modules/products.yaml#/paths/~1products~1{id}~1announcements
+  /products/{id}/files:
+    $ref: modules/products.yaml#/paths/~1products~1{id}~1files
+  /products/{id}/files/{productFileId}:
+    $ref: modules/products.yaml#/paths/~1products~1{id}~1files~1{productFileId}
   /files/{id}/review-links:
     $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links
   /files/{id}/review-links/{linkId}:
@@ -246,7 +354,27 @@ paths:
     $ref: modules/storage.yaml#/paths/~1storage~1allocations
   /storage/allocations/{id}/reclaim:
     $ref: modules/storage.yaml#/paths/~1storage~1allocations~1{id}~1reclaim
+  /products/{id}/tickets:
+    $ref: modules/tickets.yaml#/paths/~1products~1{id}~1tickets
+  /products/{id}/tickets/export:
+    $ref: modules/tickets.yaml#/paths/~1products~1{id}~1tickets~1export
+  /products/{id}/check-ins:
+    $ref: modules/tickets.yaml#/paths/~1products~1{id}~1check-ins
+  /products/{id}/check-ins/{ticketId}:
+    $ref: modules/tickets.yaml#/paths/~1products~1{id}~1check-ins~1{ticketId}
   /me:
     $ref: modules/users.yaml#/paths/~1me
   /users:
     $ref: modules/users.yaml#/paths/~1users
+  /wallet:
+    $ref: modules/wallet.yaml#/paths/~1wallet
+  /wallet/entries:
+    $ref: modules/wallet.yaml#/paths/~1wallet~1entries
+  /wallet/export:
+    $ref: modules/wallet.yaml#/paths/~1wallet~1export
+  /payouts:
+    $ref: modules/wallet.yaml#/paths/~1payouts
+  /payout-account:
+    $ref: modules/wallet.yaml#/paths/~1payout-account
+  /payout-account/verify:
+    $ref: modules/wallet.yaml#/paths/~1payout-account~1verify

@@ -1,6 +1,5 @@
+import { isUuid } from '../formats/uuids.js';
 import { NotFoundError } from '../http/errors.js';
-
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 /** Reads one text value from a form body or query, where it may be absent or repeated. */
 export function readField(fields, name) {
@@ -11,7 +10,7 @@ export function readField(fields, name) {
 /** Reads an id from route parameters. Web routes are not covered by the OpenAPI validator. */
 export function readId(fields, name = 'id') {
   const id = readField(fields, name);
-  if (!UUID_PATTERN.test(id)) {
+  if (!isUuid(id)) {
     throw new NotFoundError(`${name} is not a UUID`);
   }
   return id;

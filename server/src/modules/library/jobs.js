@@ -1,0 +1,3 @@
+import { notifyBuyers } from './service.js';
+
+export default [{ name: 'notifyBuyers', run: notifyBuyers }];

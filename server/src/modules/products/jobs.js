@@ -1,0 +1,3 @@
+import { releaseDuePreorders } from './preorders.js';
+
+export default [{ name: 'releaseDuePreorders', run: releaseDuePreorders, schedule: '* * * * *' }];

@@ -1,0 +1,24 @@
+import { formatLaunchDay, formatLaunchTime } from '../../formats/launchDates.js';
+import { formatMoney } from '../../formats/money.js';
+import { buildLaunchPath } from '../../modules/products/links.js';
+import { sendPage } from '../rendering.js';
+
+const TYPE_LABELS = { preorder: 'Preorder', ticket: 'Ticket', service: 'Service', camp: 'Camp' };
+const DATE_PREFIXES = { preorder: 'Out ', service: 'Book by ' };
+
+export function formatProductDay(product) {
+  return (DATE_PREFIXES[product.type] ?? '') + formatLaunchDay(product);
+}
+
+/** Renders a launch, checkout or library page with the styles and helpers that they share. */
+export function sendSalesPage(response, templatePath, data) {
+  sendPage(response, templatePath, {
+    ...data,
+    stylesheets: ['assets/audioPlayer.css', 'assets/launches.css'],
+    typeLabels: TYPE_LABELS,
+    buildLaunchPath,
+    formatLaunchTime,
+    formatMoney,
+    formatProductDay,
+  });
+}
