@@ -1,3 +1,5 @@
-export function createDevMediaServices() {
-  return {};
+import { createBrowserFileStore } from './preview/browserFileStore';
+
+export function createDevMediaServices({ isPreview }) {
+  return isPreview ? { deviceFileStore: createBrowserFileStore() } : {};
 }

@@ -1,3 +1,5 @@
-export function createTestMediaServices() {
-  return {};
+import { createFakeDeviceFileStore } from './fakeDeviceFileStore';
+
+export function createTestMediaServices(network) {
+  return { deviceFileStore: createFakeDeviceFileStore(network) };
 }

@@ -20,6 +20,10 @@ paths:
         - name: mediaType
           in: query
           schema: { $ref: '#/schemas/MediaType' }
+        - name: uploadId
+          in: query
+          description: Finds the file that one of the caller’s uploads went to.
+          schema: { type: string, maxLength: 100 }
         - name: sort
           in: query
           schema: { type: string, enum: [recent, name, size], default: recent }
@@ -249,6 +253,7 @@ schemas:
           folderId: { type: string, nullable: true }
           sessionId: { type: string, nullable: true }
           sessionName: { type: string, nullable: true }
+          canSeeHistory: { type: boolean, description: False for access through a page only. }
           versionCount: { type: integer }
           updatedAt: { $ref: '../common.yaml#/schemas/Instant' }
   FileVersion:

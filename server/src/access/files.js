@@ -5,10 +5,17 @@ import {
   buildReadableFolderIds,
   buildSharedIds,
 } from './folders.js';
+import { buildPagePermission, buildReadablePageIds, PAGE_READER_IDS } from './pages.js';
 import { assertPermission, buildSharePermission } from './permissions.js';
 
-/** Builds the user's permission on the row of `files` in scope, or null. */
-export function buildFilePermission(userId) {
+// The pages in which the row of `files` in scope was placed by its owner.
+const FROM_EMBEDDING_PAGES = sql`
+  FROM page_files JOIN pages ON pages.id = page_files.page_id
+  WHERE page_files.file_id = files.id AND placed_by = files.owner_id
+`;
+
+/** Like buildFilePermission, but a page grants nothing. Older versions and comments need this. */
+export function buildDrivePermission(userId) {
   return sql`CASE WHEN files.owner_id = ${userId} THEN 'owner'::permission ELSE greatest(
     ${buildSharePermission({ resourceType: 'file', resourceId: sql`files.id`, userId })},
     (
@@ -24,6 +31,17 @@ export function buildFilePermission(userId) {
   ) END`;
 }
 
+/** Builds the user's permission on the row of `files` in scope, or null. */
+export function buildFilePermission(userId) {
+  return sql`coalesce(
+    ${buildDrivePermission(userId)},
+    (
+      SELECT 'view'::permission ${FROM_EMBEDDING_PAGES}
+        AND ${buildPagePermission(userId)} IS NOT NULL LIMIT 1
+    )
+  )`;
+}
+
 /** Builds a SELECT of the ids of every file that the user can read. An id may repeat. */
 export function buildReadableFileIds(userId) {
   return sql`
@@ -33,6 +51,9 @@ export function buildReadableFileIds(userId) {
     UNION ALL
     SELECT files.id FROM session_participants JOIN files USING (session_id)
     WHERE user_id = ${userId} AND can_see_files
+    UNION ALL
+    SELECT file_id FROM page_files JOIN files ON files.id = file_id AND owner_id = placed_by
+    WHERE page_id IN ${buildReadablePageIds(userId)}
   `;
 }
 
@@ -57,6 +78,13 @@ export async function assertFilePermission(executor, { userId, fileId, permissio
   return assertPermission(file, permission, `fileId=${fileId}`);
 }
 
+export async function assertCanSeeFileHistory(executor, { userId, fileId }) {
+  const file = await executor.queryRow(sql`
+    SELECT ${buildDrivePermission(userId)} AS permission FROM files WHERE id = ${fileId}
+  `);
+  assertPermission(file, 'view', `The history of fileId=${fileId}`);
+}
+
 /** Every participant may record in a session and list the files that they can read there. */
 export async function assertFileContainerAccess(executor, options) {
   const { userId, folderId, sessionId, permission } = options;
@@ -78,7 +106,7 @@ export function assertCanDeleteFileComment(executor, { userId, fileId, authorId 
   return assertFilePermission(executor, { userId, fileId, permission });
 }
 
-/** Returns the ids of the users in whose drive or sessions one of the files is listed. */
+/** Returns the ids of the users who can read one of the files. */
 export async function listFileReaderIds(executor, fileIds) {
   const rows = await executor.queryRows(sql`
     SELECT DISTINCT readers.user_id
@@ -90,6 +118,7 @@ export async function listFileReaderIds(executor, fileIds) {
       SELECT user_id FROM shares WHERE resource_type = 'folder' AND resource_id = ANY(path_ids)
       UNION ALL
       SELECT user_id FROM session_participants WHERE session_id = files.session_id AND can_see_files
+      UNION ALL SELECT unnest(${PAGE_READER_IDS}) ${FROM_EMBEDDING_PAGES}
     ) AS readers
     WHERE files.id = ANY(${fileIds}) AND readers.user_id IS NOT NULL
   `);

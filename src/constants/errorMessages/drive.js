@@ -1,1 +1,18 @@
-export default {};
+export default {
+  storage_quota_exceeded: 'Drive full – buy space',
+  owner_quota_exceeded: 'The owner’s Drive is full.',
+  file_too_large: 'A file can be up to 5 GB.',
+  size_mismatch: 'The file changed while it was being sent. Add it again.',
+  upload_source_missing: 'This file is no longer on your phone.',
+  upload_cancelled: 'The upload was cancelled.',
+  download_failed: 'Couldn’t download that. Check your connection and free space.',
+  empty_recording: 'Nothing was recorded. Check the microphone and try again.',
+  recording_failed: 'Couldn’t record. Another app may be using the microphone.',
+  too_many_markers: 'A take can have up to 200 markers.',
+  playback_failed: 'Couldn’t play that. Check your connection and try again.',
+  only_version: 'That’s the only version. Delete the file instead.',
+  folder_too_deep: 'Folders can go 20 levels deep.',
+  folder_cycle: 'A folder can’t go inside itself.',
+  allocation_too_large: 'You can only give space that you bought and haven’t filled.',
+  allocation_in_use: 'They’re using all of it, so there’s nothing to take back.',
+};

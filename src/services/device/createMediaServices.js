@@ -1,4 +1,6 @@
+import { deviceFileStore } from './deviceFileStore';
+
 /** Creates the services for files and audio. */
 export function createMediaServices() {
-  return {};
+  return { deviceFileStore };
 }

@@ -1,4 +1,8 @@
-import { assertCanDeleteFileComment, assertFilePermission } from '../../access/files.js';
+import {
+  assertCanDeleteFileComment,
+  assertCanSeeFileHistory,
+  assertFilePermission,
+} from '../../access/files.js';
 import { NotFoundError } from '../../http/errors.js';
 import { publishFileChanges } from '../files/changes.js';
 import { notifyUsers } from '../notifications/service.js';
@@ -29,7 +33,7 @@ export function saveComment(executor, { file, authorName, ...comment }) {
 }
 
 export async function listComments({ database }, options) {
-  await assertFilePermission(database, { ...options, permission: 'view' });
+  await assertCanSeeFileHistory(database, options);
   return queries.selectComments(database, options);
 }
 

@@ -1,5 +1,6 @@
 import sql, { join } from 'sql-template-tag';
 import {
+  buildDrivePermission,
   buildFilePermission,
   buildParticipantCondition,
   buildReadableFileIds,
@@ -7,7 +8,7 @@ import {
 import { buildReadableFolderIds, buildSharedIds } from '../../access/folders.js';
 import { buildAssignments, buildContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
-import { VERSION_COLUMNS } from './versionQueries.js';
+import { buildUploadedFileId, VERSION_COLUMNS } from './versionQueries.js';
 
 const SORT_OPTIONS = {
   recent: { sortColumn: 'updated_at' },
@@ -20,6 +21,7 @@ function buildFileSelect(userId) {
     SELECT files.id, files.owner_id, folder_id, files.session_id, files.name, kind,
       current_size_bytes AS size_bytes, storage_key, files.created_at, updated_at,
       ${VERSION_COLUMNS}, users.summary AS owner, ${buildFilePermission(userId)} AS permission,
+      ${buildDrivePermission(userId)} IS NOT NULL AS can_see_history,
       (SELECT count(*) FROM file_versions WHERE file_id = files.id) AS version_count,
       (
         SELECT name FROM sessions
@@ -54,11 +56,12 @@ export function selectFile(executor, { userId, fileId }) {
 }
 
 export function selectFiles(executor, options) {
-  const { userId, kind, mediaType, query, sort, cursor, limit } = options;
+  const { userId, kind, mediaType, uploadId, query, sort, cursor, limit } = options;
   const conditions = [
     buildScopeCondition(options),
     kind && sql`kind = ${kind}`,
     mediaType && sql`media_type = ${mediaType}`,
+    uploadId && sql`files.id = (${buildUploadedFileId({ userId, uploadId })})`,
     query && buildContainsCondition('files.name', query),
   ].filter(Boolean);
   const statement = sql`${buildFileSelect(userId)} WHERE ${join(conditions, ' AND ')}`;

@@ -1,4 +1,8 @@
-import { assertFileContainerAccess, assertFilePermission } from '../../access/files.js';
+import {
+  assertCanSeeFileHistory,
+  assertFileContainerAccess,
+  assertFilePermission,
+} from '../../access/files.js';
 import { assertPermission } from '../../access/permissions.js';
 import { chargeStorage } from '../storage/quota.js';
 import { openStoredObject, releaseStoredObjects } from '../storedObjects/service.js';
@@ -28,6 +32,9 @@ export async function listFiles(context, options) {
 export async function getFileContent({ database }, { userId, fileId, versionId }) {
   const file = await assertFilePermission(database, { userId, fileId, permission: 'view' });
   const version = await getVersion(database, { fileId, versionId });
+  if (version.storedObjectId !== file.storedObjectId) {
+    await assertCanSeeFileHistory(database, { userId, fileId });
+  }
   return {
     storedObjectId: version.storedObjectId,
     fileName: getVersionFileName(file.name, version),

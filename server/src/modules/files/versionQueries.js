@@ -32,10 +32,14 @@ export function selectVersions(executor, { fileId, cursor, limit }) {
   return queryList(executor, statement, { sortColumn: 'version', cursor, limit });
 }
 
-export async function selectUploadedFileId(executor, { userId, uploadId }) {
-  const row = await executor.queryRow(sql`
+export function buildUploadedFileId({ userId, uploadId }) {
+  return sql`
     SELECT file_id FROM file_versions WHERE uploader_id = ${userId} AND upload_id = ${uploadId}
-  `);
+  `;
+}
+
+export async function selectUploadedFileId(executor, upload) {
+  const row = await executor.queryRow(buildUploadedFileId(upload));
   return row?.fileId;
 }
 

@@ -1,4 +1,4 @@
-import { assertFilePermission } from '../../access/files.js';
+import { assertCanSeeFileHistory } from '../../access/files.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { chargeStorage } from '../storage/quota.js';
 import { releaseStoredObjects } from '../storedObjects/service.js';
@@ -51,7 +51,7 @@ export async function appendVersion(transaction, version) {
 }
 
 export async function listVersions(context, options) {
-  await assertFilePermission(context.database, { ...options, permission: 'view' });
+  await assertCanSeeFileHistory(context.database, options);
   const { items, nextCursor } = await queries.selectVersions(context.database, options);
   return { items: items.map((item) => addMediaPaths(context, options, item)), nextCursor };
 }

@@ -1,0 +1,43 @@
+import Music from 'lucide-react-native/icons/music';
+import { StyleSheet } from 'react-native';
+import { FILE_KINDS } from '../../constants/fileKinds';
+import { COLORS, RADII } from '../../constants/theme';
+import { useOfflineFile } from '../../hooks/useDriveFile';
+import { formatByteSize } from '../../utils/byteSizes';
+import { formatCount, getFirstName } from '../../utils/text';
+import IconCircle from '../ui/IconCircle';
+import Row from '../ui/Row';
+import ServerImage from '../ui/ServerImage';
+
+function FileThumbnail({ file: { previewPath, kind, mediaType } }) {
+  if (previewPath) {
+    return <ServerImage path={previewPath} style={styles.thumbnail} />;
+  }
+  const { icon, tint } = FILE_KINDS[kind];
+  const isUnclassifiedAudio = mediaType === 'audio' && ['draft', 'other'].includes(kind);
+  return <IconCircle icon={isUnclassifiedAudio ? Music : icon} tint={tint} />;
+}
+
+/** A Row for a drive file or a pending upload. */
+export default function FileRow({ file, ...rowProps }) {
+  const offlineFile = useOfflineFile(file.id);
+  const details = [
+    formatByteSize(file.sizeBytes),
+    file.versionCount > 1 && formatCount(file.versionCount, 'version'),
+    file.owner && file.permission !== 'owner' && getFirstName(file.owner),
+    file.sessionName,
+    offlineFile && 'On this phone',
+  ];
+  return (
+    <Row
+      leading={<FileThumbnail file={file} />}
+      title={file.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 44, height: 44, borderRadius: RADII.md, backgroundColor: COLORS.fill },
+});

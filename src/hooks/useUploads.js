@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useMedia } from '../contexts/MediaProviders';
+import { useServices } from '../contexts/ServicesContext';
+import { classifyPickedFile } from '../utils/files';
+
+/** Returns the unsent uploads, newest first, each with `isPending` and the server's `problem`. */
+export function usePendingUploads() {
+  const entries = useStore(useMedia().uploadQueue.store, (state) => state.entries);
+  return useMemo(
+    () =>
+      entries.map(({ payload, problem }) => ({ ...payload, problem, isPending: true })).reverse(),
+    [entries]
+  );
+}
+
+/** Returns `files` below the pending new files for which `isInList(upload)` is true. */
+export function useFilesWithUploads(files = [], isInList) {
+  const uploads = usePendingUploads().filter(
+    (upload) => !upload.fileId && isInList(upload) && !files.some((file) => file.id === upload.id)
+  );
+  return [...uploads, ...files];
+}
+
+/** Returns the whole percent sent, or null while the upload waits. */
+export function useUploadPercent(uploadId) {
+  return useStore(useMedia().uploadQueue.progressStore, (progress) =>
+    progress.uploadId === uploadId ? Math.floor(progress.fraction * 100) : null
+  );
+}
+
+/**
+ * Returns a function that opens a system picker, queues what was picked and resolves to the upload
+ * ids. `source` is 'documents' or 'cameraRoll'; `destination` holds further fields of the Upload.
+ */
+export function usePickAndUpload() {
+  const { deviceFileStore } = useServices();
+  const { uploadQueue } = useMedia();
+  return async ({ source, destination, ...pickerOptions }) => {
+    const pickedFiles = await (source === 'cameraRoll'
+      ? deviceFileStore.pickFromCameraRoll(pickerOptions)
+      : deviceFileStore.pickDocuments(pickerOptions));
+    const uploadIds = [];
+    for (const { uri, name, mimeType } of pickedFiles) {
+      const upload = { uri, name, ...classifyPickedFile({ name, mimeType }), ...destination };
+      uploadIds.push(await uploadQueue.addUpload(upload));
+    }
+    return uploadIds;
+  };
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { AppError } from '../../utils/errors';
+import { truncateFileName } from '../../utils/files';
+import { pickDocuments, pickFromCameraRoll } from './filePickers';
+
+// In code points. At four bytes each, this stays under the 255-byte limit of a file name.
+const MAX_SHARED_NAME_LENGTH = 63;
+const TEMPORARY_DIRECTORY_NAME = 'transfers';
+
+function deleteIfPresent(entry) {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+function createParentDirectory(file) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function createTemporaryFile(name) {
+  const safeName = truncateFileName(name, MAX_SHARED_NAME_LENGTH).replace(
+    /[/\\:*?"<>|%#[\]^]|^\./g,
+    '_'
+  );
+  return createParentDirectory(
+    new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), safeName)
+  );
+}
+
+async function downloadTo(file, { url, headers }) {
+  try {
+    await File.downloadFileAsync(url, file, { headers });
+  } catch (cause) {
+    deleteIfPresent(file);
+    throw new AppError(
+      { code: 'download_failed', detail: 'The download did not finish' },
+      { cause }
+    );
+  }
+}
+
+function runWithHandle(uri, callback) {
+  const handle = new File(uri).open(FileMode.ReadWrite);
+  try {
+    return callback(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+async function importFile(uri, relativePath) {
+  const destination = createParentDirectory(new File(Paths.document, relativePath));
+  await new File(uri).move(destination, { overwrite: true });
+}
+
+/**
+ * The phone's files. A `relativePath` is below the document directory, which the system never
+ * purges. Only such paths may be stored, because an iOS update moves that directory.
+ */
+export const deviceFileStore = {
+  pickDocuments,
+  pickFromCameraRoll,
+  /** Moves the file at `uri` to `relativePath`. */
+  importFile,
+
+  getFileUri: (relativePath) => new File(Paths.document, relativePath).uri,
+
+  /** Returns null for a URI outside the document directory. */
+  getRelativePath(uri) {
+    const directoryUri = Paths.document.uri;
+    return uri.startsWith(directoryUri) ? decodeURI(uri.slice(directoryUri.length)) : null;
+  },
+
+  /** Resolves to 0 for a missing file. */
+  getFileSize: async (uri) => new File(uri).size ?? 0,
+  readBytes: (uri) => new File(uri).bytes(),
+  readLeadingBytes: async (uri, byteCount) =>
+    runWithHandle(uri, (handle) => handle.readBytes(byteCount)),
+  writeLeadingBytes: async (uri, bytes) => runWithHandle(uri, (handle) => handle.writeBytes(bytes)),
+
+  deleteFile: async (relativePath) => deleteIfPresent(new File(Paths.document, relativePath)),
+  deleteDirectory: async (relativePath) =>
+    deleteIfPresent(new Directory(Paths.document, relativePath)),
+  /** Another app may still be reading a shared file, so these are not deleted after each use. */
+  deleteTemporaryFiles: async () =>
+    deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),
+
+  /** Streams a multipart request from disk, `fields` first. Resolves to `{ status, body }`. */
+  uploadFile: ({ uri, url, headers, fields, onProgress, signal }) =>
+    new File(uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      parameters: fields,
+      headers,
+      signal,
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    }),
+
+  /** Nothing appears at `relativePath` until the download is complete. */
+  async downloadFile({ url, headers, relativePath }) {
+    const file = createTemporaryFile('download');
+    await downloadTo(file, { url, headers });
+    await importFile(file.uri, relativePath);
+  },
+
+  /** Opens the share sheet for a file called `name`, made of `bytes`, a local `uri` or a `url`. */
+  async shareFile({ name, mimeType, bytes, uri, url, headers }) {
+    const file = createTemporaryFile(name);
+    if (uri) {
+      await new File(uri).copy(file);
+    } else if (url) {
+      await downloadTo(file, { url, headers });
+    } else {
+      file.create();
+      file.write(bytes);
+    }
+    await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};

@@ -1,0 +1,92 @@
+import { createFileTrack } from '../utils/files';
+import { createPlayer } from './audio/player';
+import { createRecorder } from './audio/recorder';
+import { createTakeJournal } from './audio/takeJournal';
+import { createOfflineFiles } from './storage/offlineFiles';
+import { createUploadQueue } from './uploads/uploadQueue';
+
+function hasLostDestination(upload, file) {
+  return (
+    (upload.sessionId && !file.sessionId) ||
+    (upload.folderId && !file.folderId) ||
+    (upload.fileId && upload.fileId !== file.id)
+  );
+}
+
+/** Starts the player, recorder and file transfers of one account. `close` erases nothing. */
+export async function openMedia({ account, services, nativeRecorder, showToast, showError }) {
+  const { apiUrl, deviceFileStore } = services;
+  const accountDirectoryPath = `accounts/${account.userId}`;
+
+  const offlineFiles = await createOfflineFiles({
+    account,
+    services,
+    directoryPath: `${accountDirectoryPath}/offline`,
+  });
+
+  /** Prefers a copy on the device to the server's. */
+  function getMediaUri({ relativePath, versionId, streamPath }) {
+    const localPath = relativePath ?? offlineFiles.findVersion(versionId)?.relativePath;
+    return localPath ? deviceFileStore.getFileUri(localPath) : apiUrl + streamPath;
+  }
+
+  const player = createPlayer({ getTrackUri: getMediaUri, onError: showError });
+
+  function handleSettledUpload(upload, { file, error }) {
+    if (error) {
+      showError(error);
+      return;
+    }
+    // The local file of the upload is about to be deleted.
+    if (player.store.getState().track?.relativePath === upload.relativePath) {
+      player.replaceSource(createFileTrack(file));
+    }
+    if (hasLostDestination(upload, file)) {
+      showToast(`“${file.name}” couldn’t go where you sent it, so it’s in your Drive.`);
+    }
+  }
+
+  const uploadQueue = await createUploadQueue({
+    account,
+    services,
+    directoryPath: `${accountDirectoryPath}/uploads`,
+    onSettled: handleSettledUpload,
+  });
+  const takeJournal = createTakeJournal({ account, deviceFileStore, uploadQueue });
+  if ((await takeJournal.recoverTakes()) > 0) {
+    showToast('Your last take was cut short. What was recorded is saved.');
+  }
+  await Promise.allSettled([deviceFileStore.deleteTemporaryFiles()]);
+
+  const recorder = createRecorder({ nativeRecorder, takeJournal, player, onError: showError });
+  recorder.subscribeToTakes(({ name, wasInterrupted }) => {
+    if (wasInterrupted) {
+      showToast(`Recording was interrupted. ${name} is saved up to that point.`);
+    }
+  });
+
+  return {
+    player,
+    recorder,
+    uploadQueue,
+    offlineFiles,
+    getMediaUri,
+
+    /** For signing out: deletes unsent uploads and offline copies from the device. */
+    async eraseDeviceFiles() {
+      player.stop();
+      await recorder.stopRecording();
+      const { entries } = uploadQueue.store.getState();
+      await Promise.all(entries.map((entry) => uploadQueue.cancelUpload(entry.payload.id)));
+      await deviceFileStore.deleteDirectory(accountDirectoryPath);
+      await deviceFileStore.deleteTemporaryFiles();
+    },
+
+    close() {
+      player.stop();
+      recorder.close();
+      uploadQueue.close();
+      offlineFiles.close();
+    },
+  };
+}

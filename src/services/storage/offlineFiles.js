@@ -1,0 +1,67 @@
+import { createStore } from 'zustand';
+import { isAccessError } from '../../utils/errors';
+import { getExtension } from '../../utils/files';
+
+const STORAGE_PREFIX = 'offlineFile:';
+
+/** The drive files that the user keeps on the device, each as `{ file, relativePath }`. */
+export async function createOfflineFiles({ account, services, directoryPath }) {
+  const { api, storage, changeStream } = account;
+  const { apiUrl, deviceFileStore } = services;
+  const storedRecords = await storage.readAll(STORAGE_PREFIX);
+  const store = createStore(() => ({ records: storedRecords }));
+
+  const getRecords = () => store.getState().records;
+  const findRecord = (fileId) => getRecords().find((record) => record.file.id === fileId);
+
+  async function removeFile(fileId) {
+    const record = findRecord(fileId);
+    if (record) {
+      store.setState({ records: getRecords().filter((otherRecord) => otherRecord !== record) });
+      await storage.remove(STORAGE_PREFIX + fileId);
+      await deviceFileStore.deleteFile(record.relativePath);
+    }
+  }
+
+  async function keepFile(file) {
+    // The streaming copy plays on every phone, which an Ogg or AIFF original does not.
+    const isOriginal = file.streamPath === file.downloadPath;
+    const extension = isOriginal ? getExtension(file.name) : '.mp4';
+    const relativePath = `${directoryPath}/${file.versionId}${extension}`;
+    await deviceFileStore.downloadFile({
+      url: apiUrl + file.streamPath,
+      headers: api.headers,
+      relativePath,
+    });
+    if (findRecord(file.id)?.relativePath !== relativePath) {
+      await removeFile(file.id);
+      const record = { file, relativePath, isOriginal };
+      await storage.write(STORAGE_PREFIX + file.id, record);
+      store.setState({ records: [record, ...getRecords()] });
+    }
+  }
+
+  /** Follows a new version, and drops a file that was deleted or is no longer shared. */
+  async function refreshFile({ id, versionId }) {
+    try {
+      const file = await api.get('/files/{id}/details', { params: { path: { id } } });
+      if (file.versionId !== versionId) {
+        await keepFile(file);
+      }
+    } catch (error) {
+      if (isAccessError(error)) {
+        await removeFile(id);
+      }
+    }
+  }
+
+  return {
+    store,
+    keepFile,
+    removeFile,
+    findVersion: (versionId) => getRecords().find((record) => record.file.versionId === versionId),
+    close: changeStream.subscribe({
+      onOpen: () => Promise.allSettled(getRecords().map((record) => refreshFile(record.file))),
+    }),
+  };
+}

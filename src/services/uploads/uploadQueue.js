@@ -1,0 +1,164 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { AppError, isPermanentError } from '../../utils/errors';
+import { getExtension, truncateFileName } from '../../utils/files';
+import { createPersistentQueue } from '../sync/persistentQueue';
+import { fitsQuota, sendUpload } from './sendUpload';
+
+const NO_PROGRESS = { uploadId: null, fraction: 0 };
+
+/**
+ * @typedef {object} Upload
+ * @property {string} id The idempotency key, and the id that a new file gets on the server.
+ * @property {string} name
+ * @property {'take' | 'stem' | 'roll' | 'draft' | 'other'} kind
+ * @property {'audio' | 'video' | 'image' | 'other'} mediaType
+ * @property {string} relativePath
+ * @property {number} sizeBytes
+ * @property {string} [sessionId]
+ * @property {string} [folderId]
+ * @property {string} [fileId] The file of which this is a new version.
+ * @property {boolean} [usesOtherQuota] True when that file belongs to someone else.
+ */
+
+/** @param {(upload: Upload, result: { file?: object, error?: AppError }) => void} options.onSettled */
+export async function createUploadQueue({ account, services, directoryPath, onSettled }) {
+  const { deviceFileStore } = services;
+  const queue = await createPersistentQueue({ name: 'uploadQueue', storage: account.storage });
+  const progressStore = createStore(() => NO_PROGRESS);
+  const waitersByUploadId = new Map();
+  let activeTransfer = null;
+
+  const getEntries = () => queue.store.getState().entries;
+  const findEntry = (uploadId) => getEntries().find((entry) => entry.payload.id === uploadId);
+
+  function removeWaiter(uploadId) {
+    const waiter = waitersByUploadId.get(uploadId);
+    waitersByUploadId.delete(uploadId);
+    return waiter;
+  }
+
+  async function completeUpload(entry, file) {
+    const upload = entry.payload;
+    account.queryClient.setQueryData(['files', file.id], file);
+    // The entry stays visible as pending until the refetched lists include the file.
+    await account.invalidateResources(['files', 'me']);
+    await queue.removeEntry(entry.id);
+    removeWaiter(upload.id)?.resolve(file);
+    onSettled(upload, { file });
+    await deviceFileStore.deleteFile(upload.relativePath);
+  }
+
+  queue.registerHandler('upload', async (upload, entry) => {
+    const abortController = new AbortController();
+    activeTransfer = { uploadId: upload.id, abortController };
+    const onProgress = (sentBytes) =>
+      progressStore.setState({
+        uploadId: upload.id,
+        fraction: Math.min(sentBytes / upload.sizeBytes, 1) || 0,
+      });
+    try {
+      const { signal } = abortController;
+      const file = await sendUpload({ account, services }, upload, { onProgress, signal });
+      await completeUpload(entry, file);
+    } catch (error) {
+      if (isPermanentError(error)) {
+        removeWaiter(upload.id)?.reject(error);
+        onSettled(upload, { error });
+      }
+      throw error;
+    } finally {
+      activeTransfer = null;
+      progressStore.setState(NO_PROGRESS);
+    }
+  });
+
+  async function retryUploadsThatFit() {
+    const listBlockedEntries = () =>
+      getEntries().filter((entry) => entry.problem?.code === 'storage_quota_exceeded');
+    if (listBlockedEntries().length === 0) {
+      return;
+    }
+    try {
+      const usage = await account.api.get('/me');
+      const entries = listBlockedEntries().filter((entry) => fitsQuota(usage, entry.payload));
+      await Promise.all(entries.map((entry) => queue.retryEntry(entry)));
+    } catch {
+      // The check runs again when the change stream reconnects.
+    }
+  }
+
+  const unsubscribe = account.changeStream.subscribe({
+    onChange: ({ resource }) => resource === 'me' && retryUploadsThatFit(),
+    onOpen() {
+      queue.resumeSending();
+      retryUploadsThatFit();
+    },
+  });
+  retryUploadsThatFit();
+
+  return {
+    /** A zustand store of `{ entries }`, whose payloads are Uploads. */
+    store: queue.store,
+    progressStore,
+
+    /**
+     * Takes over the file at `uri`, which is deleted once the server has it. Resolves to the
+     * upload's id when it is safe on the device.
+     */
+    async addUpload({ id = randomUUID(), uri, name, ...fields }) {
+      if (findEntry(id)) {
+        return id;
+      }
+      const sizeBytes = await deviceFileStore.getFileSize(uri);
+      let relativePath = deviceFileStore.getRelativePath(uri);
+      if (!relativePath) {
+        relativePath = `${directoryPath}/${id}${getExtension(name)}`;
+        await deviceFileStore.importFile(uri, relativePath);
+      }
+      const payload = {
+        ...fields,
+        id,
+        name: truncateFileName(name, MAX_NAME_LENGTH),
+        relativePath,
+        sizeBytes,
+      };
+      await queue.addEntry({ type: 'upload', label: name, payload });
+      return id;
+    },
+
+    /** Resolves to the stored file. Call it straight after addUpload. */
+    waitForUpload: (uploadId) =>
+      new Promise((resolve, reject) => waitersByUploadId.set(uploadId, { resolve, reject })),
+
+    async retryUpload(uploadId) {
+      const entry = findEntry(uploadId);
+      if (entry?.problem) {
+        await queue.retryEntry(entry);
+      }
+      queue.resumeSending();
+    },
+
+    /** Stops the upload and deletes its file from the device. */
+    async cancelUpload(uploadId) {
+      const entry = findEntry(uploadId);
+      if (!entry) {
+        return;
+      }
+      await queue.removeEntry(entry.id);
+      if (activeTransfer?.uploadId === uploadId) {
+        activeTransfer.abortController.abort();
+      }
+      const problem = { code: 'upload_cancelled', detail: `uploadId=${uploadId} was cancelled` };
+      removeWaiter(uploadId)?.reject(new AppError(problem));
+      await deviceFileStore.deleteFile(entry.payload.relativePath);
+    },
+
+    close() {
+      unsubscribe();
+      queue.stop();
+      activeTransfer?.abortController.abort();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+const EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,7}$/i;
+const TAKE_NAME_PATTERN = /^Take (\d{1,6})\b/;
+const KINDS_BY_MEDIA_TYPE = { audio: 'stem', video: 'roll', image: 'other' };
+
+/** Returns ".wav", or an empty string. */
+export function getExtension(fileName) {
+  return fileName.match(EXTENSION_PATTERN)?.[0] ?? '';
+}
+
+export function removeExtension(fileName) {
+  return fileName.replace(EXTENSION_PATTERN, '') || fileName;
+}
+
+/** Limits a name to `maxLength` code points, keeping its extension. */
+export function truncateFileName(fileName, maxLength) {
+  const extension = getExtension(fileName);
+  const characters = [...fileName.replace(EXTENSION_PATTERN, '')];
+  return characters.slice(0, maxLength - extension.length).join('') + extension;
+}
+
+export function getNextTakeName(existingNames) {
+  const takeNumbers = existingNames.map((name) => Number(name.match(TAKE_NAME_PATTERN)?.[1] ?? 0));
+  return `Take ${Math.max(0, ...takeNumbers) + 1}`;
+}
+
+/** Returns the `mediaType` and default `kind` of a file that the user picked. */
+export function classifyPickedFile({ name, mimeType }) {
+  const mediaType = mimeType?.split('/')[0];
+  if (KINDS_BY_MEDIA_TYPE[mediaType]) {
+    return { mediaType, kind: KINDS_BY_MEDIA_TYPE[mediaType] };
+  }
+  return { mediaType: 'other', kind: /\.(md|txt|fountain)$/i.test(name) ? 'draft' : 'other' };
+}
+
+/** Converts a drive file or a pending upload to what the player takes. */
+export function createFileTrack(file) {
+  const { id, name, versionId, streamPath, relativePath, peaks, durationMs } = file;
+  const title = removeExtension(name);
+  return { id, fileId: id, title, versionId, streamPath, relativePath, peaks, durationMs };
+}
