@@ -25,13 +25,6 @@ export function useFile(id, { enabled } = {}) {
   });
 }
 
-export function useUpdateFile() {
-  return useApiMutation(
-    (api, { id, ...body }) => api.patch('/files/{id}', { params: { path: { id } }, body }),
-    MUTATION_OPTIONS
-  );
-}
-
 export function useCopyFile() {
   return useApiMutation(
     (api, id) => api.post('/files/{id}/copies', { params: { path: { id } } }),

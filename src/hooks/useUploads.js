@@ -14,10 +14,10 @@ export function usePendingUploads() {
   );
 }
 
-/** Returns `files` below the pending new files for which `isInList(upload)` is true. */
+/** Returns `files` below the pending uploads for which `isInList(upload)` is true. */
 export function useFilesWithUploads(files = [], isInList) {
   const uploads = usePendingUploads().filter(
-    (upload) => !upload.fileId && isInList(upload) && !files.some((file) => file.id === upload.id)
+    (upload) => isInList(upload) && !files.some((file) => file.id === upload.id)
   );
   return [...uploads, ...files];
 }

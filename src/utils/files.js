@@ -38,3 +38,15 @@ export function createFileTrack(file) {
   const title = removeExtension(name);
   return { id, fileId: id, title, versionId, streamPath, relativePath, peaks, durationMs };
 }
+
+export function createVersionTrack({ id, name }, version) {
+  return createFileTrack({ ...version, id, name });
+}
+
+export function isFolder(driveItem) {
+  return 'folderCount' in driveItem;
+}
+
+export function canEdit({ permission }) {
+  return permission === 'edit' || permission === 'owner';
+}

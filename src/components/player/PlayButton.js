@@ -10,7 +10,7 @@ function Spinner({ color }) {
 }
 
 /** @param {import('../../services/audio/player').Track} props.track */
-export default function PlayButton({ track, size = 40 }) {
+export default function PlayButton({ track, name = track.title, size = 40 }) {
   const { player } = useMedia();
   const isPlaying = useTrackState(track, (state) => state.isPlaying);
   const isLoading = useTrackState(track, (state) => state.isLoading);
@@ -20,7 +20,7 @@ export default function PlayButton({ track, size = 40 }) {
       variant="inverted"
       size={size}
       icon={isPlaying ? activeIcon : Play}
-      label={`${isPlaying ? 'Pause' : 'Play'} ${track.title}`}
+      label={`${isPlaying ? 'Pause' : 'Play'} ${name}`}
       onPress={() => (isPlaying ? player.pause() : player.playTrack(track))}
     />
   );

@@ -46,7 +46,7 @@ function ActiveVideo({ request, onPositionChange, onError }) {
  *
  * @param {{ streamPath: string, previewPath?: string, aspectRatio?: number }} props.video
  */
-export default function VideoPlayer({ ref, video, title, onPositionChange }) {
+export default function VideoPlayer({ ref, video, title, startMs = 0, onPositionChange }) {
   const { getMediaUri, recorder } = useMedia();
   const { showError } = useToast();
   const [request, setRequest] = useState(null);
@@ -83,7 +83,7 @@ export default function VideoPlayer({ ref, video, title, onPositionChange }) {
             size={56}
             icon={Play}
             label={`Play ${title}`}
-            onPress={() => playFrom(0)}
+            onPress={() => playFrom(startMs)}
           />
         </>
       )}

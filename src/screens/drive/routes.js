@@ -1,1 +1,29 @@
-export default [];
+export default [
+  { name: 'File', path: 'files/:fileId', getComponent: () => require('./FileScreen').default },
+  {
+    name: 'FileVersions',
+    path: 'files/:fileId/versions',
+    getComponent: () => require('./FileVersionsScreen').default,
+  },
+  {
+    name: 'Folder',
+    path: 'folders/:folderId',
+    getComponent: () => require('./FolderScreen').default,
+  },
+  {
+    name: 'DriveSearch',
+    path: 'drive/search',
+    getComponent: () => require('./DriveSearchScreen').default,
+  },
+  {
+    name: 'SharedFiles',
+    path: 'drive/shared',
+    getComponent: () => require('./SharedFilesScreen').default,
+  },
+  {
+    name: 'OfflineFiles',
+    path: 'drive/offline',
+    getComponent: () => require('./OfflineFilesScreen').default,
+  },
+  { name: 'Storage', path: 'storage', getComponent: () => require('./StorageScreen').default },
+];

@@ -4,15 +4,25 @@ import { getExtension } from '../../utils/files';
 
 const STORAGE_PREFIX = 'offlineFile:';
 
+function sortByName(records) {
+  return records.sort((first, second) => first.file.name.localeCompare(second.file.name));
+}
+
 /** The drive files that the user keeps on the device, each as `{ file, relativePath }`. */
 export async function createOfflineFiles({ account, services, directoryPath }) {
   const { api, storage, changeStream } = account;
   const { apiUrl, deviceFileStore } = services;
   const storedRecords = await storage.readAll(STORAGE_PREFIX);
-  const store = createStore(() => ({ records: storedRecords }));
+  const store = createStore(() => ({ records: sortByName(storedRecords) }));
 
   const getRecords = () => store.getState().records;
   const findRecord = (fileId) => getRecords().find((record) => record.file.id === fileId);
+
+  async function saveRecord(record) {
+    await storage.write(STORAGE_PREFIX + record.file.id, record);
+    const otherRecords = getRecords().filter(({ file }) => file.id !== record.file.id);
+    store.setState({ records: sortByName([record, ...otherRecords]) });
+  }
 
   async function removeFile(fileId) {
     const record = findRecord(fileId);
@@ -35,18 +45,17 @@ export async function createOfflineFiles({ account, services, directoryPath }) {
     });
     if (findRecord(file.id)?.relativePath !== relativePath) {
       await removeFile(file.id);
-      const record = { file, relativePath, isOriginal };
-      await storage.write(STORAGE_PREFIX + file.id, record);
-      store.setState({ records: [record, ...getRecords()] });
     }
+    await saveRecord({ file, relativePath, isOriginal });
   }
 
-  /** Follows a new version, and drops a file that was deleted or is no longer shared. */
+  /** Follows a new name or version, and drops a file that was deleted or is no longer shared. */
   async function refreshFile({ id, versionId }) {
     try {
       const file = await api.get('/files/{id}/details', { params: { path: { id } } });
-      if (file.versionId !== versionId) {
-        await keepFile(file);
+      const record = findRecord(id);
+      if (record) {
+        await (file.versionId === versionId ? saveRecord({ ...record, file }) : keepFile(file));
       }
     } catch (error) {
       if (isAccessError(error)) {
@@ -55,13 +64,17 @@ export async function createOfflineFiles({ account, services, directoryPath }) {
     }
   }
 
+  const refreshFiles = () =>
+    Promise.allSettled(getRecords().map((record) => refreshFile(record.file)));
+
   return {
     store,
+    refreshFiles,
     keepFile,
     removeFile,
     findVersion: (versionId) => getRecords().find((record) => record.file.versionId === versionId),
     close: changeStream.subscribe({
-      onOpen: () => Promise.allSettled(getRecords().map((record) => refreshFile(record.file))),
+      onOpen: refreshFiles,
     }),
   };
 }

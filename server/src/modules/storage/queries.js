@@ -14,7 +14,7 @@ export function selectQuota(executor, userId) {
 export function selectUsageByKind(executor, userId) {
   return executor.queryRows(sql`
     SELECT kind, sum(charged_bytes) AS size_bytes, count(*) AS file_count
-    FROM files WHERE owner_id = ${userId} GROUP BY kind
+    FROM files WHERE owner_id = ${userId} GROUP BY kind ORDER BY size_bytes DESC
   `);
 }
 

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import IconButton from '../ui/IconButton';
+import FileRow from './FileRow';
+import UploadProblem from './UploadProblem';
+import UploadProgress from './UploadProgress';
+
+export default function UploadRow({ upload, onCancel }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <FileRow
+        file={upload}
+        {...(!upload.problem && { subtitle: null })}
+        action={
+          <IconButton
+            icon={X}
+            label={`Cancel upload of ${upload.name}`}
+            variant="plain"
+            size={36}
+            onPress={onCancel}
+          />
+        }
+        onPress={() => navigation.navigate('File', { fileId: upload.fileId ?? upload.id })}
+      >
+        {upload.problem ? null : <UploadProgress uploadId={upload.id} />}
+      </FileRow>
+      <UploadProblem upload={upload} />
+    </>
+  );
+}

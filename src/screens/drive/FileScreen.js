@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Link from 'lucide-react-native/icons/link';
+import DriveItemMenu from '../../components/drive/DriveItemMenu';
+import FileCommentComposer from '../../components/drive/FileCommentComposer';
+import FileCommentList from '../../components/drive/FileCommentList';
+import FilePreview from '../../components/drive/FilePreview';
+import ReviewLinksSheet from '../../components/drive/ReviewLinksSheet';
+import Header from '../../components/ui/Header';
+import IconButton from '../../components/ui/IconButton';
+import QueryView from '../../components/ui/QueryView';
+import Screen from '../../components/ui/Screen';
+import ScrollContent from '../../components/ui/ScrollContent';
+import Skeleton from '../../components/ui/Skeleton';
+import { useDriveFile } from '../../hooks/useDriveFile';
+import { useFilePlayback } from '../../hooks/useFilePlayback';
+import { useSheet } from '../../hooks/useSheet';
+
+function LoadedFile({ file, initialVersionId }) {
+  const navigation = useNavigation();
+  const playback = useFilePlayback(file, initialVersionId);
+  const menu = useSheet();
+  const linksSheet = useSheet();
+  const canComment = !file.isPending && file.permission !== 'view';
+
+  return (
+    <Screen
+      header={
+        <Header>
+          {file.permission === 'owner' ? (
+            <IconButton icon={Link} label="Review links" onPress={linksSheet.open} />
+          ) : null}
+          <IconButton icon={Ellipsis} label="File options" onPress={menu.open} />
+        </Header>
+      }
+      footer={
+        canComment ? (
+          <FileCommentComposer
+            fileId={file.id}
+            versionId={playback.version.versionId}
+            positionMs={playback.positionMs}
+          />
+        ) : null
+      }
+    >
+      {file.canSeeHistory ? (
+        <FileCommentList file={file} playback={playback} />
+      ) : (
+        <ScrollContent>
+          <FilePreview file={file} playback={playback} />
+        </ScrollContent>
+      )}
+      <ReviewLinksSheet {...linksSheet.props} file={file} />
+      <DriveItemMenu {...menu.props} item={file} onDeleted={() => navigation.goBack()} />
+    </Screen>
+  );
+}
+
+export default function FileScreen({ route }) {
+  const { fileId, versionId } = route.params;
+  const fileQuery = useDriveFile(fileId);
+  if (fileQuery.data) {
+    return (
+      <LoadedFile
+        key={`${fileId}:${versionId}`}
+        file={fileQuery.data}
+        initialVersionId={versionId}
+      />
+    );
+  }
+  return (
+    <Screen header={<Header />}>
+      <ScrollContent>
+        <QueryView query={fileQuery} skeleton={<Skeleton cardHeights={[96, 200]} rowCount={2} />} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useStore } from 'zustand';
+import DriveItemMenu from '../../components/drive/DriveItemMenu';
+import DriveItemRow from '../../components/drive/DriveItemRow';
+import MiniPlayer from '../../components/player/MiniPlayer';
+import EmptyState from '../../components/ui/EmptyState';
+import Header from '../../components/ui/Header';
+import PagedList from '../../components/ui/PagedList';
+import Screen from '../../components/ui/Screen';
+import { useMedia } from '../../contexts/MediaProviders';
+import { useSheet } from '../../hooks/useSheet';
+
+export default function OfflineFilesScreen() {
+  const { offlineFiles } = useMedia();
+  const records = useStore(offlineFiles.store, (state) => state.records);
+  const menu = useSheet();
+  return (
+    <Screen header={<Header title="Kept offline" />}>
+      <PagedList
+        query={{ data: records.map((record) => record.file), refetch: offlineFiles.refreshFiles }}
+        renderItem={(file) => <DriveItemRow item={file} onOpenMenu={() => menu.openWith(file)} />}
+        emptyState={
+          <EmptyState
+            icon={Smartphone}
+            title="Nothing kept yet"
+            message="Choose “Keep offline” in a file’s menu to play it with no connection."
+          />
+        }
+      />
+      {menu.value ? <DriveItemMenu {...menu.props} item={menu.value} /> : null}
+      <MiniPlayer />
+    </Screen>
+  );
+}
