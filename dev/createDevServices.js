@@ -2,10 +2,12 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { createDevMediaServices } from './createDevMediaServices';
+import { createTestBilling } from './createTestBilling';
 import DemoAccountPicker from './DemoAccountPicker';
 import { browserTokenStore } from './preview/browserTokenStore';
 import PlainTextInput from './preview/PlainTextInput';
 import { createScriptedPushGateway } from './scriptedPushGateway';
+import { requestPaymentOutcome } from './TestPaymentSheet';
 
 const IS_PREVIEW = Platform.OS === 'web';
 
@@ -18,7 +20,7 @@ function getDevApiUrl() {
 
 /** The production services, with a stand-in for whatever this host or a missing vendor lacks. */
 export function createDevServices() {
-  return {
+  const services = {
     ...createDeviceServices({ apiUrl: getDevApiUrl() }),
     ...createDevMediaServices({ isPreview: IS_PREVIEW }),
     ...(IS_PREVIEW && {
@@ -29,4 +31,5 @@ export function createDevServices() {
     pushGateway: createScriptedPushGateway(),
     SignInFooter: DemoAccountPicker,
   };
+  return { ...services, billing: createTestBilling(services, requestPaymentOutcome) };
 }

@@ -1,7 +1,13 @@
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { createDevServices } from './createDevServices';
+import TestPaymentSheet from './TestPaymentSheet';
 
 const services = createDevServices();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <TestPaymentSheet services={services} />
+  </>
+));

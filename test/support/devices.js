@@ -4,6 +4,7 @@ import App from '../../App';
 import NativeRichTextInput from '../../src/services/device/NativeRichTextInput';
 import { inactivePushGateway } from '../../src/services/device/pushGateway';
 import { createTestMediaServices } from './createTestMediaServices';
+import { createFakeBilling } from './fakeBilling';
 import { createFakeNetwork } from './fakeNetwork';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
@@ -25,7 +26,7 @@ function createMemoryTokenStore(initialCredentials) {
 /** A phone whose storage outlives a launch. It is signed in as `user`, when one is given. */
 export function createDevice(user, serviceOverrides) {
   const network = createFakeNetwork();
-  const services = {
+  const baseServices = {
     apiUrl: process.env.TEST_API_URL,
     appUrlPrefix: APP_URL_PREFIX,
     deviceName: 'Test phone',
@@ -34,11 +35,11 @@ export function createDevice(user, serviceOverrides) {
     keyValueStore: createMemoryKeyValueStore(),
     tokenStore: createMemoryTokenStore(user?.credentials ?? null),
     pushGateway: inactivePushGateway,
-    billing: null,
     RichTextInput: NativeRichTextInput,
     ...createTestMediaServices(network),
     ...serviceOverrides,
   };
+  const services = { billing: createFakeBilling(baseServices), ...baseServices };
 
   return {
     services,

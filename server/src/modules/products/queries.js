@@ -83,8 +83,10 @@ export async function selectBlocks(executor, productId) {
 export function selectFigures(executor, productId) {
   return executor.queryRow(sql`
     SELECT coalesce(sum(amount_minor), 0) AS revenue_minor,
-      coalesce(sum((SELECT count(checked_in_at) FROM tickets WHERE order_id = orders.id)), 0)
-        AS checked_in_count
+      (
+        SELECT count(*) FROM tickets JOIN orders ON orders.id = order_id
+        WHERE tickets.product_id = ${productId} AND checked_in_at IS NOT NULL AND status = 'paid'
+      ) AS checked_in_count
     FROM orders WHERE product_id = ${productId} AND status = 'paid'
   `);
 }

@@ -17,10 +17,18 @@ export function selectTicket(executor, ticketId) {
   return executor.queryRow(sql`${SELECT_TICKETS} WHERE tickets.id = ${ticketId}`);
 }
 
-export function selectTickets(executor, { productId, query = '', cursor, limit }) {
+/** The first condition lets the search index of `users` narrow a large event down. */
+function buildNameCondition(query) {
+  return sql`
+    ${buildContainsCondition("handle || ' ' || display_name", query)}
+    AND ${buildContainsCondition('display_name', query)}
+  `;
+}
+
+export function selectTickets(executor, { productId, query, cursor, limit }) {
   const statement = sql`
     ${SELECT_TICKETS}
-    WHERE tickets.product_id = ${productId} AND ${buildContainsCondition('display_name', query)}
+    WHERE tickets.product_id = ${productId} AND ${query ? buildNameCondition(query) : sql`TRUE`}
   `;
   const options = { sortColumn: 'created_at', isAscending: true, cursor, limit };
   return queryList(executor, statement, options);

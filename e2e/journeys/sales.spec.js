@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+import { createLaunch } from '../../test/support/sales';
+import { openApp, test } from '../support/preview';
+import { findAccessibilityViolations } from '../support/publicPages';
+import { signUpOnWeb } from '../support/webSignIn';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function payOnWeb(page) {
+  await pressButton(page, 'Pay €10.00');
+  await pressButton(page, 'Pay');
+  await page.getByText('Thank you. It’s yours.').waitFor();
+}
+
+test('a ticket bought through the web checkout is in the library and the wallet', async ({
+  page,
+}) => {
+  const { seller, product } = await createLaunch();
+  await page.goto(product.publicUrl);
+
+  await pressButton(page, 'Get ticket');
+  await signUpOnWeb(page, 'Rui Costa');
+  await payOnWeb(page);
+
+  await page.getByRole('link', { name: 'Your library' }).click();
+  await expect(page.getByRole('link', { name: product.title })).toBeVisible();
+  await openApp(page, seller, '/get-paid');
+  await expect(page.getByText('+€10.00')).toBeVisible();
+});
+
+test('a Camp goes from a template through a web application and payment to check-in', async ({
+  page,
+}) => {
+  const { seller, product } = await createLaunch({ type: 'camp', seats: 3 });
+  const template = await seller.post('/camp-templates', { productId: product.id, name: 'Weekend' });
+  const fields = { ...template.fields, type: 'camp', date: product.date, status: 'live' };
+  const camp = await seller.post('/products', { ...fields, templateId: template.id });
+
+  await page.goto(camp.publicUrl);
+  await pressButton(page, 'Apply');
+  await signUpOnWeb(page, 'Rui Costa');
+  await page.getByLabel('About you and your work').fill('I write toplines.');
+  await pressButton(page, 'Send application');
+  await page.getByText('Application sent').waitFor();
+
+  await openApp(page, seller, `/launches/${camp.id}/applications`);
+  await pressButton(page, 'Accept Rui Costa');
+  await page.getByText('2 seats left').waitFor();
+
+  await page.goto(camp.publicUrl);
+  await pressButton(page, 'Pay for my seat');
+  await payOnWeb(page);
+
+  await openApp(page, seller, `/launches/${camp.id}/check-in`);
+  await pressButton(page, 'Check in: Rui Costa');
+  await expect(page.getByText('1 of 1 in')).toBeVisible();
+});
+
+test('a launch page has no serious accessibility finding', async ({ page }) => {
+  await page.goto(`${process.env.TEST_API_URL}/@mira/release-show`);
+  await page.getByRole('heading', { name: 'Line-up' }).waitFor();
+
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});

@@ -1,0 +1,125 @@
+import { createLaunch, createSale } from '../../test/support/sales';
+import { openApp, openWebPage, test } from '../support/preview';
+import {
+  captureScreen,
+  captureScreenStates,
+  captureWebPage,
+  signInDemoUser,
+} from '../support/screenshots';
+import { signUpOnWeb } from '../support/webSignIn';
+
+function createPathFinder(listPath, type, buildPath) {
+  return async (user) =>
+    buildPath((await user.get(listPath)).items.find((item) => item.type === type).id);
+}
+
+const findLaunchPath = (type, suffix = '') =>
+  createPathFinder('/products', type, (id) => `/launches/${id}${suffix}`);
+const findPurchasePath = (type) => createPathFinder('/library', type, (id) => `/library/${id}`);
+
+/** Captures what shows after pressing each of `buttonNames` in turn. */
+function captureView(name, path, { buttonNames = [], handle = 'mira' } = {}) {
+  test(`${name} view`, async ({ page }) => {
+    const user = await signInDemoUser(handle);
+    await openApp(page, user, typeof path === 'string' ? path : await path(user));
+    await page.getByRole('button').first().waitFor();
+    for (const buttonName of buttonNames) {
+      await page.getByRole('button', { name: buttonName }).last().click();
+      await page.getByRole('dialog').last().waitFor();
+    }
+    await captureScreen(page, name);
+  });
+}
+
+captureScreenStates('get-paid', '/get-paid');
+captureScreenStates('wallet', '/wallet');
+captureScreenStates('payout', '/wallet/payout');
+captureScreenStates('packs-storage', '/packs/storage');
+captureScreenStates('new-launch', '/new-launch?type=ticket');
+captureScreenStates('event-manager', '/launches');
+captureScreenStates('camp-templates', '/launches?segment=templates');
+captureScreenStates('check-in-events', '/check-in');
+captureScreenStates('library', '/make?segment=library');
+captureScreenStates('launch', findLaunchPath('ticket'));
+captureScreenStates('launch-details', findLaunchPath('camp', '/details'));
+captureScreenStates('launch-page-editor', findLaunchPath('ticket', '/page'));
+captureScreenStates('launch-sales', findLaunchPath('ticket', '/sales'));
+captureScreenStates('attendees', findLaunchPath('ticket', '/attendees'));
+captureScreenStates('check-in', findLaunchPath('ticket', '/check-in'));
+captureScreenStates('applications', findLaunchPath('camp', '/applications'));
+captureScreenStates('library-ticket', findPurchasePath('ticket'));
+captureScreenStates('product', async () => '/studios/mira/release-show', { handle: 'lea' });
+
+captureView('launch-types', '/new-launch');
+captureView('packs-credits', '/packs/credits');
+captureView('launch-preorder', findLaunchPath('preorder'));
+captureView(
+  'launch-published',
+  createPathFinder('/products', 'ticket', (id) => `/launches?publishedProductId=${id}`)
+);
+captureView('library-preorder', findPurchasePath('preorder'));
+captureView('library-locked', findPurchasePath('preorder'), { handle: 'noor' });
+captureView('library-service', findPurchasePath('service'));
+captureView('product-preorder', '/studios/mira/last-tram-ep', { handle: 'lea' });
+captureView('product-apply', '/studios/mira/topline-camp', {
+  handle: 'lea',
+  buttonNames: ['Apply'],
+});
+captureView('test-payment', '/packs/credits', { handle: 'tomas', buttonNames: ['Buy 100'] });
+captureView('launch-menu', findLaunchPath('camp'), { buttonNames: ['Launch options'] });
+captureView('launch-message', findLaunchPath('camp'), { buttonNames: ['Message everyone'] });
+captureView('launch-add-block', findLaunchPath('camp', '/page'), { buttonNames: ['Add a block'] });
+captureView('launch-edit-block', findLaunchPath('ticket', '/page'), { buttonNames: [/^Line-up/] });
+captureView('attendees-guest', findLaunchPath('ticket', '/attendees'), {
+  buttonNames: ['Add a guest'],
+});
+captureView('refund', findLaunchPath('preorder', '/sales'), { buttonNames: ['Refund'] });
+captureView('payout-account', '/wallet/payout', { buttonNames: ['Change'] });
+
+test('check-in result view', async ({ page }) => {
+  const { seller, product } = await createSale();
+  await openApp(page, seller, `/launches/${product.id}/check-in`);
+  await page.getByRole('button', { name: 'Check in:' }).click();
+  await page.getByText('1 of 1 in').waitFor();
+  await captureScreen(page, 'check-in-result');
+});
+
+test('web launch pages', async ({ page }) => {
+  await openWebPage(page, '/@mira/release-show');
+  await captureWebPage(page, 'launch');
+  await openWebPage(page, '/@mira/last-tram-ep');
+  await captureWebPage(page, 'launch-preorder');
+  await page.goto((await createSale({ seats: 1 })).product.publicUrl);
+  await captureWebPage(page, 'launch-sold-out');
+});
+
+test('web checkout and library', async ({ page }) => {
+  const pressButton = (name) => page.getByRole('button', { name }).click();
+  await page.goto((await createLaunch({ venue: 'Roof of Block C' })).product.publicUrl);
+  await pressButton('More tickets');
+  await pressButton('Get ticket');
+  await signUpOnWeb(page, 'Rui Costa');
+  await page.getByText('Sold by').waitFor();
+  await captureWebPage(page, 'checkout');
+
+  await pressButton('Pay €20.00');
+  await pressButton('Fail');
+  await page.getByText('Not paid yet').waitFor();
+  await captureWebPage(page, 'order-unpaid');
+
+  await page.getByRole('link', { name: 'Pay €20.00' }).click();
+  await pressButton('Pay');
+  await page.getByText('Ticket 1 of 2').waitFor();
+  await captureWebPage(page, 'library-ticket');
+
+  await openWebPage(page, '/web/checkout/aiko/piano-sketches');
+  await pressButton('Pay €6.00');
+  await pressButton(/^Pay$/);
+  await page.getByText('Thank you').waitFor();
+  await captureWebPage(page, 'library-preorder');
+
+  await openWebPage(page, '/web/library');
+  await captureWebPage(page, 'library');
+  await openWebPage(page, '/web/apply/mira/topline-camp');
+  await captureWebPage(page, 'apply');
+});

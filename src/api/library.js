@@ -1,0 +1,24 @@
+import { useAccount } from '../contexts/AccountContext';
+import { useApiList, useApiQuery } from './requests';
+
+const LIST_QUERY_KEY = ['library', 'list'];
+
+export function useLibraryItems() {
+  return useApiList({ queryKey: LIST_QUERY_KEY, path: '/library' });
+}
+
+/** Starts from the cached list, so a ticket that was never opened still shows offline. */
+export function useLibraryItem(id) {
+  const { queryClient } = useAccount();
+  return useApiQuery({
+    queryKey: ['library', id],
+    path: '/library/{id}',
+    params: { path: { id } },
+    initialData: () =>
+      queryClient
+        .getQueryData(LIST_QUERY_KEY)
+        ?.pages.flatMap((page) => page.items)
+        .find((item) => item.productId === id),
+    initialDataUpdatedAt: 0,
+  });
+}

@@ -1,0 +1,17 @@
+import { PRODUCT_TYPES } from '../../constants/productTypes';
+import { formatMoney } from '../../utils/money';
+import Artwork from '../ui/Artwork';
+import Row from '../ui/Row';
+
+/** A Row with a product's cover. Without a `subtitle` it shows the type and the price. */
+export default function ProductRow({ product, subtitle, ...rowProps }) {
+  const { id, coverPath, title, type, priceMinor, currency } = product;
+  return (
+    <Row
+      leading={<Artwork id={id} imagePath={coverPath} size={48} />}
+      title={title}
+      subtitle={subtitle ?? `${PRODUCT_TYPES[type].label} · ${formatMoney(priceMinor, currency)}`}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useSetPayoutAccount } from '../../api/wallet';
+import { requireText, useApiForm } from '../../hooks/useApiForm';
+import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
+import FormTextField from '../ui/FormTextField';
+import Sheet from '../ui/Sheet';
+
+function PayoutAccountForm({ onClose }) {
+  const setPayoutAccount = useSetPayoutAccount();
+  const form = useApiForm({
+    defaultValues: { holderName: '', accountNumber: '' },
+    fieldsByErrorCode: { invalid_account_number: 'accountNumber' },
+    async onSubmit(account) {
+      await setPayoutAccount.mutateAsync(account);
+      onClose();
+    },
+  });
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="holderName"
+        label="Account holder"
+        icon={UserRound}
+        rules={requireText('Enter the name on the account.')}
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('accountNumber')}
+      />
+      <FormTextField
+        control={form.control}
+        name="accountNumber"
+        label="IBAN"
+        icon={Landmark}
+        rules={requireText('Enter the IBAN.')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <ErrorText message={form.errorMessage} />
+      <Button
+        label="Save account"
+        requiresConnection
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+export default function PayoutAccountSheet(sheetProps) {
+  return (
+    <Sheet title="Payout account" {...sheetProps}>
+      <PayoutAccountForm onClose={sheetProps.onClose} />
+    </Sheet>
+  );
+}

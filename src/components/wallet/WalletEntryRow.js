@@ -1,0 +1,41 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { PRODUCT_TYPES } from '../../constants/productTypes';
+import { COLORS } from '../../constants/theme';
+import { formatMoney } from '../../utils/money';
+import { getFirstName } from '../../utils/text';
+import AppText from '../ui/AppText';
+import Row from '../ui/Row';
+
+const TRANSFER_NOTES = { pending: 'On its way', failed: 'Failed' };
+
+function describeEntry({ type, amountMinor, title, quantity, productType, transferStatus }) {
+  const note = TRANSFER_NOTES[transferStatus];
+  if (type === 'payout') {
+    return amountMinor < 0
+      ? { icon: Landmark, tint: COLORS.textMuted, title: 'Payout', note }
+      : { icon: Landmark, tint: COLORS.highlight, title: 'Payout returned' };
+  }
+  const itemTitle = quantity > 1 ? `${title} × ${quantity}` : title;
+  return type === 'refund'
+    ? { icon: Undo2, tint: COLORS.danger, title: `Refund: ${itemTitle}`, note }
+    : { icon: PRODUCT_TYPES[productType].icon, tint: COLORS.success, title: itemTitle };
+}
+
+export default function WalletEntryRow({ entry, timeText, onPress }) {
+  const { amountMinor, currency, buyer } = entry;
+  const { note, ...rowProps } = describeEntry(entry);
+  const isCredit = amountMinor > 0;
+  return (
+    <Row
+      {...rowProps}
+      subtitle={[buyer && getFirstName(buyer), timeText, note].filter(Boolean).join(' · ')}
+      trailing={
+        <AppText variant="bodyStrong" color={isCredit ? COLORS.success : COLORS.text} isTabular>
+          {(isCredit ? '+' : '') + formatMoney(amountMinor, currency)}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}

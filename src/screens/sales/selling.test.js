@@ -1,0 +1,124 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Linking } from 'react-native';
+import { launchApp } from '../../../test/support/devices';
+import { pressButton, typeText } from '../../../test/support/interactions';
+import { pickLaunchDay } from '../../../test/support/launchForms';
+import { createLaunch, createSale } from '../../../test/support/sales';
+import { anonymous, createUser } from '../../../test/support/serverApi';
+
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+
+async function openCheckIn(cameraStatus) {
+  const permission = { status: cameraStatus, granted: cameraStatus === 'granted' };
+  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn(), jest.fn()]);
+  const { seller, buyer, product } = await createSale();
+  const { tickets } = await buyer.get(`/library/${product.id}`);
+  await launchApp(seller, `/launches/${product.id}/check-in`);
+  return { seller, product, code: tickets[0].id };
+}
+
+async function scanCode(data) {
+  await fireEventAsync(await screen.findByLabelText('Ticket scanner'), 'barcodeScanned', { data });
+}
+
+describe('launching', () => {
+  test('asks about an ambiguous price', async () => {
+    await launchApp(await createUser(), '/new-launch?type=service&title=Mixing');
+
+    await typeText('Price', '1.200');
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Do you mean 1200 or 1.20?')).toBeVisible();
+  });
+
+  test('starts a Camp with the price and title of a template', async () => {
+    const { seller, product } = await createLaunch({ type: 'camp', priceMinor: 25_000 });
+    await seller.post('/camp-templates', { productId: product.id, name: 'Weekend' });
+    await launchApp(seller, '/launches?segment=templates');
+
+    await pressButton('Start a Camp from Weekend');
+    await pickLaunchDay('First day');
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Camp · €250.00')).toBeVisible();
+  });
+
+  test('saves the order of the blocks', async () => {
+    const blocks = ['Story', 'Venue'].map((title) => ({ id: title, type: 'text', title }));
+    const { seller, product } = await createLaunch({ blocks });
+    await launchApp(seller, `/launches/${product.id}/page`);
+    const block = await screen.findByRole('button', { name: /^Venue/ });
+
+    await fireEventAsync(block, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    await pressButton('Save');
+
+    await screen.findByText('Earned');
+    const savedProduct = await seller.get(`/products/${product.id}`);
+    expect(savedProduct.blocks).toMatchObject([{ id: 'Venue' }, { id: 'Story' }]);
+  });
+
+  test('names the refunds before an event is cancelled', async () => {
+    const { seller, product } = await createSale();
+    await launchApp(seller, `/launches/${product.id}`);
+
+    await pressButton('Launch options');
+    await pressButton('Cancel and refund everyone');
+
+    expect(await screen.findByText(/€10.00 goes back to them/)).toBeVisible();
+  });
+});
+
+test('pays out once the account is added and verified', async () => {
+  const { seller } = await createSale();
+  await launchApp(seller, '/wallet/payout');
+  await pressButton('Add an account');
+  await typeText('Account holder', seller.handle);
+  await typeText('IBAN', 'de89 3704 0044 0532 0130 00');
+  await pressButton('Save account');
+  await pressButton('Enter the code');
+  const { items } = await anonymous.get('/dev/bank');
+  await typeText('Code', items.find(({ holderName }) => holderName === seller.handle).code);
+  await pressButton('Verify');
+
+  await pressButton('Send to my bank');
+
+  expect(await screen.findByText('€10.00 is on its way to your bank')).toBeVisible();
+});
+
+describe('check-in', () => {
+  test('admits a code that stays in view of the camera once', async () => {
+    const { code } = await openCheckIn('granted');
+
+    await scanCode(code);
+    await scanCode(code);
+
+    expect(await screen.findByText('Checked in')).toBeVisible();
+  });
+
+  test('says when a ticket was used', async () => {
+    const { seller, product, code } = await openCheckIn('granted');
+    await seller.post(`/products/${product.id}/check-ins`, { code });
+
+    await scanCode(code);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Already checked in.*\d\d:\d\d/);
+  });
+
+  test('checks in by name when the camera is denied', async () => {
+    await openCheckIn('denied');
+
+    await typeText('Search by name', 'okafor');
+    await pressButton('Check in: Ben Okafor');
+
+    expect(await screen.findByText('Checked in')).toBeVisible();
+  });
+
+  test('links to Settings when the camera is denied', async () => {
+    await openCheckIn('denied');
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,38 @@
+import { PRODUCT_TYPES } from '../constants/productTypes';
+import { parseDate } from './dates';
+
+export function getDeviceTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Returns "Berlin time" for Europe/Berlin. */
+export function formatTimeZone(timeZone) {
+  return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
+}
+
+// A launch is shown in its own time zone, wherever the phone is.
+function formatInLaunchZone({ date, timeZone }, options) {
+  return new Intl.DateTimeFormat('en-GB', { ...options, timeZone }).format(parseDate(date));
+}
+
+function formatLaunchDay(product, options) {
+  const isThisYear = parseDate(product.date).getFullYear() === new Date().getFullYear();
+  const year = isThisYear ? undefined : 'numeric';
+  const day = formatInLaunchZone(product, { ...options, day: 'numeric', year });
+  return PRODUCT_TYPES[product.type].datePrefix + day;
+}
+
+/** Returns "6 Feb" or "Out 6 Feb". */
+export function formatShortLaunchDay(product) {
+  return formatLaunchDay(product, { month: 'short' });
+}
+
+export function formatLongLaunchDay(product) {
+  return formatLaunchDay(product, { weekday: 'long', month: 'long' });
+}
+
+/** Returns "20:00, Berlin time". */
+export function formatLaunchTime(product) {
+  const time = formatInLaunchZone(product, { hour: '2-digit', minute: '2-digit' });
+  return `${time}, ${formatTimeZone(product.timeZone)}`;
+}

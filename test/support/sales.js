@@ -1,0 +1,31 @@
+import { anonymous, createUser } from './serverApi';
+
+const LEAD_TIME_MS = 30 * 86_400_000;
+
+/** Returns a new seller, their live product, its app path and a second account. */
+export async function createLaunch(overrides) {
+  const [seller, buyer] = await Promise.all([
+    createUser({ displayName: 'Ines Duarte' }),
+    createUser({ displayName: 'Ben Okafor' }),
+  ]);
+  const product = await seller.post('/products', {
+    type: 'ticket',
+    title: 'Rooftop show',
+    priceMinor: 1000,
+    date: new Date(Date.now() + LEAD_TIME_MS),
+    status: 'live',
+    ...overrides,
+  });
+  return { seller, buyer, product, pagePath: `/studios/${seller.handle}/${product.slug}` };
+}
+
+export async function buyProduct(buyer, product) {
+  const order = await buyer.post('/orders', { productId: product.id });
+  const { paymentRef } = await anonymous.post('/dev/payments', { orderId: order.id });
+  return buyer.post(`/orders/${order.id}/confirm`, { paymentRef });
+}
+
+export async function createSale(overrides) {
+  const launch = await createLaunch(overrides);
+  return { ...launch, order: await buyProduct(launch.buyer, launch.product) };
+}
