@@ -64,6 +64,8 @@ components:
       $ref: modules/auth.yaml#/schemas/SignIn
     AuthToken:
       $ref: modules/auth.yaml#/schemas/AuthToken
+    CalendarItem:
+      $ref: modules/calendar.yaml#/schemas/CalendarItem
     ApplicationStatus:
       $ref: modules/camps.yaml#/schemas/ApplicationStatus
     Application:
@@ -190,6 +192,30 @@ components:
       $ref: modules/products.yaml#/schemas/ManagedProduct
     ReviewLink:
       $ref: modules/reviewLinks.yaml#/schemas/ReviewLink
+    Room:
+      $ref: modules/rooms.yaml#/schemas/Room
+    RoomBooking:
+      $ref: modules/rooms.yaml#/schemas/RoomBooking
+    SessionInvitee:
+      $ref: modules/sessionMembers.yaml#/schemas/SessionInvitee
+    SessionMember:
+      $ref: modules/sessionMembers.yaml#/schemas/SessionMember
+    SessionTemplateSummary:
+      $ref: modules/sessionTemplates.yaml#/schemas/SessionTemplateSummary
+    SessionTemplate:
+      $ref: modules/sessionTemplates.yaml#/schemas/SessionTemplate
+    SessionRole:
+      $ref: modules/sessionTemplates.yaml#/schemas/SessionRole
+    SessionStatus:
+      $ref: modules/sessions.yaml#/schemas/SessionStatus
+    SessionInstant:
+      $ref: modules/sessions.yaml#/schemas/SessionInstant
+    SessionRoomName:
+      $ref: modules/sessions.yaml#/schemas/SessionRoomName
+    Session:
+      $ref: modules/sessions.yaml#/schemas/Session
+    SessionPage:
+      $ref: modules/sessions.yaml#/schemas/SessionPage
     ShareResourceType:
       $ref: modules/shares.yaml#/schemas/ShareResourceType
     SharePermission:
@@ -226,6 +252,10 @@ paths:
     $ref: modules/avatars.yaml#/paths/~1me~1avatar
   /avatars/{id}:
     $ref: modules/avatars.yaml#/paths/~1avatars~1{id}
+  /calendar:
+    $ref: modules/calendar.yaml#/paths/~1calendar
+  /calendar/feed:
+    $ref: modules/calendar.yaml#/paths/~1calendar~1feed
   /products/{id}/applications:
     $ref: modules/camps.yaml#/paths/~1products~1{id}~1applications
   /applications:
@@ -344,6 +374,40 @@ paths:
     $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links
   /files/{id}/review-links/{linkId}:
     $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links~1{linkId}
+  /rooms:
+    $ref: modules/rooms.yaml#/paths/~1rooms
+  /rooms/{id}:
+    $ref: modules/rooms.yaml#/paths/~1rooms~1{id}
+  /room-bookings:
+    $ref: modules/rooms.yaml#/paths/~1room-bookings
+  /sessions/{id}/members:
+    $ref: modules/sessionMembers.yaml#/paths/~1sessions~1{id}~1members
+  /sessions/{id}/members/{userId}:
+    $ref: modules/sessionMembers.yaml#/paths/~1sessions~1{id}~1members~1{userId}
+  /sessions/{id}/response:
+    $ref: modules/sessionMembers.yaml#/paths/~1sessions~1{id}~1response
+  /session-templates:
+    $ref: modules/sessionTemplates.yaml#/paths/~1session-templates
+  /session-roles:
+    $ref: modules/sessionTemplates.yaml#/paths/~1session-roles
+  /time:
+    $ref: modules/sessions.yaml#/paths/~1time
+  /sessions:
+    $ref: modules/sessions.yaml#/paths/~1sessions
+  /sessions/{id}:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}
+  /sessions/{id}/start:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1start
+  /sessions/{id}/extend:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1extend
+  /sessions/{id}/end:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1end
+  /sessions/{id}/cancel:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1cancel
+  /sessions/{id}/pages:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1pages
+  /sessions/{id}/pages/{pageId}:
+    $ref: modules/sessions.yaml#/paths/~1sessions~1{id}~1pages~1{pageId}
   /shares:
     $ref: modules/shares.yaml#/paths/~1shares
   /shares/{id}:

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { buildReadablePageIds } from '../../src/access/pages.js';
-import { createPage as createServerPage } from '../../src/modules/pages/service.js';
 import { openChangeStream } from '../support/eventStreams.js';
 import { createCollaborator, createPage, readPage, savePage } from '../support/pages.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createMember, createSession } from '../support/sessions.js';
 
 const server = setUpTestServer();
 
@@ -65,26 +64,12 @@ test('shows a reader the owner’s folds, except where they chose otherwise', as
 
 describe('pages of a session', () => {
   async function createSessionPages({ canEditPlan = false } = {}) {
-    const { database, clock } = server.context;
-    const [owner, member] = [await server.createUser(), await server.createUser()];
+    const owner = await server.createUser();
+    const session = await createSession(owner);
+    const member = await createMember(server, owner, { session, role: 'Guest', canEditPlan });
     const pageId = await createPage(owner);
-    const planId = await createServerPage(database, {
-      userId: owner.id,
-      content: { title: 'Plan' },
-      isSessionPlan: true,
-      savedAt: clock.getCurrentTime(),
-    });
-    await database.execute(sql`
-      WITH session AS (
-        INSERT INTO sessions (owner_id, name, plan_page_id)
-        VALUES (${owner.id}, 'Vocals', ${planId}) RETURNING id
-      ), attachment AS (
-        INSERT INTO session_pages (session_id, page_id) SELECT id, ${pageId} FROM session
-      )
-      INSERT INTO session_members (session_id, user_id, role, can_see_files, can_edit_plan)
-      SELECT id, ${member.id}, 'Guest', false, ${canEditPlan} FROM session
-    `);
-    return { owner, member, pageId, planId };
+    await owner.put(`${session.path}/pages/${pageId}`).expect(204);
+    return { owner, member, pageId, planId: session.planPageId };
   }
 
   test.each([

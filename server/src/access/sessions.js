@@ -1,0 +1,67 @@
+import sql from 'sql-template-tag';
+import { assertPagePermission } from './pages.js';
+import { assertPermission } from './permissions.js';
+
+/** Builds a parenthesized SELECT of the ids of every session that the user can read. */
+export function buildReadableSessionIds(userId) {
+  return sql`(SELECT session_id AS id FROM session_participants WHERE user_id = ${userId})`;
+}
+
+/**
+ * Builds a FROM item named `sessions` with the rows that the user can read. With the filter outside
+ * the union, conditions on the user's own sessions use the indexes that start with owner_id.
+ */
+export function buildReadableSessions(userId) {
+  return sql`(
+    SELECT * FROM (
+      SELECT owner_id AS reader_id, * FROM sessions
+      UNION ALL
+      SELECT ${userId}::uuid, * FROM sessions WHERE id = ANY(ARRAY(
+        SELECT session_id FROM session_participants WHERE user_id = ${userId} AND NOT is_owner
+      ))
+    ) AS candidates
+    WHERE reader_id = ${userId}
+  ) AS sessions`;
+}
+
+/** Builds the user's permission, or null, on the `sessions` row in scope. `edit` is for the plan. */
+export function buildSessionPermission(userId) {
+  return sql`(
+    SELECT CASE WHEN is_owner THEN 'owner' WHEN can_edit_plan THEN 'edit' ELSE 'view' END
+    FROM session_participants WHERE session_id = sessions.id AND user_id = ${userId}
+  )`;
+}
+
+/** Returns the session's `ownerId` and the user's `permission`. */
+export async function assertSessionPermission(executor, { userId, sessionId, permission }) {
+  const session = await executor.queryRow(sql`
+    SELECT owner_id, ${buildSessionPermission(userId)} AS permission
+    FROM sessions WHERE id = ${sessionId}
+  `);
+  return assertPermission(session, permission, `sessionId=${sessionId}`);
+}
+
+/** Attaching lets the members read a page, so only its owner may do it. Returns the page. */
+export async function assertCanAttachPage(executor, { userId, sessionId, pageId }) {
+  await assertSessionPermission(executor, { userId, sessionId, permission: 'edit' });
+  return assertPagePermission(executor, { userId, pageId, permission: 'owner' });
+}
+
+/** A page is detached by the session's owner or by its own. */
+export async function assertCanDetachPage(executor, { userId, sessionId, pageId }) {
+  const session = await assertSessionPermission(executor, {
+    userId,
+    sessionId,
+    permission: 'view',
+  });
+  if (session.permission !== 'owner') {
+    await assertPagePermission(executor, { userId, pageId, permission: 'owner' });
+  }
+}
+
+export async function listParticipantIds(executor, sessionId) {
+  const rows = await executor.queryRows(sql`
+    SELECT user_id FROM session_participants WHERE session_id = ${sessionId}
+  `);
+  return rows.map((row) => row.userId);
+}

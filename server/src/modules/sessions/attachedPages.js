@@ -1,0 +1,40 @@
+import {
+  assertCanAttachPage,
+  assertCanDetachPage,
+  assertSessionPermission,
+  listParticipantIds,
+} from '../../access/sessions.js';
+import { ConflictError } from '../../http/errors.js';
+import { publishAccessChange, runSessionChange } from './changes.js';
+import * as queries from './pageQueries.js';
+
+function runAttachmentChange(database, { userId, sessionId, pageId }, applyChange) {
+  const access = { userId, sessionId, permission: 'view' };
+  return runSessionChange(database, access, async (transaction) => {
+    await applyChange(transaction);
+    const userIds = await listParticipantIds(transaction, sessionId);
+    publishAccessChange(transaction, { userIds, pageId });
+  });
+}
+
+export async function listAttachedPages({ database }, options) {
+  await assertSessionPermission(database, { ...options, permission: 'view' });
+  return queries.selectAttachedPages(database, options);
+}
+
+export function attachPage({ database }, attachment) {
+  return runAttachmentChange(database, attachment, async (transaction) => {
+    const page = await assertCanAttachPage(transaction, attachment);
+    if (page.isSessionPlan) {
+      throw new ConflictError('page_is_session_plan', `pageId=${page.id} is a session's plan`);
+    }
+    await queries.insertAttachment(transaction, attachment);
+  });
+}
+
+export function detachPage({ database }, attachment) {
+  return runAttachmentChange(database, attachment, async (transaction) => {
+    await assertCanDetachPage(transaction, attachment);
+    await queries.deleteAttachment(transaction, attachment);
+  });
+}
