@@ -34,15 +34,23 @@ CREATE TABLE page_due_cards (
   PRIMARY KEY (page_id, card_id)
 );
 
--- Files that their owners placed in a page. Whoever can read the page can play them.
+-- The files in a page. Whoever can read the page can play those that were placed by their owner.
 CREATE TABLE page_files (
   page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
   -- No foreign key: a take can be placed in a page before its upload finishes.
   file_id uuid NOT NULL,
-  placed_by uuid REFERENCES users ON DELETE CASCADE,
+  placed_by uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   PRIMARY KEY (page_id, file_id)
 );
 CREATE INDEX ON page_files (file_id);
+
+-- The drive file to which each user saves a page. It may have been deleted since.
+CREATE TABLE page_drive_files (
+  page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  file_id uuid NOT NULL,
+  PRIMARY KEY (page_id, user_id)
+);
 
 -- Keeps a delayed save from creating a deleted page again.
 CREATE TABLE deleted_pages (id uuid PRIMARY KEY);

@@ -330,6 +330,10 @@ paths:
     $ref: modules/pageComments.yaml#/paths/~1page-comments~1{id}
   /pages/import:
     $ref: modules/pageTransfers.yaml#/paths/~1pages~1import
+  /pages/import-from-drive:
+    $ref: modules/pageTransfers.yaml#/paths/~1pages~1import-from-drive
+  /pages/{id}/save-to-drive:
+    $ref: modules/pageTransfers.yaml#/paths/~1pages~1{id}~1save-to-drive
   /pages/{id}/markdown:
     $ref: modules/pageTransfers.yaml#/paths/~1pages~1{id}~1markdown
   /pages/{id}/fountain:

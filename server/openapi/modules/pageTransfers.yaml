@@ -25,6 +25,43 @@ paths:
               schema: { $ref: '#/schemas/PageImport' }
         default: { $ref: '../common.yaml#/responses/Problem' }
 
+  /pages/import-from-drive:
+    post:
+      operationId: importPageFromDrive
+      summary: Import a text file that is in the drive
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [fileId]
+              properties:
+                fileId: { $ref: '../common.yaml#/schemas/Id' }
+                pageId: { $ref: '../common.yaml#/schemas/Id' }
+      responses:
+        '200':
+          description: The created or updated page.
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/PageImport' }
+        default: { $ref: '../common.yaml#/responses/Problem' }
+
+  /pages/{id}/save-to-drive:
+    post:
+      operationId: savePageToDrive
+      summary: Save a page as Markdown in the user's Drafts folder
+      parameters:
+        - { $ref: '../common.yaml#/parameters/Id' }
+      responses:
+        '200':
+          description: The file, at a new version after the first time.
+          content:
+            application/json:
+              schema: { $ref: 'files.yaml#/schemas/File' }
+        default: { $ref: '../common.yaml#/responses/Problem' }
+
   /pages/{id}/markdown:
     get:
       operationId: exportPageMarkdown

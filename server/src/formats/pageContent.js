@@ -59,6 +59,12 @@ function assertValidBlock(block) {
   }
 }
 
+export function assertBlockCount(blockCount) {
+  if (blockCount > MAX_BLOCK_COUNT) {
+    throw new HttpError(413, 'too_many_blocks', `The page exceeds ${MAX_BLOCK_COUNT} blocks`);
+  }
+}
+
 const getChildren = (block) => block.children ?? [];
 
 /** Throws for the rules and limits that the OpenAPI schema cannot express. */
@@ -72,10 +78,7 @@ export function assertValidBlocks(blocks) {
     }
   }
   const allBlocks = levels.flat();
-  if (allBlocks.length > MAX_BLOCK_COUNT) {
-    const detail = `blockCount=${allBlocks.length} exceeds ${MAX_BLOCK_COUNT}`;
-    throw new HttpError(413, 'too_many_blocks', detail);
-  }
+  assertBlockCount(allBlocks.length);
   assertUniqueIds(allBlocks);
   allBlocks.forEach(assertValidBlock);
 }

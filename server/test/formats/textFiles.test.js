@@ -38,7 +38,7 @@ describe('Markdown', () => {
     ['a nested checklist', '- [x] Drums\n  - [ ] Snare\n    - [x] Tune\n- [ ] Bass'],
     ['HTML', '<details>\n<script>alert(1)</script>\n</details>\n\nA <b>loud</b> end'],
     ['footnotes', 'A line[^1]\n\n[^1]: source'],
-    ['images and titled links', '![](cover.png) [site](https://example.com "Home") [[Ideas]]'],
+    ['images and titled links', '![](cover(1).png) [site](https://example.com "Home") [[Ideas]]'],
     ['verse numbers', '1. Verse\n\nChorus\n\n2. Verse'],
     ['a table with a long row', '| a | b |\n| --- | --- |\n| 1 | 2 | extra |'],
     ['an aligned table', '| a | b |\n| :---: | ---: |\n| **1** | 2<br>3 |'],

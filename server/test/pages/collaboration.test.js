@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { buildReadablePageIds } from '../../src/access/pages.js';
 import { openChangeStream } from '../support/eventStreams.js';
-import { createCollaborator, createPage, readPage, savePage } from '../support/pages.js';
+import {
+  createCollaborator,
+  createPage,
+  readPage,
+  savePage,
+  storeTextFile,
+} from '../support/pages.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createMember, createSession } from '../support/sessions.js';
 
@@ -108,6 +114,40 @@ describe('pages of a session', () => {
     const { owner, planId } = await createSessionPages();
 
     expect((await owner.delete(`/pages/${planId}`)).body.code).toBe('page_is_session_plan');
+  });
+});
+
+describe('a file in a page', () => {
+  const createAudioBlocks = (fileId) => [{ id: 'a', type: 'audio', fileId }];
+
+  test('can be played by a reader when its owner placed it', async () => {
+    const { owner, pageId, collaborator } = await createSharedPage('view');
+    const fileId = await storeTextFile(server, owner);
+
+    await savePage(owner, pageId, { baseVersion: 1, blocks: createAudioBlocks(fileId) });
+
+    expect((await collaborator.get(`/files/${fileId}`)).status).toBe(200);
+  });
+
+  test('is private again once its block is removed', async () => {
+    const { owner, pageId, collaborator } = await createSharedPage('view');
+    const fileId = await storeTextFile(server, owner);
+    await savePage(owner, pageId, { baseVersion: 1, blocks: createAudioBlocks(fileId) });
+
+    await savePage(owner, pageId, { baseVersion: 2, blocks: [] });
+
+    expect((await collaborator.get(`/files/${fileId}`)).status).toBe(403);
+  });
+
+  test('stays private when someone else named it, even after its owner saves the page', async () => {
+    const { owner, pageId, collaborator } = await createSharedPage('edit');
+    const fileId = await storeTextFile(server, owner);
+    const blocks = createAudioBlocks(fileId);
+    await savePage(collaborator, pageId, { baseVersion: 1, blocks });
+
+    await savePage(owner, pageId, { baseVersion: 2, blocks, title: 'Renamed' });
+
+    expect((await collaborator.get(`/files/${fileId}`)).status).toBe(403);
   });
 });
 

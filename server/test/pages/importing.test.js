@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { createCollaborator, createPage, createTextBlocks, importFile } from '../support/pages.js';
+import {
+  createCollaborator,
+  createPage,
+  createTextBlocks,
+  importFile,
+  storeTextFile,
+} from '../support/pages.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -72,4 +78,24 @@ test('refuses a file over 1 MB', async () => {
   const { body } = await importFile(await server.createUser(), 'a'.repeat(1024 * 1024 + 1));
 
   expect(body.code).toBe('import_too_large');
+});
+
+test('imports a file from the drive', async () => {
+  const owner = await server.createUser();
+  const fileId = await storeTextFile(server, owner);
+
+  const { body } = await owner.post('/pages/import-from-drive', { fileId });
+
+  expect(body.page).toMatchObject({ title: 'Ferry', blocks: [{ text: 'A line' }] });
+});
+
+test('saves to the drive as one draft file, with a new version each time', async () => {
+  const owner = await server.createUser();
+  const path = `/pages/${await createPage(owner, { title: 'Паром 1/2' })}/save-to-drive`;
+  await owner.post(path);
+
+  const { body: file } = await owner.post(path);
+
+  expect(file).toMatchObject({ name: 'Паром 1 2.md', kind: 'draft', version: 2 });
+  expect((await owner.get(`/folders/${file.folderId}`)).body.name).toBe('Drafts');
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeFile } from '../../src/modules/files/uploads.js';
 import { createRecipient } from './shares.js';
 
 /** Returns a text block for each entry of `{ id: text }`. */
@@ -35,4 +36,10 @@ export function importFile(user, content, query) {
     .query({ fileName: 'Notes.md', ...query })
     .type('application/octet-stream')
     .send(Buffer.from(content));
+}
+
+/** Stores a drive file and returns its id. */
+export async function storeTextFile(server, owner) {
+  const fields = { userId: owner.id, name: 'Ferry.md', kind: 'draft' };
+  return (await storeFile(server.context, { ...fields, content: Buffer.from('A line') })).id;
 }

@@ -1,6 +1,143 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { usePageList } from '../../api/pages';
+import ImportSheet from '../../components/pages/ImportSheet';
+import PageMenu from '../../components/pages/PageMenu';
+import PageRow from '../../components/pages/PageRow';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
+import IconButton from '../../components/ui/IconButton';
+import MenuSheet from '../../components/ui/MenuSheet';
+import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
+import SearchField from '../../components/ui/SearchField';
+import Segments from '../../components/ui/Segments';
+import Stack from '../../components/ui/Stack';
+import { PAGE_KINDS } from '../../constants/pageKinds';
+import { usePageStore } from '../../contexts/PagesContext';
+import { useSheet } from '../../hooks/useSheet';
+import { getPageSection } from '../../utils/pages/pageLabels';
+import { createStarterContent } from '../../utils/pages/starters';
 
-export default function DraftScreen() {
-  return <Screen header={<Header isArea title="Draft" />} />;
+const SEGMENTS = [
+  { value: 'all', label: 'All', includesPage: () => true },
+  { value: 'mine', label: 'Mine', includesPage: (page) => page.permission === 'owner' },
+  {
+    value: 'shared',
+    label: 'Shared',
+    includesPage: (page) => page.permission !== 'owner' || page.sharedWith.length > 0,
+  },
+];
+
+function NoPages({ isSearching, segment, onCreate }) {
+  if (isSearching) {
+    return <EmptyState icon={Search} title="No matches" message="Try another word or line." />;
+  }
+  if (segment === 'shared') {
+    return (
+      <EmptyState
+        icon={Users}
+        title="Nothing shared yet"
+        message="Pages stay private until you share them. Open one and invite someone."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={PenLine}
+      title="Start with a line"
+      message="Lyrics, titles, scenes and plans. Everything saves as you type, even offline."
+      action={{ label: 'Write your first page', onPress: onCreate }}
+    />
+  );
+}
+
+export default function DraftScreen({ navigation, route }) {
+  const { createPage, searchPages } = usePageStore();
+  const { query, pages } = usePageList();
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState(null);
+  const newPageMenu = useSheet();
+  const importSheet = useSheet();
+  const pageMenu = useSheet();
+  const segment = SEGMENTS.find(({ value }) => value === route.params?.segment) ?? SEGMENTS[0];
+  const isSearchOpen = searchText !== null;
+  const isSearching = Boolean(searchText?.trim());
+  const openPage = (pageId) => navigation.navigate('Page', { pageId });
+
+  const header = (
+    <Header isArea title="Draft">
+      <IconButton
+        icon={isSearchOpen ? X : Search}
+        label={isSearchOpen ? 'Close search' : 'Search pages'}
+        onPress={() => setSearchText(isSearchOpen ? null : '')}
+      />
+    </Header>
+  );
+  const controls = (
+    <>
+      {isSearchOpen ? (
+        <SearchField
+          placeholder="Search titles and lines"
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      ) : (
+        <Stack isRow gap="sm">
+          <Button icon={Plus} label="New page" isCompact isFlexible onPress={newPageMenu.open} />
+          <Button
+            icon={FileDown}
+            label="Import"
+            variant="secondary"
+            isCompact
+            isFlexible
+            requiresConnection
+            onPress={importSheet.open}
+          />
+        </Stack>
+      )}
+      <Segments
+        options={SEGMENTS}
+        value={segment.value}
+        onChange={(value) => navigation.setParams({ segment: value })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} controls={controls}>
+      <PagedList
+        query={query}
+        items={(isSearching ? searchPages(searchText) : pages).filter(segment.includesPage)}
+        getSectionTitle={getPageSection}
+        renderItem={(page) => (
+          <PageRow
+            page={page}
+            onPress={() => openPage(page.id)}
+            onOpenMenu={() => pageMenu.openWith(page.id)}
+          />
+        )}
+        emptyState={
+          <NoPages isSearching={isSearching} segment={segment.value} onCreate={newPageMenu.open} />
+        }
+      />
+      <MenuSheet
+        {...newPageMenu.props}
+        title="New page"
+        items={Object.entries(PAGE_KINDS).map(([kind, item]) => ({
+          ...item,
+          onPress: () => openPage(createPage(createStarterContent(kind))),
+        }))}
+      />
+      <ImportSheet {...importSheet.props} hasPages={pages.length > 0} onOpenPage={openPage} />
+      <PageMenu {...pageMenu.props} pageId={pageMenu.value} />
+    </Screen>
+  );
 }

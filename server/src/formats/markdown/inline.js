@@ -23,6 +23,7 @@ export function decodeCharacters(text) {
  */
 export function parseInline(source, { isSingleLine } = {}) {
   let text = '';
+  let linkTitle = null;
   const marks = [];
   const openMarks = [];
   const openTags = [];
@@ -34,6 +35,14 @@ export function parseInline(source, { isSingleLine } = {}) {
 
   function closeMark() {
     marks.push({ ...openMarks.pop(), endIndex: text.length });
+  }
+
+  /** A mark can hold neither a title nor an address without text, so those become text. */
+  function closeLink() {
+    const { startIndex, href = '' } = openMarks.at(-1);
+    text += startIndex === text.length ? href : '';
+    closeMark();
+    text += linkTitle ? ` (${linkTitle})` : '';
   }
 
   function addHtml(html) {
@@ -52,8 +61,13 @@ export function parseInline(source, { isSingleLine } = {}) {
   // A backslash line break is removed first, because its rule skips the next line's indent.
   const lines = trimLineEnds(source).replace(/\\[\\\n]/g, (pair) => pair.replace('\\\n', '\n'));
   for (const token of tokenizeInline(lines)) {
-    if (token.nesting > 0) {
-      openMark(token.tag, token.attrGet('href'));
+    if (token.type === 'link_open') {
+      linkTitle = token.attrGet('title');
+      openMark('a', token.attrGet('href'));
+    } else if (token.type === 'link_close') {
+      closeLink();
+    } else if (token.nesting > 0) {
+      openMark(token.tag);
     } else if (token.nesting < 0) {
       closeMark();
     } else if (token.type === 'code_inline') {

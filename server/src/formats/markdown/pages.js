@@ -1,4 +1,5 @@
 import { isMap, parseDocument } from 'yaml';
+import { sanitizeText } from '../../http/sanitizeText.js';
 import { createBlock, SCREENPLAY_TYPES } from '../blocks.js';
 import { createContent, isUsableTitle } from '../pageContent.js';
 import { parseBlocks, parseKanbanBlocks } from './parseBlocks.js';
@@ -18,7 +19,7 @@ function parseFrontMatter(source) {
   }
   const title = document.get('title');
   const hasTitle = document.errors.length === 0 && isUsableTitle(title);
-  return { text, document, title: hasTitle ? title.trim() : null };
+  return { text, document, title: hasTitle ? sanitizeText(title.trim()) : null };
 }
 
 function inferKind(blocks) {

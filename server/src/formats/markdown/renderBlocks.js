@@ -62,6 +62,20 @@ function renderCode({ text, language = '' }) {
   return `${fence}${language}\n${text}\n${fence}`;
 }
 
+/** Returns null unless `source` is exactly one block. */
+function parseSingleBlock(source) {
+  try {
+    // The divider reveals a source that would swallow the next block, such as an open comment.
+    const blocks = parseBlocks(`${source}\n\n---`);
+    return blocks.length === 2 && !blocks[0].children ? blocks[0] : null;
+  } catch (error) {
+    if (error.code !== 'too_many_blocks') {
+      throw error;
+    }
+    return null;
+  }
+}
+
 /** Returns the first rendering of `block` that parses back to the same type, text and marks. */
 function findFaithfulSource(block, renderers) {
   const describeBlock = (candidate) => [
@@ -72,9 +86,8 @@ function findFaithfulSource(block, renderers) {
   let source;
   for (const render of renderers) {
     source = render();
-    // The divider reveals a source that would swallow the next block, such as an open comment.
-    const [parsed, ...rest] = parseBlocks(`${source}\n\n---`);
-    if (rest.length === 1 && !parsed.children && isEquivalent(describeBlock(parsed), expected)) {
+    const parsed = parseSingleBlock(source);
+    if (parsed && isEquivalent(describeBlock(parsed), expected)) {
       break;
     }
   }

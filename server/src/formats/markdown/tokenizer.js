@@ -1,8 +1,17 @@
 import MarkdownIt from 'markdown-it';
+import { assertBlockCount } from '../pageContent.js';
 
 // Images, links without text and links with a title have no equivalent among marks.
-const LITERAL_LINK_PATTERN =
-  /(?:!\[[^[\]\n]*\]|\[\s*\])\([^()\n]*\)|\[[^[\]\n]*\]\([^()\s]* +["'][^()\n]*\)/y;
+const LINK_LABEL = String.raw`\[[^[\]\n]*\]`;
+const LINK_TAIL = String.raw`(?:[^()\n]|\([^()\n]*\)){0,2000}\)`;
+const LITERAL_LINK_PATTERN = new RegExp(
+  String.raw`(?:!${LINK_LABEL}\(|\[\s*\]\(|${LINK_LABEL}\([^()\s]* +["'])${LINK_TAIL}`,
+  'y'
+);
+// Replaces markdown-it's rule, which takes quadratic time on unclosed comments.
+const HTML_TAG_PATTERN = /<\/?[a-z][a-z\d-]*(?:\s[^<>]*)?>/iy;
+// Above the page's depth limit, at two for each list level, so a deeper file is refused, not cut.
+const MAX_NESTING = 30;
 const DIRECTIVE_PATTERN = /^<!-- roomtone:(\w+)(?: (\w+))? -->$/;
 
 /** A directive is an HTML comment, invisible in other editors, for what Markdown cannot express. */
@@ -19,17 +28,20 @@ function getLine(state, lineIndex) {
   return state.getLines(lineIndex, lineIndex + 1, state.blkIndent, false);
 }
 
-function tokenizeLiteralLink(state, isSilent) {
-  LITERAL_LINK_PATTERN.lastIndex = state.pos;
-  const [source] = LITERAL_LINK_PATTERN.exec(state.src) ?? [];
-  if (!source || state.pos + source.length > state.posMax) {
-    return false;
-  }
-  if (!isSilent) {
-    state.pending += source;
-  }
-  state.pos += source.length;
-  return true;
+/** Returns an inline rule that turns a match of the sticky `pattern` into one token. */
+function createPatternRule(tokenType, pattern) {
+  return (state, isSilent) => {
+    pattern.lastIndex = state.pos;
+    const [source] = pattern.exec(state.src) ?? [];
+    if (!source || state.pos + source.length > state.posMax) {
+      return false;
+    }
+    if (!isSilent) {
+      state.push(tokenType, '', 0).content = source;
+    }
+    state.pos += source.length;
+    return true;
+  };
 }
 
 function tokenizeKanban(state, startLine, endLine) {
@@ -46,6 +58,13 @@ function tokenizeKanban(state, startLine, endLine) {
   return true;
 }
 
+/** Each paragraph becomes a block, so a file with too many is refused without parsing the rest. */
+function countParagraph({ env }) {
+  env.paragraphCount += 1;
+  assertBlockCount(env.paragraphCount);
+  return false;
+}
+
 /** The paragraph rule trims its first line, which would shift a line of chords. */
 function recordIndent(state, startLine) {
   if (state.blkIndent === 0) {
@@ -54,13 +73,20 @@ function recordIndent(state, startLine) {
   return false;
 }
 
-// Without these rules, indented lines and reference definitions stay text, with their spaces.
-const markdown = new MarkdownIt({ html: true }).disable(['code', 'reference', 'newline']);
+const markdown = new MarkdownIt({ html: true, maxNesting: MAX_NESTING });
+// Without these rules, indented lines, definitions and images stay text, with their spaces.
+markdown.disable(['code', 'reference', 'newline', 'image']);
 markdown.normalizeLink = (url) => url;
 markdown.normalizeLinkText = (text) => text;
-markdown.inline.ruler.before('link', 'literal_link', tokenizeLiteralLink);
+markdown.inline.ruler.before(
+  'link',
+  'literal_link',
+  createPatternRule('text', LITERAL_LINK_PATTERN)
+);
+markdown.inline.ruler.at('html_inline', createPatternRule('html_inline', HTML_TAG_PATTERN));
 markdown.block.ruler.before('table', 'kanban', tokenizeKanban);
 markdown.block.ruler.before('paragraph', 'record_indent', recordIndent);
+markdown.block.ruler.before('paragraph', 'count_paragraph', countParagraph);
 
 export function tokenizeInline(source) {
   return markdown.parseInline(source, {})[0].children;
@@ -73,7 +99,7 @@ export function tokenizeInline(source) {
 export function tokenizeBlocks(source) {
   const tokens = [];
   const indentsByLine = new Map();
-  markdown.block.parse(source, markdown, { indentsByLine }, tokens);
+  markdown.block.parse(source, markdown, { indentsByLine, paragraphCount: 0 }, tokens);
 
   const openNodes = [{ nodes: [] }];
   for (const token of tokens) {

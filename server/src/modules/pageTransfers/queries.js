@@ -10,3 +10,19 @@ export function selectPagesByTitle(executor, { userId, titleKey }) {
     LIMIT ${MAX_CANDIDATE_COUNT}
   `);
 }
+
+export async function selectDriveFileId(executor, { userId, pageId }) {
+  const row = await executor.queryRow(sql`
+    SELECT file_id FROM page_drive_files JOIN files ON files.id = file_id AND owner_id = user_id
+    WHERE page_id = ${pageId} AND user_id = ${userId}
+  `);
+  return row?.fileId;
+}
+
+export async function upsertDriveFileId(executor, { userId, pageId, fileId }) {
+  await executor.execute(sql`
+    INSERT INTO page_drive_files (page_id, user_id, file_id)
+    SELECT id, ${userId}, ${fileId} FROM pages WHERE id = ${pageId}
+    ON CONFLICT (page_id, user_id) DO UPDATE SET file_id = excluded.file_id
+  `);
+}

@@ -1,4 +1,5 @@
 import express from 'express';
+import { importDriveFile, savePageToDrive } from './driveFiles.js';
 import {
   assertImportSize,
   exportFountain,
@@ -19,6 +20,14 @@ export default function registerPageTransferRoutes(router, context) {
     // The body parser skips a request without a body.
     const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
     response.json(await importPage(context, { ...query, userId, bytes }));
+  });
+
+  router.post('/pages/import-from-drive', async ({ userId, body }, response) => {
+    response.json(await importDriveFile(context, { ...body, userId }));
+  });
+
+  router.post('/pages/:id/save-to-drive', async ({ userId, params }, response) => {
+    response.json(await savePageToDrive(context, { userId, pageId: params.id }));
   });
 
   router.get('/pages/:id/markdown', async ({ userId, params }, response) => {

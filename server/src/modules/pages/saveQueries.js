@@ -75,7 +75,7 @@ export async function replaceDueCards(transaction, { pageId, dueCards }) {
   `);
 }
 
-/** Keeps the rows of `fileIds`, and adds those of `addedFileIds` that no other user owns. */
+/** Keeps the rows of `fileIds`, and records `addedFileIds` as placed by `userId`. */
 export async function updatePageFiles(transaction, { pageId, userId, fileIds, addedFileIds }) {
   await transaction.execute(sql`
     WITH removed_files AS (
@@ -83,7 +83,6 @@ export async function updatePageFiles(transaction, { pageId, userId, fileIds, ad
     )
     INSERT INTO page_files (page_id, file_id, placed_by)
     SELECT ${pageId}, file_id, ${userId} FROM unnest(${addedFileIds}::uuid[]) AS file_id
-    WHERE NOT EXISTS (SELECT FROM files WHERE id = file_id AND owner_id <> ${userId})
     ON CONFLICT DO NOTHING
   `);
 }

@@ -1,4 +1,9 @@
-import { buildSaveBody, createCollaborator, createPage } from '../../support/pages.js';
+import {
+  buildSaveBody,
+  createCollaborator,
+  createPage,
+  storeTextFile,
+} from '../../support/pages.js';
 
 // Each row tests the roles on both sides of the permission that it requires.
 const ROLES_BY_PERMISSION = {
@@ -51,6 +56,13 @@ export default {
     expected: { owner: 200, anonymous: 401 },
     prepareRequest: async () => ({ query: { fileName: 'Song.md' }, body: Buffer.from('A line') }),
   },
+  importPageFromDrive: {
+    expected: { owner: 200, stranger: 403, anonymous: 401 },
+    prepareRequest: async ({ server, owner }) => ({
+      body: { fileId: await storeTextFile(server, owner) },
+    }),
+  },
+  savePageToDrive: definePageRow('view', 200),
   listPageComments: definePageRow('view', 200),
   createPageComment: definePageRow('comment', 201, () => ({ body: { body: 'Lovely' } })),
   resolvePageComment: definePageRow('comment', 200, async (fixture) => ({

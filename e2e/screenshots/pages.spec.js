@@ -1,0 +1,107 @@
+import { createPage, savePage } from '../../test/support/pages';
+import { createUser } from '../../test/support/serverApi';
+import { openApp, test } from '../support/preview';
+import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+
+async function findPagePath(user, title) {
+  const { items } = await user.get('/pages');
+  return `/pages/${items.find((item) => item.title === title).id}`;
+}
+
+async function openDemoPage(page, title) {
+  const user = await signInDemoUser('mira');
+  await openApp(page, user, await findPagePath(user, title));
+}
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+
+async function captureSheet(page, buttonName, screenshotName) {
+  await clickButton(page, buttonName);
+  await captureScreen(page, screenshotName);
+  await clickButton(page, 'Close');
+}
+
+const getSongPath = (suffix) => async (user) => (await findPagePath(user, 'Last Ferry')) + suffix;
+
+captureScreenStates('pages', '/draft');
+captureScreenStates('page', getSongPath(''));
+captureScreenStates('page-history', getSongPath('/history'));
+captureScreenStates('page-version', getSongPath('/history/2'));
+
+test('pages sheets', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/draft');
+  await captureSheet(page, 'New page', 'pages-new');
+  await captureSheet(page, 'Import', 'pages-import');
+  await clickButton(page, 'Actions for Video, opening scene');
+  await captureScreen(page, 'pages-menu');
+  await captureSheet(page, 'Export', 'pages-export');
+  await clickButton(page, 'Search pages');
+  await page.getByLabel('Search titles and lines').fill('porch');
+  await captureScreen(page, 'pages-search');
+});
+
+test('editor sheets', async ({ page }) => {
+  await openDemoPage(page, 'Last Ferry');
+  await captureSheet(page, 'Font', 'page-font');
+  await captureSheet(page, 'Comments', 'page-comments');
+  await captureSheet(page, 'Add a block', 'page-add-block');
+  await page.getByRole('textbox', { name: 'Text' }).first().click();
+  await captureScreen(page, 'page-typing');
+  await captureSheet(page, 'Block actions', 'page-block-menu');
+  await captureSheet(page, 'Share', 'page-share');
+});
+
+test('release plan sheets', async ({ page }) => {
+  await openDemoPage(page, 'EP release plan');
+  await page.getByText('Sign off the master').waitFor();
+  await captureScreen(page, 'page-kanban');
+  await captureSheet(page, /Sign off the master/, 'page-card');
+  await captureSheet(page, 'Edit values', 'page-graph-values');
+  await page.getByRole('button', { name: 'Write at the end' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'page-graph');
+});
+
+test('screenplay page', async ({ page }) => {
+  await openDemoPage(page, 'Video, opening scene');
+  await page.getByLabel('Title').waitFor();
+  await captureScreen(page, 'page-screenplay');
+});
+
+test('import results', async ({ page }) => {
+  const user = await createUser();
+  await createPage(user, { title: 'Last Ferry' });
+  const textsByName = { 'Last Ferry.md': 'New verse', 'Set list.txt': 'Opener', 'Scan.md': '\0' };
+  await openApp(page, user, '/draft');
+  await clickButton(page, 'Import');
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await clickButton(page, 'From this phone');
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles(
+    Object.entries(textsByName).map(([name, text]) => ({
+      name,
+      mimeType: 'text/plain',
+      buffer: Buffer.from(text),
+    }))
+  );
+  await page.getByText("Couldn't read this file").waitFor();
+  await captureScreen(page, 'pages-import-results');
+});
+
+test('conflict on a page with charts', async ({ page }) => {
+  const user = await createUser();
+  const points = Object.entries({ Vinyl: 42, Tickets: 65, Downloads: 28 }).map(
+    ([label, value]) => ({ id: label, label, value })
+  );
+  const blocks = ['line', 'pie'].map((id) => ({ id, type: 'graph', chartType: id, points }));
+  const pageId = await createPage(user, { blocks });
+  await page.route(`${process.env.TEST_API_URL}/pages/${pageId}`, async (route) => {
+    if (route.request().method() === 'PUT') {
+      await savePage(user, pageId, { baseVersion: 1, title: 'Takings', blocks });
+    }
+    await route.continue();
+  });
+  await openApp(page, user, `/pages/${pageId}`);
+  await page.getByLabel('Title').fill('Sales so far');
+  await page.getByText('See the other copy').waitFor();
+  await captureScreen(page, 'page-conflict');
+});

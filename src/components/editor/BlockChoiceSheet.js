@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import AppText from '../ui/AppText';
+import Sheet from '../ui/Sheet';
+import Touchable from '../ui/Touchable';
+
+/** A grid of block types. `onChoose` runs once the sheet has gone, so it can take the focus. */
+export default function BlockChoiceSheet({ choices, onChoose, ...sheetProps }) {
+  const choiceRef = useRef(null);
+
+  function selectChoice(choice) {
+    choiceRef.current = choice;
+    sheetProps.onClose();
+  }
+
+  function reportChoice() {
+    if (choiceRef.current) {
+      onChoose(choiceRef.current);
+      choiceRef.current = null;
+    }
+  }
+
+  return (
+    <Sheet {...sheetProps} onDismissed={reportChoice}>
+      <View style={styles.grid}>
+        {choices.map((choice) => (
+          <View key={choice.label} style={styles.cell}>
+            <Touchable
+              label={choice.label}
+              onPress={() => selectChoice(choice)}
+              style={styles.tile}
+            >
+              <choice.icon size={22} color={choice.tint ?? COLORS.primaryText} />
+              <AppText variant="label" isCentered>
+                {choice.label}
+              </AppText>
+            </Touchable>
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.33%', padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.surface,
+  },
+});

@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { INDENT_WIDTH } from '../../constants/blockTypes';
+import { SPACING } from '../../constants/theme';
+import { dropBlock, focusPageEnd, stepBlock } from '../../services/pages/blockCommands';
+import { readField, TITLE_FIELD } from '../../utils/pages/fields';
+import { findDropPosition, getIndentWidth } from '../../utils/pages/outline';
+import { getTitleLook } from '../../utils/pages/typography';
+import ReorderableList from '../ui/ReorderableList';
+import BlockRow from './BlockRow';
+import { useEditor, useEditorState } from './EditorContext';
+import RichTextField from './RichTextField';
+
+// The toolbar's height and one more line.
+const CURSOR_CLEARANCE = 88;
+
+function CursorAwareScrollView(scrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={CURSOR_CLEARANCE} {...scrollViewProps} />;
+}
+
+// The key remounts the inputs of a recycled cell, so that text and focus never reach another block.
+const renderRow = (row, accessibilityProps) => (
+  <BlockRow key={row.id} row={row} accessibilityProps={accessibilityProps} />
+);
+
+function PageTitle() {
+  const { look } = useEditor();
+  const richText = useEditorState(({ content }) => readField(content, TITLE_FIELD));
+  return (
+    <View style={styles.title}>
+      <RichTextField
+        field={TITLE_FIELD}
+        richText={richText}
+        look={getTitleLook(look)}
+        label="Title"
+        placeholder="Untitled"
+        enterKeyHint="next"
+      />
+    </View>
+  );
+}
+
+function PageEnd() {
+  const { editor, canEdit, isScreenplay } = useEditor();
+  return canEdit ? (
+    <Pressable
+      role="button"
+      aria-label="Write at the end"
+      onPress={() => focusPageEnd(editor, isScreenplay ? 'action' : 'text')}
+      style={styles.pageEnd}
+    />
+  ) : null;
+}
+
+export default function BlockList({ header, hasTitle }) {
+  const { editor, canEdit } = useEditor();
+  const listRef = useRef(null);
+  const { rows, scrollRequest, focusedBlockId } = useEditorState((state) => ({
+    rows: state.rows,
+    scrollRequest: state.scrollRequest,
+    focusedBlockId: state.isFocused ? state.selection?.field.blockId : undefined,
+  }));
+
+  useEffect(() => {
+    const index = editor.getState().rows.findIndex((row) => row.id === scrollRequest?.blockId);
+    if (index >= 0) {
+      const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+      if (index < startIndex || index > endIndex) {
+        listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+      }
+    }
+  }, [editor, scrollRequest]);
+
+  const handleStep = useCallback((blockId, step) => stepBlock(editor, blockId, step), [editor]);
+  const listHeader = useMemo(
+    () => (
+      <>
+        {header}
+        {hasTitle ? <PageTitle /> : null}
+      </>
+    ),
+    [header, hasTitle]
+  );
+
+  return (
+    <ReorderableList
+      ref={listRef}
+      items={rows}
+      renderItem={renderRow}
+      onMove={(move) => dropBlock(editor, move)}
+      onStep={handleStep}
+      getDropIndent={(move) =>
+        rows[move.fromIndex] && INDENT_WIDTH + getIndentWidth(findDropPosition(rows, move).depth)
+      }
+      isDisabled={!canEdit}
+      lockedItemId={focusedBlockId}
+      renderScrollComponent={CursorAwareScrollView}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={PageEnd}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  pageEnd: { height: 200 },
+});

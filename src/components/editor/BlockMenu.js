@@ -1,0 +1,55 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Copy from 'lucide-react-native/icons/copy';
+import IndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
+import IndentIncrease from 'lucide-react-native/icons/list-indent-increase';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  addBlock,
+  deleteBlock,
+  duplicateBlock,
+  indentBlock,
+  stepBlock,
+} from '../../services/pages/blockCommands';
+import { getBlockLabel } from '../../utils/pages/blocks';
+import { findBlock } from '../../utils/pages/blockTree';
+import MenuSheet from '../ui/MenuSheet';
+import { useEditor } from './EditorContext';
+
+export default function BlockMenu({ blockId, ...sheetProps }) {
+  const { editor, canEdit, openComments } = useEditor();
+  const { showToast } = useToast();
+  const block = findBlock(editor.getState().content.blocks, blockId);
+
+  function deleteWithUndo() {
+    deleteBlock(editor, blockId);
+    showToast('Block deleted', { label: 'Undo', onPress: editor.undo });
+  }
+
+  const editingItems = [
+    {
+      label: 'Write below',
+      icon: Plus,
+      onPress: () => addBlock(editor, { type: 'text' }, blockId),
+    },
+    { label: 'Move up', icon: ArrowUp, onPress: () => stepBlock(editor, blockId, -1) },
+    { label: 'Move down', icon: ArrowDown, onPress: () => stepBlock(editor, blockId, 1) },
+    { label: 'Indent', icon: IndentIncrease, onPress: () => indentBlock(editor, blockId, 1) },
+    { label: 'Outdent', icon: IndentDecrease, onPress: () => indentBlock(editor, blockId, -1) },
+    { label: 'Duplicate', icon: Copy, onPress: () => duplicateBlock(editor, blockId) },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteWithUndo },
+  ];
+  return (
+    <MenuSheet
+      {...sheetProps}
+      title={block && getBlockLabel(block)}
+      items={[
+        { label: 'Comment', icon: MessageCircle, onPress: () => openComments(blockId) },
+        ...(canEdit ? editingItems : []),
+      ]}
+    />
+  );
+}

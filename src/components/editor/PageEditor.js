@@ -1,0 +1,105 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useMemo, useState } from 'react';
+import { usePageComments } from '../../api/pageComments';
+import { PAGE_FONT_ASSETS } from '../../constants/pageFonts';
+import { usePageRecord, usePageState, usePageStore } from '../../contexts/PagesContext';
+import { usePageAccess } from '../../hooks/usePageAccess';
+import { useSheet } from '../../hooks/useSheet';
+import { createPageEditor } from '../../services/pages/pageEditor';
+import { resolveFontLook } from '../../utils/pages/typography';
+import GraphSheet from '../graphs/GraphSheet';
+import CardSheet from '../kanban/CardSheet';
+import CommentsSheet from '../pages/CommentsSheet';
+import ErrorState from '../ui/ErrorState';
+import ScrollContent from '../ui/ScrollContent';
+import Skeleton from '../ui/Skeleton';
+import BlockList from './BlockList';
+import BlockMenu from './BlockMenu';
+import { CommentsContext, EditorContext } from './EditorContext';
+import EditorToolbar from './EditorToolbar';
+import SaveStatus from './SaveStatus';
+
+function LoadedEditor({ pageId, cardId, ...listProps }) {
+  const pageStore = usePageStore();
+  const [editor] = useState(() => createPageEditor(pageStore, pageId));
+  useEffect(() => editor.connect(), [editor]);
+
+  const isShowingUpdate = usePageRecord(
+    pageId,
+    ({ summary, baseVersion }) => summary.isUpdated && baseVersion >= summary.version
+  );
+  useEffect(() => {
+    if (isShowingUpdate) {
+      pageStore.markSeen(pageId);
+    }
+  }, [isShowingUpdate, pageStore, pageId]);
+
+  const { canEdit, canComment } = usePageAccess(pageId);
+  const { comments } = usePageComments(pageId);
+  const look = usePageRecord(pageId, ({ content }) => resolveFontLook(content));
+  const isScreenplay = usePageRecord(pageId, ({ content }) => content.kind === 'screenplay');
+  const { openWith: openBlockMenu, ...blockMenu } = useSheet();
+  const { openWith: openCard, ...cardSheet } = useSheet();
+  const { openWith: openComments, ...commentsSheet } = useSheet();
+  const { openWith: openGraph, ...graphSheet } = useSheet();
+  useEffect(() => {
+    if (cardId) {
+      openCard(cardId);
+    }
+  }, [cardId, openCard]);
+
+  const sheetOpeners = useMemo(
+    () => ({ openBlockMenu, openCard, openComments, openGraph }),
+    [openBlockMenu, openCard, openComments, openGraph]
+  );
+  const context = useMemo(
+    () => ({ editor, pageId, look, isScreenplay, canEdit, canComment, ...sheetOpeners }),
+    [editor, pageId, look, isScreenplay, canEdit, canComment, sheetOpeners]
+  );
+
+  return (
+    <EditorContext value={context}>
+      <SaveStatus />
+      <CommentsContext value={comments}>
+        <BlockList {...listProps} />
+      </CommentsContext>
+      {canEdit ? <EditorToolbar /> : null}
+      <BlockMenu {...blockMenu.props} blockId={blockMenu.value} />
+      <CardSheet {...cardSheet.props} cardId={cardSheet.value} />
+      <GraphSheet {...graphSheet.props} blockId={graphSheet.value} />
+      <CommentsSheet {...commentsSheet.props} pageId={pageId} blockId={commentsSheet.value} />
+    </EditorContext>
+  );
+}
+
+/**
+ * A page with its save status, blocks and toolbar, in every state. It fills a Screen, which should
+ * have `hasOfflineNotice={false}`.
+ *
+ * @param {string} [props.cardId] A Kanban card to open.
+ * @param {import('react').ReactNode} [props.header] Scrolls with the page, above its title.
+ * @param {boolean} [props.hasTitle]
+ */
+export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) {
+  const { refreshPage } = usePageStore();
+  const [areFontsLoaded, fontError] = useFonts(PAGE_FONT_ASSETS);
+  const hasContent = usePageRecord(pageId, (record) => record.content !== null);
+  const error = usePageState((state) => state.fetchErrors[pageId]);
+  useEffect(() => {
+    refreshPage(pageId);
+  }, [refreshPage, pageId]);
+
+  if (hasContent && (areFontsLoaded || fontError)) {
+    return <LoadedEditor key={pageId} pageId={pageId} hasTitle={hasTitle} {...editorProps} />;
+  }
+  return (
+    <ScrollContent>
+      {editorProps.header}
+      {error && !hasContent ? (
+        <ErrorState error={error} onRetry={() => refreshPage(pageId)} />
+      ) : (
+        <Skeleton cardHeights={[48, 140, 140]} rowCount={0} />
+      )}
+    </ScrollContent>
+  );
+}

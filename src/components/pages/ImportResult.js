@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { ActivityIndicator } from 'react-native';
+import { useRestoreVersion } from '../../api/pages';
+import { COLORS } from '../../constants/theme';
+import { formatDayAndTime } from '../../utils/dates';
+import { getErrorMessage, isPermanentError } from '../../utils/errors';
+import { getPageTitle } from '../../utils/pages/pageLabels';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
+import Row from '../ui/Row';
+
+function ImportedPage({ result: { page, previousVersion }, onOpenPage }) {
+  const undoImport = useRestoreVersion();
+  const outcome = previousVersion === null ? 'New page' : 'Page updated';
+  const undo = { pageId: page.id, version: previousVersion, baseVersion: page.version };
+  return (
+    <Row
+      icon={FileCheck}
+      tint={COLORS.success}
+      title={getPageTitle(page)}
+      subtitle={undoImport.isSuccess ? 'Older text restored' : outcome}
+      label={`Open ${getPageTitle(page)}`}
+      onPress={() => onOpenPage(page.id)}
+      hasChevron={previousVersion === null || undoImport.isSuccess}
+      action={
+        previousVersion !== null && !undoImport.isSuccess ? (
+          <Button
+            variant="link"
+            label="Undo"
+            isLoading={undoImport.isPending}
+            requiresConnection
+            onPress={() => undoImport.mutate(undo)}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+function FailedImport({ name, error, onRetry }) {
+  const candidates = error.problem?.candidates;
+  return (
+    <>
+      <Row
+        icon={CircleAlert}
+        tint={candidates ? COLORS.highlight : COLORS.danger}
+        title={name}
+        action={
+          isPermanentError(error) ? null : (
+            <Button variant="link" label="Retry" onPress={() => onRetry()} />
+          )
+        }
+      >
+        {error.code === 'unreadable_file' ? <ErrorText message="Couldn't read this file" /> : null}
+        <AppText variant="caption">{getErrorMessage(error)}</AppText>
+      </Row>
+      {candidates?.map((candidate) => (
+        <Row
+          key={candidate.id}
+          title={`Edited ${formatDayAndTime(candidate.updatedAt)}`}
+          subtitle={candidate.excerpt}
+          hasChevron
+          onPress={() => onRetry(candidate.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** One file of an import: waiting, imported or failed. */
+export default function ImportResult({ item: { file, result, error }, onRetry, onOpenPage }) {
+  if (result) {
+    return <ImportedPage result={result} onOpenPage={onOpenPage} />;
+  }
+  if (error) {
+    return <FailedImport name={file.name} error={error} onRetry={onRetry} />;
+  }
+  const spinner = <ActivityIndicator aria-label="Importing" color={COLORS.primaryText} />;
+  return <Row icon={FileText} title={file.name} trailing={spinner} />;
+}

@@ -1,0 +1,94 @@
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import ShareIcon from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useSetPageHidden } from '../../api/pages';
+import { useSavePageToDrive } from '../../api/pageTransfers';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { usePageRecord, usePageStore } from '../../contexts/PagesContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useSheet } from '../../hooks/useSheet';
+import { getPageTitle } from '../../utils/pages/pageLabels';
+import ConfirmSheet from '../ui/ConfirmSheet';
+import MenuSheet from '../ui/MenuSheet';
+import ExportMenu from './ExportMenu';
+
+const COPY_SUFFIX = ' copy';
+
+export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
+  const navigation = useNavigation();
+  const openPath = useLinkTo();
+  const pageStore = usePageStore();
+  const { showToast } = useToast();
+  const page = usePageRecord(pageId, (record) => record.summary);
+  const hasContent = usePageRecord(pageId, (record) => record.content !== null);
+  const setHidden = useSetPageHidden();
+  const saveToDrive = useSavePageToDrive();
+  const exportMenu = useSheet();
+  const deleteSheet = useSheet();
+  const title = page ? getPageTitle(page) : '';
+  const canManage = page?.permission === 'owner' && !page.isSessionPlan;
+
+  function duplicatePage() {
+    const { content } = pageStore.getRecord(pageId);
+    const baseTitle = getPageTitle(content).slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length);
+    const copyId = pageStore.createPage({ ...content, title: baseTitle + COPY_SUFFIX });
+    navigation.push('Page', { pageId: copyId });
+  }
+
+  function announceFile(file) {
+    const openAction = { label: 'Open', onPress: () => openPath(`/files/${file.id}`) };
+    showToast(`Saved to your Drive as “${file.name}”`, openAction);
+  }
+
+  async function deletePage() {
+    onDeleted?.();
+    await pageStore.deletePage(pageId);
+  }
+
+  return (
+    <>
+      <MenuSheet
+        {...sheetProps}
+        title={title}
+        items={[
+          hasContent && { label: 'Duplicate', icon: Copy, onPress: duplicatePage },
+          {
+            label: 'Save to drive',
+            description: 'As Markdown, under Drafts',
+            icon: HardDriveUpload,
+            requiresConnection: true,
+            onPress: () => saveToDrive.mutate({ pageId }, { onSuccess: announceFile }),
+          },
+          hasContent && { label: 'Export', icon: ShareIcon, onPress: exportMenu.open },
+          canManage && {
+            label: page.hidden ? 'Unhide' : 'Hide',
+            description: page.hidden
+              ? 'Sessions it’s attached to can read it again'
+              : 'Only people you share it with by name see it',
+            icon: page.hidden ? LockOpen : Lock,
+            requiresConnection: true,
+            onPress: () => setHidden.mutate({ pageId, hidden: !page.hidden }),
+          },
+          canManage && {
+            label: 'Delete',
+            icon: Trash,
+            isDestructive: true,
+            onPress: deleteSheet.open,
+          },
+        ]}
+      />
+      <ExportMenu {...exportMenu.props} page={page} />
+      <ConfirmSheet
+        {...deleteSheet.props}
+        title={`Delete “${title}”?`}
+        message="The page, all its versions and its comments go for good, for everyone it’s shared with."
+        confirmLabel="Delete page"
+        onConfirm={deletePage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { applyOpacity, COLORS, SPACING, TINT_OPACITY } from '../../constants/theme';
+import { getBlockLabel } from '../../utils/pages/blocks';
+import { getIndentWidth } from '../../utils/pages/outline';
+import AppText from '../ui/AppText';
+
+const TINTS = { added: COLORS.success, removed: COLORS.danger, changed: COLORS.highlight };
+const TEXT_VARIANTS = { title: 'title', heading: 'subheading', sceneHeading: 'bodyStrong' };
+const LABELLED_TYPES = ['table', 'kanban', 'graph', 'audio', 'image', 'divider'];
+
+function getPartStyle(status) {
+  const color = TINTS[status];
+  return [
+    color && { color, backgroundColor: applyOpacity(color, TINT_OPACITY) },
+    status === 'removed' && styles.removed,
+  ];
+}
+
+/** One block of a version, with the words that were added and removed. */
+export default function VersionChange({ change }) {
+  const { type, checked, depth, status, parts } = change;
+  const marker = { bullet: '• ', numbered: '• ', checklist: checked ? '✓ ' : '○ ' }[type];
+  const frameStyle = {
+    marginLeft: getIndentWidth(depth),
+    borderLeftColor: TINTS[status] ?? COLORS.background,
+  };
+  return (
+    <View accessible accessibilityHint={status} style={[styles.block, frameStyle]}>
+      {LABELLED_TYPES.includes(type) ? (
+        <AppText variant="overline">{getBlockLabel(change)}</AppText>
+      ) : null}
+      <AppText variant={TEXT_VARIANTS[type] ?? 'body'} selectable>
+        {marker}
+        {parts.map((part, index) => (
+          <Text key={index} style={getPartStyle(part.status)}>
+            {part.text}
+          </Text>
+        ))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingLeft: SPACING.md, borderLeftWidth: 3 },
+  removed: { textDecorationLine: 'line-through' },
+});

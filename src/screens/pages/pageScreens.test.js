@@ -1,0 +1,176 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import JSZip from 'jszip';
+import { createDevice, launchApp } from '../../../test/support/devices';
+import { uploadFile } from '../../../test/support/files';
+import { pressButton, pressControl, typeText } from '../../../test/support/interactions';
+import {
+  createPage,
+  createTextBlocks,
+  readBlocks,
+  savePage,
+  sharePage,
+} from '../../../test/support/pages';
+import { createUser } from '../../../test/support/serverApi';
+import NativeRichTextInput from '../../services/device/NativeRichTextInput';
+
+const VERSE = createTextBlocks({ a: 'Salt air' });
+const BOARD = {
+  id: 'board',
+  type: 'kanban',
+  columns: ['Doing', 'Done'].map((title) => ({ id: title, title })),
+  cards: [{ id: 'k', column: 'Doing', title: 'Master' }],
+};
+
+async function openOwnPage(blocks, { path = '', serviceOverrides } = {}) {
+  const user = await createUser();
+  const pageId = await createPage(user, { blocks });
+  const device = createDevice(user, serviceOverrides);
+  await device.launchApp(`/pages/${pageId}${path}`);
+  await screen.findByText('Saved');
+  const waitForBlocks = (expected) =>
+    waitFor(async () => expect(await readBlocks(user, pageId)).toMatchObject(expected));
+  return { user, pageId, device, waitForBlocks };
+}
+
+async function createSharedPage(permission, blocks = VERSE) {
+  const [owner, user] = [await createUser(), await createUser({ displayName: 'Lea Marin' })];
+  const pageId = await createPage(owner, { blocks });
+  await sharePage(owner, pageId, { user, permission });
+  return { owner, user, pageId };
+}
+
+describe('the pages list', () => {
+  test('clears the updated mark once the page has been opened', async () => {
+    const { user } = await createSharedPage('view');
+    await launchApp(user, '/draft');
+    await screen.findByText('Updated');
+
+    await pressButton(/^Ferry/);
+
+    await waitFor(async () =>
+      expect((await user.get('/pages')).items).toMatchObject([{ isUpdated: false }])
+    );
+  });
+
+  test('names who a hidden page is shared with', async () => {
+    const { owner } = await createSharedPage('view');
+    await launchApp(owner, '/draft');
+
+    await pressButton('Actions for Ferry');
+    await pressButton('Hide');
+
+    expect(await screen.findByText('Hidden · shared with Lea')).toBeVisible();
+  });
+
+  test('exports pages with one title as two files of a zip', async () => {
+    const user = await createUser();
+    await Promise.all([1, 2].map(() => createPage(user, { title: 'Паром' })));
+    const { sharedFiles } = (await launchApp(user, '/draft')).services.deviceFileStore;
+
+    await pressButton('Import');
+    await pressButton('Export all pages');
+
+    await waitFor(() => expect(sharedFiles).toHaveLength(1));
+    const zip = await JSZip.loadAsync(sharedFiles[0].bytes);
+    expect(Object.keys(zip.files)).toEqual(['Паром.md', 'Паром 2.md']);
+  });
+});
+
+describe('the editor', () => {
+  test('mounts a part of 2,000 blocks, and renders one of them for a keystroke', async () => {
+    const RichTextInput = jest.fn((props) => <NativeRichTextInput {...props} />);
+    const texts = Array.from({ length: 2000 }, (_, index) => `Line ${index}`);
+    await openOwnPage(createTextBlocks(texts), { serviceOverrides: { RichTextInput } });
+    await typeText('Text', 'Typed');
+    RichTextInput.mockClear();
+
+    await typeText('Text', 'Typed!');
+
+    expect(RichTextInput.mock.calls.map(([props]) => props.text)).toEqual(['Typed!']);
+    expect(screen.getAllByLabelText('Text').length).toBeLessThan(40);
+  });
+
+  test('shows an edit from another device in the open page', async () => {
+    const { user, pageId } = await openOwnPage(VERSE);
+
+    await savePage(user, pageId, { baseVersion: 1, blocks: createTextBlocks({ a: 'Sea air' }) });
+
+    expect(await screen.findByText('Sea air')).toBeVisible();
+  });
+
+  test('offers the other copy after a conflict, and restores it', async () => {
+    const { user, pageId, device, waitForBlocks } = await openOwnPage(VERSE);
+    await device.setIsOnline(false);
+    await typeText('Text', 'Mine');
+    await savePage(user, pageId, { baseVersion: 1, blocks: createTextBlocks({ a: 'Theirs' }) });
+    await device.setIsOnline(true);
+
+    await pressButton('See the other copy');
+    await pressButton('Restore this version');
+
+    await waitForBlocks([{ text: 'Theirs' }]);
+  });
+
+  test('moves a block with the accessibility action', async () => {
+    const { waitForBlocks } = await openOwnPage(createTextBlocks({ a: 'One', b: 'Two' }));
+    const [input] = await screen.findAllByLabelText('Text');
+
+    await fireEventAsync(input, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+
+    await waitForBlocks([{ id: 'b' }, { id: 'a' }]);
+  });
+
+  test('applies a saved look, with its word spacing', async () => {
+    const { user } = await openOwnPage(VERSE);
+    const fontLook = { font: 'lora', weight: 'bold', size: 24, wordSpacing: 6 };
+    await user.post('/font-looks', { name: 'Stage', fontLook });
+
+    await pressButton('Font');
+    await pressButton('Use Stage');
+
+    const input = screen.getByLabelText('Text');
+    expect(input).toHaveStyle({ fontFamily: 'Lora_700Bold', fontSize: 24 });
+    expect(input.findByProps({ children: ' ' }).props.style).toEqual({ letterSpacing: 6 });
+  });
+
+  test('adds a drive file as an audio block', async () => {
+    const { user, waitForBlocks } = await openOwnPage([]);
+    const file = await uploadFile(user);
+
+    await pressButton('Add a block');
+    await pressButton('Audio');
+    await pressButton(file.name);
+
+    await waitForBlocks([{ type: 'audio', fileId: file.id }]);
+  });
+
+  test('edits the card that a link opens', async () => {
+    const { user, waitForBlocks } = await openOwnPage([BOARD], { path: '?cardId=k' });
+
+    await pressControl('radio', 'Done');
+    await pressControl('checkbox', user.displayName);
+
+    await waitForBlocks([{ cards: [{ column: 'Done', assigneeIds: [user.id] }] }]);
+  });
+
+  test('lets a commenter comment on a card', async () => {
+    const { owner, user, pageId } = await createSharedPage('comment', [BOARD]);
+    await launchApp(user, `/pages/${pageId}?cardId=k`);
+
+    await typeText('Add a comment', 'Friday?');
+    await pressButton('Send');
+
+    await screen.findByText('just now');
+    const { items } = await owner.get(`/pages/${pageId}/comments`);
+    expect(items).toMatchObject([{ cardId: 'k', body: 'Friday?', authorId: user.id }]);
+  });
+
+  test('gives a viewer no input', async () => {
+    const { user, pageId } = await createSharedPage('view');
+
+    await launchApp(user, `/pages/${pageId}`);
+
+    await screen.findByText('Salt air');
+    expect(screen.queryByLabelText('Text')).toBeNull();
+  });
+});

@@ -1,0 +1,39 @@
+import { printToFileAsync } from 'expo-print';
+import JSZip from 'jszip';
+import { buildPrintOptions } from '../../utils/pages/pageHtml';
+import { getPageFileName } from '../../utils/pages/pageLabels';
+
+const TEXT_FORMATS = {
+  markdown: { path: '/pages/{id}/markdown', extension: 'md', mimeType: 'text/markdown' },
+  fountain: { path: '/pages/{id}/fountain', extension: 'fountain', mimeType: 'text/plain' },
+};
+
+// Each function returns the argument of DeviceFileStore's shareFile.
+
+export async function fetchTextFile(api, page, format) {
+  const { path, extension, mimeType } = TEXT_FORMATS[format];
+  const buffer = await api.get(path, { params: { path: { id: page.id } }, parseAs: 'arrayBuffer' });
+  return { name: `${getPageFileName(page)}.${extension}`, mimeType, bytes: new Uint8Array(buffer) };
+}
+
+export async function createPdfFile(content) {
+  const { uri } = await printToFileAsync(buildPrintOptions(content));
+  return { name: `${getPageFileName(content)}.pdf`, mimeType: 'application/pdf', uri };
+}
+
+export async function createZipFile(api, pages) {
+  const zip = new JSZip();
+  // In lower case, because the zip may be unpacked on a file system that ignores case.
+  const usedNames = new Set();
+  for (const page of pages) {
+    const file = await fetchTextFile(api, page, 'markdown');
+    let { name } = file;
+    for (let number = 2; usedNames.has(name.toLowerCase()); number += 1) {
+      name = file.name.replace(/\.md$/, ` ${number}.md`);
+    }
+    usedNames.add(name.toLowerCase());
+    zip.file(name, file.bytes);
+  }
+  const bytes = await zip.generateAsync({ type: 'uint8array' });
+  return { name: 'Roomtone pages.zip', mimeType: 'application/zip', bytes };
+}

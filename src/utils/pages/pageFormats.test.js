@@ -1,0 +1,43 @@
+import { parseGraphValue } from './graphValues';
+import { buildPrintOptions } from './pageHtml';
+import { getPageFileName } from './pageLabels';
+import { parseLink } from './richText';
+
+test.each([
+  ['12,5', { value: 12.5 }],
+  ['-1 200.50', { value: -1200.5 }],
+  ['1,200', { errorMessage: 'Type 1200 or 1.200.' }],
+  ['many', { errorMessage: 'Type a number.' }],
+])('reads the graph value %j', (text, expected) => {
+  expect(parseGraphValue(text)).toEqual(expected);
+});
+
+test.each([
+  [' example.com/a ', 'https://example.com/a'],
+  ['ada@example.com', 'mailto:ada@example.com'],
+  ['javascript:alert(1)', null],
+])('reads the link %j', (text, expected) => {
+  expect(parseLink(text)).toBe(expected);
+});
+
+test.each([
+  ['Ночь 夜', 'Ночь 夜'],
+  ['../A/B: take 2?', 'A B take 2'],
+  ['', 'Untitled'],
+])('names the file of the title %j', (title, expected) => {
+  expect(getPageFileName({ title })).toBe(expected);
+});
+
+test('prints HTML in a page as text', () => {
+  const blocks = [{ id: 'a', type: 'raw', text: '<script>' }];
+
+  const { html } = buildPrintOptions({ title: '<img>', kind: 'blank', blocks });
+
+  expect(html).not.toMatch(/<script|<img/);
+});
+
+test('prints a screenplay on US Letter with a margin of an inch and a half', () => {
+  const options = buildPrintOptions({ title: 'Ferry', kind: 'screenplay', blocks: [] });
+
+  expect(options).toMatchObject({ width: 612, height: 792, margins: { left: 108 } });
+});

@@ -1,0 +1,60 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatRelativeTime, parseDate } from '../dates';
+import { getFirstName } from '../text';
+import { flattenBlocks } from './blockTree';
+
+const MAX_FILE_NAME_LENGTH = 60;
+const ORIGIN_LABELS = {
+  edit: 'Edited',
+  import: 'Imported',
+  restore: 'Restored',
+  assistant: 'Refined with the assistant',
+};
+
+export function getPageTitle({ title }) {
+  return title.trim() || 'Untitled';
+}
+
+/** Returns the title without the characters that file systems reserve. */
+export function getPageFileName(page) {
+  const name = page.title.replace(/[\s\\/:*?"<>|#%]+/g, ' ').replace(/^[. ]+/, '');
+  return getPageTitle({ title: [...name].slice(0, MAX_FILE_NAME_LENGTH).join('') });
+}
+
+export function getPageSection({ updatedAt }) {
+  const dayCount = differenceInCalendarDays(new Date(), parseDate(updatedAt));
+  if (dayCount <= 0) {
+    return 'Today';
+  }
+  return dayCount < 7 ? 'This week' : 'Earlier';
+}
+
+/** Returns "3 of 7 done", or null for a page without a checklist. */
+export function formatChecklistProgress(blocks) {
+  const tasks = flattenBlocks(blocks).filter(
+    ({ block }) => block.type === 'checklist' && block.text
+  );
+  const doneCount = tasks.filter(({ block }) => block.checked).length;
+  return tasks.length > 0 ? `${doneCount} of ${tasks.length} done` : null;
+}
+
+export function describePage(
+  { hidden, owner, editor, isUpdated, sharedWith, updatedAt },
+  progress
+) {
+  const names = sharedWith.map(getFirstName).join(', ');
+  if (hidden) {
+    return `Hidden · ${names ? `shared with ${names}` : 'only you'}`;
+  }
+  const lead =
+    (isUpdated && editor && `${getFirstName(editor)} edited`) ||
+    (owner && `From ${getFirstName(owner)}`) ||
+    (names && `With ${names}`) ||
+    progress ||
+    'Only you';
+  return `${lead} · ${formatRelativeTime(updatedAt)}`;
+}
+
+export function describeVersion({ origin, isMerge, author }) {
+  return `${isMerge ? 'Merged' : ORIGIN_LABELS[origin]} by ${author?.displayName ?? 'someone'}`;
+}
