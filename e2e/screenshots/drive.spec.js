@@ -58,7 +58,8 @@ test('drive sheets', async ({ page }) => {
   await clickButton(page, 'Delete selected');
   await captureScreen(page, 'drive-delete');
   await clickButton(page, 'Keep');
-  await clickButton(page, 'Kept offline');
+  await clickButton(page, 'On phone');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'drive-kept-offline');
 });
 

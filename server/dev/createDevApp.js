@@ -1,6 +1,7 @@
 import cors from 'cors';
 import { Eta } from 'eta';
 import express from 'express';
+import sql from 'sql-template-tag';
 import { createProblemHandler } from '../src/http/problems.js';
 import { DEMO_ACCOUNTS, signInWithoutCode } from './accounts.js';
 import { createPaymentRouter } from './payments/createPaymentRouter.js';
@@ -27,6 +28,14 @@ export function createDevApp(app, { context, mailSink }) {
 
   devApp.post('/dev/sign-in', async ({ body }, response) => {
     response.json(await signInWithoutCode(context, body));
+  });
+
+  // Makes a drive look full without uploading hundreds of megabytes.
+  devApp.put('/dev/users/:id/storage', async ({ params, body }, response) => {
+    await context.database.execute(sql`
+      UPDATE users SET storage_used_bytes = ${body.storageUsedBytes} WHERE id = ${params.id}
+    `);
+    response.status(204).end();
   });
 
   devApp.put('/dev/object-store', ({ body }, response) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { synthesizeAudio } from '../../server/dev/synthesizeAudio';
 import { fakeFileSystem } from './fakeFileSystem';
 
-/** What a test observes and controls. It is reset each time the app launches. */
+/** What a test observes and controls. `recorder` and `players` are those of the last launch. */
 export const fakeAudio = { recorder: null, players: [], mode: null, isMicrophoneGranted: true };
 
 const synthesizeTake = (durationMs) =>

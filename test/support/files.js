@@ -16,3 +16,7 @@ export function uploadFile(user, { content = synthesizeAudio(), ...fields } = {}
   };
   return user.post('/files', createUploadForm({ ...defaults, ...fields }, content));
 }
+
+export function setUsedStorage(user, storageUsedBytes) {
+  return user.put(`/dev/users/${user.id}/storage`, { storageUsedBytes });
+}

@@ -17,7 +17,7 @@ const COVER_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="
   </linearGradient>
   <path d="M0 0h12v12H0z" fill="url(#sky)"/>
   <circle cx="8.4" cy="4" r="1.5" fill="#FFD45E"/>
-  <path d="M0 12V8h1.5V6.5H3V9h1V7h2v2.5h1.5V8H9v1h1V7.5h2V12z" fill="#0A0E17"/>
+  <path d="M0 12V8h1.5V6.5H3V9h1V7h2v2.5h1.5V8H9v1h1V7.5h2V12z" fill="#251A78"/>
 </svg>`;
 
 function uploadAudio(user, { audio, ...fields }) {

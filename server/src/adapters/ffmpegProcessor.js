@@ -97,6 +97,7 @@ export function createFfmpegProcessor(logger, options) {
         hasVideo: streams.some(
           (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic
         ),
+        isMp4: format.format_name.includes('mp4'),
         durationSeconds: Number(format.duration),
       };
     },

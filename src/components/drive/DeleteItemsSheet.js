@@ -2,12 +2,25 @@ import { useDeleteDriveItems } from '../../api/driveItems';
 import { isFolder } from '../../utils/files';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
-function describeLoss(items) {
-  if (items[0].isPending) {
-    return items[0].kind === 'take'
-      ? 'This take isn’t uploaded yet, so this is its only copy.'
-      : 'The upload stops. The original stays on your phone.';
+function describeDeletion(items) {
+  const [{ name, kind, isPending }] = items;
+  if (isPending && kind !== 'take') {
+    return {
+      title: `Stop uploading “${name}”?`,
+      message: 'The original stays on your phone.',
+      confirmLabel: 'Cancel upload',
+    };
   }
+  return {
+    title: items.length === 1 ? `Delete “${name}”?` : `Delete ${items.length} items?`,
+    message: isPending
+      ? 'This take isn’t uploaded yet, so this is its only copy.'
+      : describeLoss(items),
+    confirmLabel: 'Delete for good',
+  };
+}
+
+function describeLoss(items) {
   return items.some(isFolder)
     ? 'Your files and folders inside are deleted too, with every version and comment. Files that others added go back to their own Drive.'
     : 'Every version, comment and review link goes too. Buyers keep what they bought.';
@@ -18,9 +31,7 @@ export default function DeleteItemsSheet({ items, onDeleted, ...sheetProps }) {
   return items ? (
     <ConfirmSheet
       {...sheetProps}
-      title={items.length === 1 ? `Delete “${items[0].name}”?` : `Delete ${items.length} items?`}
-      message={describeLoss(items)}
-      confirmLabel="Delete for good"
+      {...describeDeletion(items)}
       cancelLabel="Keep"
       onConfirm={() => deleteItems.mutateAsync(items).then(onDeleted)}
     />

@@ -12,7 +12,7 @@ import StorageCard from './StorageCard';
 
 const SHORTCUTS = [
   { routeName: 'SharedFiles', icon: Users, label: 'Shared with me' },
-  { routeName: 'OfflineFiles', icon: Smartphone, label: 'Kept offline' },
+  { routeName: 'OfflineFiles', icon: Smartphone, label: 'On phone' },
 ];
 
 export default function DriveSegment({ onAddFiles }) {

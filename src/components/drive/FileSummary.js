@@ -16,7 +16,7 @@ export default function FileSummary({ file, version }) {
       .toUpperCase(),
     sampleRate && `${sampleRate / 1000} kHz`,
     bitDepth && `${bitDepth}-bit`,
-    formatByteSize(version.sizeBytes),
+    !bitDepth && formatByteSize(version.sizeBytes),
   ];
   return (
     <Stack isRow gap="lg">

@@ -35,8 +35,9 @@ export default function MiniPlayer() {
   const { player, recorder } = useMedia();
   const track = useStore(player.store, (state) => state.track);
   const isRecording = useStore(recorder.store, (state) => state.phase !== 'idle');
+  const isPanelVisible = useStore(recorder.store, (state) => state.visiblePanelCount > 0);
   if (isRecording) {
-    return <RecordingBar />;
+    return isPanelVisible ? null : <RecordingBar />;
   }
   return track ? <PlaybackBar track={track} /> : null;
 }

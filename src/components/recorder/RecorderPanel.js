@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -63,6 +64,7 @@ export default function RecorderPanel({ sessionId }) {
   // The next take is numbered after those in the query cache.
   useFiles(sessionId ? { sessionId } : { kind: 'take' });
 
+  useFocusEffect(recorder.registerVisiblePanel);
   useEffect(() => {
     recorder.refreshPermission();
     const subscription = AppState.addEventListener('change', recorder.refreshPermission);

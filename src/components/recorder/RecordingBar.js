@@ -22,7 +22,11 @@ export default function RecordingBar() {
       timeText={timeText}
       label="Open recorder"
       onPress={() =>
-        navigation.navigate('Areas', { screen: 'Make', params: { segment: 'record' } })
+        navigation.navigate(
+          'Areas',
+          { screen: 'Make', params: { segment: 'record' } },
+          { pop: true }
+        )
       }
     >
       <IconButton

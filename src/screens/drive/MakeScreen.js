@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import AddToDriveButton from '../../components/drive/AddToDriveButton';
 import DriveSegment from '../../components/drive/DriveSegment';
+import LibraryList from '../../components/library/LibraryList';
 import RecordSegment from '../../components/recorder/RecordSegment';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
@@ -11,6 +12,7 @@ import { useSheet } from '../../hooks/useSheet';
 const SEGMENTS = [
   { value: 'record', label: 'Record', Content: RecordSegment },
   { value: 'drive', label: 'Drive', Content: DriveSegment },
+  { value: 'library', label: 'Library', Content: LibraryList },
 ];
 
 export default function MakeScreen({ navigation, route }) {

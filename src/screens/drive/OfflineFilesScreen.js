@@ -15,7 +15,7 @@ export default function OfflineFilesScreen() {
   const records = useStore(offlineFiles.store, (state) => state.records);
   const menu = useSheet();
   return (
-    <Screen header={<Header title="Kept offline" />}>
+    <Screen header={<Header title="On this phone" />}>
       <PagedList
         query={{ data: records.map((record) => record.file), refetch: offlineFiles.refreshFiles }}
         renderItem={(file) => <DriveItemRow item={file} onOpenMenu={() => menu.openWith(file)} />}

@@ -114,6 +114,10 @@ export function createPlayer({ getTrackUri, onError }) {
     nativePlayer.volume = track.volume ?? 1;
     nativePlayer.loop = store.getState().isLooping;
     nativePlayer.setActiveForLockScreen(true, { title: track.title, artist: 'Roomtone' });
+    // A local file can be ready before the listener is added.
+    if (nativePlayer.isLoaded) {
+      handleStatus(nativePlayer.currentStatus);
+    }
   }
 
   function pause() {

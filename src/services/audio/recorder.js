@@ -35,7 +35,12 @@ function samplePeaks(levels) {
  * @param {import('expo-audio').AudioRecorder} options.nativeRecorder
  */
 export function createRecorder({ nativeRecorder, takeJournal, player, onError }) {
-  const store = createStore(() => ({ ...IDLE_STATE, isDenied: false, interruptedTakeName: null }));
+  const store = createStore(() => ({
+    ...IDLE_STATE,
+    isDenied: false,
+    interruptedTakeName: null,
+    visiblePanelCount: 0,
+  }));
   const listeners = new Set();
   let take = null;
   let levels = [];
@@ -130,7 +135,6 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
   }
 
   return {
-    /** A zustand store with the fields of IDLE_STATE, `isDenied` and `interruptedTakeName`. */
     store,
 
     startRecording({ sessionId } = {}) {
@@ -169,6 +173,14 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       take = { ...take, markersMs: [...new Set([...markersMs, elapsedMs])] };
       store.setState({ markersMs: take.markersMs });
       takeJournal.writeTake(take).catch(onError);
+    },
+
+    /** Notes that the recorder's controls are on screen, until the returned function is called. */
+    registerVisiblePanel() {
+      const addToCount = (delta) =>
+        store.setState((state) => ({ visiblePanelCount: state.visiblePanelCount + delta }));
+      addToCount(1);
+      return () => addToCount(-1);
     },
 
     async refreshPermission() {

@@ -74,6 +74,20 @@ async function receiveUpload(context, upload, chunks) {
   });
 }
 
+async function receiveUploadOnce(context, upload, chunks) {
+  const findStoredFileId = () => selectUploadedFileId(context.database, upload);
+  try {
+    return (await findStoredFileId()) ?? (await receiveUpload(context, upload, chunks));
+  } catch (error) {
+    // A parallel attempt with the same uploadId may be what has just filled the drive.
+    const storedFileId = error.code === 'storage_quota_exceeded' && (await findStoredFileId());
+    if (!storedFileId) {
+      throw error;
+    }
+    return storedFileId;
+  }
+}
+
 /**
  * Stores a file or a new version within the quota, and returns the file. Call it outside a
  * transaction. The other options are the fields of `POST /files`.
@@ -88,9 +102,8 @@ export async function storeFile(context, options) {
   const { content, sizeBytes = content.length, uploadId = randomUUID(), ...fields } = options;
   const upload = { ...fields, sizeBytes, uploadId };
   assertValidSize(upload);
-  const fileId =
-    (await selectUploadedFileId(context.database, upload)) ??
-    (await receiveUpload(context, upload, Buffer.isBuffer(content) ? [content] : content));
+  const chunks = Buffer.isBuffer(content) ? [content] : content;
+  const fileId = await receiveUploadOnce(context, upload, chunks);
   return getFile(context, { userId: upload.userId, fileId });
 }
 

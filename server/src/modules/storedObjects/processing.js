@@ -34,16 +34,18 @@ async function storePoster(context, { storageKey, inputPath }) {
 async function deriveMedia(context, { storageKey, inputPath }) {
   const { mediaProcessor } = context;
   const streams = await mediaProcessor.probeStreams(inputPath);
-  const { hasVideo, audioCodec, durationSeconds } = streams;
+  const { hasVideo, audioCodec, isMp4, durationSeconds } = streams;
   const mediaType = hasVideo ? 'video' : 'audio';
   const analysis = audioCodec ? await mediaProcessor.analyzeAudio(inputPath) : {};
   const poster = hasVideo ? await storePoster(context, { storageKey, inputPath }) : null;
   const streamPath = `${inputPath}.mp4`;
   await mediaProcessor.writeStreamingCopy(inputPath, streamPath, streams);
   const stream = await storeStreamVariant(context, { storageKey, streamPath, mediaType });
+  // MP4 states the duration without codec padding. Other audio containers may only estimate it.
+  const containerDurationMs = hasVideo || isMp4 ? parseHeaderInteger(durationSeconds * 1000) : null;
   return {
     ...analysis,
-    ...(hasVideo && { durationMs: parseHeaderInteger(durationSeconds * 1000) }),
+    durationMs: containerDurationMs ?? analysis.durationMs,
     mediaType,
     aspectRatio: poster?.aspectRatio,
     variants: { stream, preview: poster?.preview },
