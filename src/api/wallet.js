@@ -1,4 +1,4 @@
-import { getDeviceTimeZone } from '../utils/launchDates';
+import { getDeviceTimeZone } from '../utils/dates';
 import { useApiList, useApiMutation, useApiQuery } from './requests';
 
 const MUTATION_OPTIONS = { invalidates: ['wallet'] };

@@ -69,3 +69,7 @@ export function formatDuration(durationMs) {
     ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
     : `${minutes}:${seconds}`;
 }
+
+export function getDeviceTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,10 +1,6 @@
 import { PRODUCT_TYPES } from '../constants/productTypes';
 import { parseDate } from './dates';
 
-export function getDeviceTimeZone() {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 /** Returns "Berlin time" for Europe/Berlin. */
 export function formatTimeZone(timeZone) {
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;

@@ -1,6 +1,5 @@
 import { PRODUCT_TYPES } from '../constants/productTypes';
-import { formatIsoDate, formatTime, parseDate } from './dates';
-import { getDeviceTimeZone } from './launchDates';
+import { formatIsoDate, formatTime, getDeviceTimeZone, parseDate } from './dates';
 import { formatMoneyInput, parseMoney } from './money';
 
 const DEFAULT_PAYMENT_WINDOW_DAYS = 7;

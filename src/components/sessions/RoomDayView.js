@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRoomBookings, useRooms } from '../../api/rooms';
+import { SPACING } from '../../constants/theme';
+import { useSheet } from '../../hooks/useSheet';
+import { formatIsoDate } from '../../utils/dates';
+import { getDayRange } from '../../utils/sessionTimes';
+import QueryView from '../ui/QueryView';
+import ScrollContent from '../ui/ScrollContent';
+import Skeleton from '../ui/Skeleton';
+import AddRoomSheet from './AddRoomSheet';
+import NoRoomsState from './NoRoomsState';
+import RoomTimeline from './RoomTimeline';
+import WeekStrip from './WeekStrip';
+
+export default function RoomDayView() {
+  const [day, setDay] = useState(() => formatIsoDate(new Date()));
+  const roomsQuery = useRooms();
+  const bookingsQuery = useRoomBookings(getDayRange(day));
+  const addSheet = useSheet();
+  const allRooms = roomsQuery.data;
+
+  function renderTimeline(bookings) {
+    const rooms = allRooms.filter(
+      (room) => !room.isArchived || bookings.some((booking) => booking.roomId === room.id)
+    );
+    return rooms.length > 0 ? (
+      <RoomTimeline day={day} rooms={rooms} bookings={bookings} />
+    ) : (
+      <NoRoomsState onAddRoom={addSheet.open} />
+    );
+  }
+
+  return (
+    <>
+      {allRooms?.length > 0 ? (
+        <View style={styles.weekStrip}>
+          <WeekStrip value={day} onChange={setDay} />
+        </View>
+      ) : null}
+      <ScrollContent onRefresh={() => Promise.all([roomsQuery.refetch(), bookingsQuery.refetch()])}>
+        <QueryView
+          query={allRooms ? bookingsQuery : roomsQuery}
+          skeleton={<Skeleton cardHeights={[36, 360]} rowCount={0} />}
+        >
+          {renderTimeline}
+        </QueryView>
+      </ScrollContent>
+      <AddRoomSheet {...addSheet.props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekStrip: {
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
+});

@@ -1,0 +1,28 @@
+import { useSessionTemplates } from '../../api/sessions';
+import NewSessionForm from '../../components/sessions/NewSessionForm';
+import QueryScreen from '../../components/ui/QueryScreen';
+import { buildSessionFormValues } from '../../utils/sessionFormValues';
+
+const TITLE = 'New session';
+const UNKNOWN_TEMPLATE_ERROR = { status: 404, code: 'unknown_template' };
+
+export default function NewSessionDetailsScreen({ route: { params } }) {
+  const { data: templates, error, refetch } = useSessionTemplates();
+  const data = templates?.find(({ id }) => id === params.templateId);
+  const templateQuery = {
+    data,
+    refetch,
+    error: templates && !data ? UNKNOWN_TEMPLATE_ERROR : error,
+  };
+  return (
+    <QueryScreen query={templateQuery} title={TITLE}>
+      {(template) => (
+        <NewSessionForm
+          title={TITLE}
+          template={template}
+          defaultValues={{ ...buildSessionFormValues(params, template), invitees: [] }}
+        />
+      )}
+    </QueryScreen>
+  );
+}

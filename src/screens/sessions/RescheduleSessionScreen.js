@@ -1,0 +1,32 @@
+import { useSession, useUpdateSession } from '../../api/sessions';
+import SessionForm from '../../components/sessions/SessionForm';
+import QueryScreen from '../../components/ui/QueryScreen';
+import { buildSessionFormValues } from '../../utils/sessionFormValues';
+
+const TITLE = 'Room and time';
+
+export default function RescheduleSessionScreen({ navigation, route }) {
+  const { sessionId } = route.params;
+  const sessionQuery = useSession(sessionId);
+  const updateSession = useUpdateSession(sessionId);
+
+  async function saveSession(body) {
+    await updateSession.mutateAsync(body);
+    navigation.popTo('Session', { sessionId }, { merge: true });
+  }
+
+  return (
+    <QueryScreen query={sessionQuery} title={TITLE}>
+      {(session) => (
+        <SessionForm
+          title={TITLE}
+          sessionId={sessionId}
+          template={session.template}
+          defaultValues={buildSessionFormValues(session, session.template)}
+          bookingLabel={session.status === 'booked' ? 'Save changes' : 'Book session'}
+          onSubmit={saveSession}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSession } from '../../api/sessions';
+import MiniPlayer from '../../components/player/MiniPlayer';
+import RecordButton from '../../components/recorder/RecordButton';
+import RecorderSheet from '../../components/recorder/RecorderSheet';
+import SessionCard from '../../components/sessions/SessionCard';
+import SessionConfirmSheet from '../../components/sessions/SessionConfirmSheet';
+import SessionFiles from '../../components/sessions/SessionFiles';
+import SessionMenu from '../../components/sessions/SessionMenu';
+import SessionPages from '../../components/sessions/SessionPages';
+import SessionPeople from '../../components/sessions/SessionPeople';
+import SessionPlan from '../../components/sessions/SessionPlan';
+import Header from '../../components/ui/Header';
+import IconButton from '../../components/ui/IconButton';
+import QueryScreen from '../../components/ui/QueryScreen';
+import RefreshFailure from '../../components/ui/RefreshFailure';
+import Screen from '../../components/ui/Screen';
+import Segments from '../../components/ui/Segments';
+import Skeleton from '../../components/ui/Skeleton';
+import Stack from '../../components/ui/Stack';
+import { useSheet } from '../../hooks/useSheet';
+
+const SEGMENTS = [
+  { value: 'plan', label: 'Plan', Content: SessionPlan },
+  { value: 'pages', label: 'Pages', Content: SessionPages },
+  { value: 'files', label: 'Files', Content: SessionFiles },
+  { value: 'people', label: 'People', Content: SessionPeople },
+];
+
+export default function SessionScreen({ navigation, route }) {
+  const { sessionId } = route.params;
+  const sessionQuery = useSession(sessionId);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const menu = useSheet();
+  const confirmSheet = useSheet();
+  const recorderSheet = useSheet();
+  const segment = SEGMENTS.find(({ value }) => value === route.params.segment) ?? SEGMENTS[0];
+  const selectSegment = (value) => navigation.setParams({ segment: value });
+
+  function renderSession(session) {
+    const summary = (
+      <Stack>
+        <RefreshFailure query={sessionQuery} />
+        <SessionCard session={session} onConfirmAction={confirmSheet.openWith} />
+        <Segments options={SEGMENTS} value={segment.value} onChange={selectSegment} />
+      </Stack>
+    );
+    return (
+      <Screen
+        hasOfflineNotice={segment.value !== 'plan'}
+        header={
+          <Header title={session.name} subtitle={session.template.name}>
+            <IconButton icon={Ellipsis} label="Session actions" onPress={menu.open} />
+          </Header>
+        }
+        footer={
+          isKeyboardVisible || session.status === 'cancelled' ? null : (
+            <RecordButton onPress={recorderSheet.open} />
+          )
+        }
+      >
+        <segment.Content session={session} header={summary} onRefresh={sessionQuery.refetch} />
+        <MiniPlayer />
+        <SessionMenu {...menu.props} session={session} onConfirmAction={confirmSheet.openWith} />
+      </Screen>
+    );
+  }
+
+  // These two sheets stay mounted when access to the session ends, so a running take is kept.
+  return (
+    <>
+      <QueryScreen
+        query={sessionQuery}
+        title="Session"
+        skeleton={<Skeleton cardHeights={[170, 44]} />}
+      >
+        {renderSession}
+      </QueryScreen>
+      <SessionConfirmSheet
+        {...confirmSheet.props}
+        sessionId={sessionId}
+        actionName={confirmSheet.value}
+      />
+      <RecorderSheet
+        {...recorderSheet.props}
+        sessionId={sessionId}
+        onRecorded={() => selectSegment('files')}
+      />
+    </>
+  );
+}
