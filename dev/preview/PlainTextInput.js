@@ -24,9 +24,30 @@ export default function PlainTextInput({
     setSelection: (start, end) => inputRef.current.setSelectionRange(start, end),
   }));
 
-  function handleKeyPress(event) {
+  function reportSelection() {
     const { selectionStart: start, selectionEnd: end } = inputRef.current;
     inputProps.onSelectionChange({ nativeEvent: { selection: { start, end } } });
+  }
+
+  function reportFocusAfterClick() {
+    if (inputRef.current?.matches(':focus')) {
+      onFocus();
+      reportSelection();
+    }
+  }
+
+  /** A browser focuses on pointer down. A phone does so on release, which allows a long press. */
+  function handleFocus() {
+    setIsFocused(true);
+    if (inputRef.current.matches(':active')) {
+      document.addEventListener('mouseup', reportFocusAfterClick, { once: true });
+    } else {
+      onFocus();
+    }
+  }
+
+  function handleKeyPress(event) {
+    reportSelection();
     const isReturn = event.key === 'Enter' && submitBehavior === 'submit';
     const isTab = event.key === 'Tab' && !event.shiftKey && inputProps.enterKeyHint === 'next';
     if (isReturn || isTab) {
@@ -50,10 +71,7 @@ export default function PlainTextInput({
         ref={inputRef}
         value={text}
         onKeyPress={handleKeyPress}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus();
-        }}
+        onFocus={handleFocus}
         onBlur={() => {
           setIsFocused(false);
           onBlur();

@@ -87,6 +87,12 @@ describe('an Obsidian board', () => {
     ]);
   });
 
+  test('reads a card with no-break spaces like the clean one', () => {
+    const source = BOARD.replace('- [ ] Master #', '-\u00a0[\u00a0]\u00a0Master\u00a0#');
+
+    expect(renderMarkdownPage(parseFile(source))).toBe(renderMarkdownPage(parseFile(BOARD)));
+  });
+
   test('keeps its column and card ids when imported again', () => {
     const { blocks } = parseFile(BOARD);
 

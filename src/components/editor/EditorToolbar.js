@@ -34,6 +34,7 @@ const QUICK_BLOCKS = [
 export default function EditorToolbar() {
   const { editor, isScreenplay, openBlockMenu } = useEditor();
   const field = useEditorState((state) => state.selection?.field);
+  const isTextSelected = useEditorState(({ selection }) => selection?.start < selection?.end);
   const canUndo = useEditorState((state) => state.undoStack.length > 0);
   const canRedo = useEditorState((state) => state.redoStack.length > 0);
   const addSheet = useSheet();
@@ -53,14 +54,14 @@ export default function EditorToolbar() {
         { label: 'Record in this page', icon: Mic, onPress: recorderSheet.open },
       ];
     }
+    if (!blockId || isTextSelected) {
+      return [];
+    }
     if (columnId) {
       return [
         { label: 'Next cell', icon: ArrowRightToLine, onPress: () => focusNextCell(editor, field) },
         { label: 'Rows and columns', icon: Table, onPress: tableMenu.open },
       ];
-    }
-    if (!blockId) {
-      return [];
     }
     return [
       { label: 'Turn into', icon: Repeat, onPress: turnIntoSheet.open },

@@ -52,7 +52,7 @@ export default function KanbanBlock({ block }) {
       longPressMs={CARD_LONG_PRESS_MS}
       onLayout={({ nativeEvent }) => recordCardHeight(card.id, nativeEvent.layout.height)}
     >
-      <KanbanCard card={card} readers={readers} />
+      <KanbanCard card={card} readers={readers} isLifted={card.id === source?.card.id} />
     </Draggable>
   );
 

@@ -21,14 +21,14 @@ function CardDetail({ icon: Icon, text }) {
   );
 }
 
-export default function KanbanCard({ card, readers }) {
+export default function KanbanCard({ card, readers, isLifted }) {
   const { openCard } = useEditor();
   const { id, dueDate, checked, labels = [], assigneeIds = [] } = card;
   const commentCount = useOpenCommentCount({ cardId: id });
   const assignees = readers.filter((user) => assigneeIds.includes(user.id));
 
   return (
-    <Touchable onPress={() => openCard(id)} style={styles.card}>
+    <Touchable disabled={isLifted} onPress={() => openCard(id)} style={styles.card}>
       {labels.length > 0 ? (
         <Stack isRow isWrapping gap="xs">
           {labels.map((label, index) => (

@@ -10,6 +10,7 @@ import {
   savePage,
   sharePage,
 } from '../../../test/support/pages';
+import { captureAudio } from '../../../test/support/recording';
 import { createUser } from '../../../test/support/serverApi';
 import NativeRichTextInput from '../../services/device/NativeRichTextInput';
 
@@ -142,6 +143,20 @@ describe('the editor', () => {
     await pressButton(file.name);
 
     await waitForBlocks([{ type: 'audio', fileId: file.id }]);
+  });
+
+  test('records a take into the page, which a reader can then play', async () => {
+    const { owner, user, pageId } = await createSharedPage('view');
+    await launchApp(owner, `/pages/${pageId}`);
+
+    await pressButton('Record in this page');
+    await captureAudio(1000);
+    await pressButton('Stop recording');
+
+    await waitFor(async () => {
+      const { fileId } = (await readBlocks(user, pageId)).at(-1);
+      expect(await user.get(`/files/${fileId}`)).toMatch(/^RIFF/);
+    });
   });
 
   test('edits the card that a link opens', async () => {

@@ -1,5 +1,6 @@
 import { printToFileAsync } from 'expo-print';
 import JSZip from 'jszip';
+import { Platform } from 'react-native';
 import { buildPrintOptions } from '../../utils/pages/pageHtml';
 import { getPageFileName } from '../../utils/pages/pageLabels';
 
@@ -17,7 +18,9 @@ export async function fetchTextFile(api, page, format) {
 }
 
 export async function createPdfFile(content) {
-  const { uri } = await printToFileAsync(buildPrintOptions(content));
+  // Only iOS applies the `margins` option. Android takes the margins from the stylesheet.
+  const options = buildPrintOptions(content, { hasNativeMargins: Platform.OS === 'ios' });
+  const { uri } = await printToFileAsync(options);
   return { name: `${getPageFileName(content)}.pdf`, mimeType: 'application/pdf', uri };
 }
 

@@ -115,7 +115,7 @@ function renderElementStyle([type, element]) {
 }
 
 /** Returns the options with which expo-print turns a page into a PDF. */
-export function buildPrintOptions(content) {
+export function buildPrintOptions(content, { hasNativeMargins } = {}) {
   const isScreenplay = content.kind === 'screenplay';
   const paper = isScreenplay ? SCREENPLAY_PAPER : DEFAULT_PAPER;
   const { top, right, bottom, left } = paper.margins;
@@ -123,7 +123,7 @@ export function buildPrintOptions(content) {
   const entries = flattenBlocks(content.blocks);
   const numbers = listItemNumbers(entries);
   const styles = [
-    `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`,
+    hasNativeMargins ? '' : `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`,
     `body {
       font: ${look.weight === 'bold' ? 700 : 400} ${look.size}px/${look.lineSpacing} ${PAGE_FONTS[look.font].printFamily};
       letter-spacing: ${look.letterSpacing}px;

@@ -44,9 +44,11 @@ export function parseKanban(source) {
   const cardSources = [];
   const remainingLines = [];
   let noteLines = null;
-  for (const line of source.split('\n')) {
-    if (noteLines && NOTE_PATTERN.test(line)) {
-      noteLines.push(line.match(NOTE_PATTERN)[1]);
+  for (const sourceLine of source.split('\n')) {
+    // Text copied from a web page has no-break spaces between its markers.
+    const line = sourceLine.replaceAll('\u00a0', ' ');
+    if (noteLines && NOTE_PATTERN.test(sourceLine)) {
+      noteLines.push(sourceLine.match(NOTE_PATTERN)[1]);
     } else if (columns.length > 0 && CARD_PATTERN.test(line)) {
       noteLines = [];
       cardSources.push({ columnId: columns.at(-1).id, line, noteLines });
@@ -56,7 +58,7 @@ export function parseKanban(source) {
       columns.push({ id: createItemId(), title: decodeCharacters(title.trim()) });
     } else {
       noteLines = null;
-      remainingLines.push(line);
+      remainingLines.push(sourceLine);
     }
   }
   return {
@@ -66,14 +68,14 @@ export function parseKanban(source) {
 }
 
 function encodeTitle(title) {
-  const syntaxPattern = /&(?=#)|(?<=^| )#(?=[\p{L}[])|@(?=[{[])|<(?=!--)|[\r\n]/gu;
+  const syntaxPattern = /&(?=#)|(?<=^| )#(?=[\p{L}[])|@(?=[{[])|<(?=!--)|[\r\n\u00a0]/gu;
   return encodeCharacters(title.trim(), syntaxPattern);
 }
 
 function renderLabel(label) {
   return SIMPLE_LABEL_PATTERN.test(label)
     ? `#${label}`
-    : `#[[${encodeCharacters(label, /&(?=#)|[[\]@<\r\n]/g)}]]`;
+    : `#[[${encodeCharacters(label, /&(?=#)|[[\]@<\r\n\u00a0]/g)}]]`;
 }
 
 function renderCard({ title, checked, dueDate, labels = [], assigneeIds = [], notes = '' }) {

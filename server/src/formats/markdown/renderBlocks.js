@@ -7,6 +7,7 @@ import { parseBlocks } from './parseBlocks.js';
 import { formatDirective } from './tokenizer.js';
 
 const EMPTY_PARAGRAPH = '&nbsp;';
+const PLAIN_LINE_PATTERN = /^\p{L}[^\\`*_~[\]<>&|#\r]*$/u;
 const LIST_SYMBOLS = { bullet: '-', checklist: '-', numbered: '.' };
 const ALIGNMENT_RULES = { left: ':---', center: ':---:', right: '---:' };
 
@@ -76,8 +77,17 @@ function parseSingleBlock(source) {
   }
 }
 
+/** Most blocks hold nothing that Markdown could misread, and need no check by parsing. */
+function isPlainText({ type, text, marks = [] }) {
+  const isPlainLine = (line) => PLAIN_LINE_PATTERN.test(line);
+  return type !== 'raw' && marks.length === 0 && text?.split('\n').every(isPlainLine);
+}
+
 /** Returns the first rendering of `block` that parses back to the same type, text and marks. */
 function findFaithfulSource(block, renderers) {
+  if (isPlainText(block)) {
+    return renderers[0]();
+  }
   const describeBlock = (candidate) => [
     candidate.type,
     listRichTexts(candidate).map((row) => row.map(normalizeRichText)),
