@@ -11,7 +11,7 @@ import DriveBrowser from './DriveBrowser';
 import StorageCard from './StorageCard';
 
 const SHORTCUTS = [
-  { routeName: 'SharedFiles', icon: Users, label: 'Shared with me' },
+  { routeName: 'SharedFiles', icon: Users, label: 'Shared', accessibilityLabel: 'Shared with me' },
   { routeName: 'OfflineFiles', icon: Smartphone, label: 'On phone' },
 ];
 
