@@ -61,14 +61,15 @@ test('session segments and sheets', async ({ page }) => {
 
 test('session form and sheets', async ({ page }) => {
   const pressControl = await openAsDemoUser(page, 'jonas', '/sessions?segment=rooms');
-  await pressControl('button', 'Book Room A at 15:00');
+  await pressControl('button', 'Book Room A at');
   await pressControl('button', 'Recording');
   await pressControl('button', 'Preview Bass tracking', 'session-template-preview');
   await pressControl('button', 'Use this template');
   await page.getByLabel('Session name').fill('Bass for Odile');
   await captureScreen(page, 'session-form');
-  await pressControl('button', 'Start time', 'session-time-picker');
-  await pressControl('radio', '16:00', 'session-form-overlap');
+  await pressControl('button', 'Start time');
+  await pressControl('tab', 'Afternoon', 'session-time-picker');
+  await pressControl('radio', /^\d\d:\d\d$/, 'session-form-overlap');
   await pressControl('button', 'Invite someone', 'session-invite');
 });
 

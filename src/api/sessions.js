@@ -1,3 +1,4 @@
+import { useAccount } from '../contexts/AccountContext';
 import { useApiList, useApiMutation, useApiQuery } from './requests';
 
 const CATALOG_STALE_TIME_MS = 3_600_000;
@@ -28,9 +29,21 @@ export function useSessions(scope) {
   });
 }
 
+function findListedSession(queryClient, id) {
+  return queryClient
+    .getQueriesData({ queryKey: ['sessions', 'list'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((session) => session.id === id);
+}
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Session']>} */
 export function useSession(id) {
+  const { queryClient } = useAccount();
   return useApiQuery({
+    // A listed session opens at once, and offline too.
+    initialData: () => findListedSession(queryClient, id),
+    initialDataUpdatedAt: 0,
     queryKey: ['sessions', id],
     path: '/sessions/{id}',
     params: { path: { id } },

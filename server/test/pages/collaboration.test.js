@@ -9,8 +9,8 @@ import {
   savePage,
   storeTextFile,
 } from '../support/pages.js';
-import { setUpTestServer } from '../support/testServer.js';
 import { createMember, createSession } from '../support/sessions.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

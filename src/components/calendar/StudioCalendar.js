@@ -6,6 +6,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCalendarItems } from '../../api/calendar';
 import { useSheet } from '../../hooks/useSheet';
@@ -16,6 +17,8 @@ import ChoicePills from '../ui/ChoicePills';
 import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
 import PagedList from '../ui/PagedList';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
 import Stack from '../ui/Stack';
 import CalendarFeedSheet from './CalendarFeedSheet';
 import CalendarItemRow from './CalendarItemRow';
@@ -81,13 +84,23 @@ export default function StudioCalendar() {
         getSectionTitle={(entry) => formatAgendaDay(entry.day)}
         renderItem={(entry) => <CalendarItemRow item={entry.item} />}
         emptyState={
-          <EmptyState
-            isCompact
-            icon={CalendarDays}
-            title={isMonthView ? `${formatAgendaDay(selectedDay)} is free` : 'Nothing coming up'}
-            message="Sessions, launches and due cards show here."
-            action={{ label: 'Book a session', onPress: bookSession }}
-          />
+          isMonthView ? (
+            <RowGroup>
+              <Row
+                icon={Plus}
+                title="Book a session"
+                subtitle={`${formatAgendaDay(selectedDay)} is free`}
+                onPress={bookSession}
+              />
+            </RowGroup>
+          ) : (
+            <EmptyState
+              icon={CalendarDays}
+              title="Nothing coming up"
+              message="Sessions, launches and due cards show here."
+              action={{ label: 'Book a session', onPress: bookSession }}
+            />
+          )
         }
       />
       <CalendarFeedSheet {...feedSheet.props} />

@@ -66,9 +66,10 @@ export default function ScheduleField({ value: range, onChange, room, sessionId,
   const bookings = (bookingsQuery.data ?? []).filter(
     (booking) => booking.roomId === room.id && booking.id !== sessionId
   );
-  const availability = bookingsQuery.data ? (
-    <RoomAvailability roomName={room.name} bookings={bookings} />
-  ) : null;
+  const renderAvailability = (date) =>
+    bookingsQuery.data ? (
+      <RoomAvailability roomName={room.name} bookings={bookings} date={date} />
+    ) : null;
   const minuteCount = range ? Math.max(getRangeMinutes(range), 0) : 0;
 
   return (
@@ -84,7 +85,7 @@ export default function ScheduleField({ value: range, onChange, room, sessionId,
         bookings={bookings}
         onChange={(startAt) => onChange(createRange(startAt, minuteCount || defaultMinutes))}
       >
-        {availability}
+        {renderAvailability(range?.startAt)}
       </InstantFields>
       {range ? (
         <>
@@ -95,10 +96,10 @@ export default function ScheduleField({ value: range, onChange, room, sessionId,
             bookings={bookings}
             onChange={(endAt) => onChange({ ...range, endAt })}
           >
-            {availability}
+            {renderAvailability(range.endAt)}
           </InstantFields>
           <ErrorText message={getRangeError(range, { room, bookings })} />
-          {availability}
+          {renderAvailability(range.startAt)}
         </>
       ) : null}
     </>

@@ -4,6 +4,7 @@ import { useSession } from '../../api/sessions';
 import MiniPlayer from '../../components/player/MiniPlayer';
 import RecordButton from '../../components/recorder/RecordButton';
 import RecorderSheet from '../../components/recorder/RecorderSheet';
+import SessionCaption from '../../components/sessions/SessionCaption';
 import SessionCard from '../../components/sessions/SessionCard';
 import SessionConfirmSheet from '../../components/sessions/SessionConfirmSheet';
 import SessionFiles from '../../components/sessions/SessionFiles';
@@ -48,9 +49,9 @@ export default function SessionScreen({ navigation, route }) {
     );
     return (
       <Screen
-        hasOfflineNotice={segment.value !== 'plan'}
+        hasOfflineNotice={false}
         header={
-          <Header title={session.name} subtitle={session.template.name}>
+          <Header title={session.name}>
             <IconButton icon={Ellipsis} label="Session actions" onPress={menu.open} />
           </Header>
         }
@@ -60,6 +61,7 @@ export default function SessionScreen({ navigation, route }) {
           )
         }
       >
+        {segment.value === 'plan' ? null : <SessionCaption session={session} />}
         <segment.Content session={session} header={summary} onRefresh={sessionQuery.refetch} />
         <MiniPlayer />
         <SessionMenu {...menu.props} session={session} onConfirmAction={confirmSheet.openWith} />

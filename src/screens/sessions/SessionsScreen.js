@@ -26,12 +26,13 @@ export default function SessionsScreen({ navigation, route }) {
               label="Manage rooms"
               onPress={() => navigation.navigate('Rooms')}
             />
-          ) : null}
-          <IconButton
-            icon={Plus}
-            label="New session"
-            onPress={() => navigation.navigate('NewSession')}
-          />
+          ) : (
+            <IconButton
+              icon={Plus}
+              label="New session"
+              onPress={() => navigation.navigate('NewSession')}
+            />
+          )}
         </Header>
       }
       controls={

@@ -160,6 +160,17 @@ describe('people', () => {
     await waitForMember({ status: 'accepted' });
   });
 
+  test('a member leaves', async () => {
+    await launchApp(member, `${session.path}?segment=people`);
+    await pressButton('Session actions');
+    await pressButton('Leave session');
+    await screen.findByText('Leave the session?');
+
+    await pressButton('Leave session');
+
+    await waitForMember({ status: 'declined' });
+  });
+
   test('the owner turns off a member’s access to files', async () => {
     await launchApp(owner, `${session.path}?segment=people`);
     await pressButton(/Pavel/);
@@ -168,6 +179,25 @@ describe('people', () => {
 
     await waitForMember({ canSeeFiles: false });
   });
+});
+
+test('opens a listed session offline', async () => {
+  await createSession(owner, DRUM_BOOKING);
+  const device = await launchApp(owner, '/sessions');
+  await screen.findByText('Drums');
+  await device.setIsOnline(false);
+
+  await pressButton(/Drums/);
+
+  expect(await screen.findByText('Booked · Room A')).toBeVisible();
+});
+
+test('duplicates a session with its room', async () => {
+  await launchApp(owner, `${(await createSession(owner, DRUM_BOOKING)).path}/duplicate`);
+
+  await pressButton('Save as draft');
+
+  expect(await screen.findByText('Draft · Room A')).toBeVisible();
 });
 
 test('attaches a page', async () => {
