@@ -8,6 +8,7 @@ export function useWallet() {
     queryKey: ['wallet'],
     path: '/wallet',
     params: { query: { timeZone: getDeviceTimeZone() } },
+    meta: { resources: ['products'] },
   });
 }
 

@@ -41,6 +41,9 @@ export function useCheckout({ onPaid } = {}) {
 
   return {
     isBusy: purchase.isPending || restoration.isPending,
+    isRestoring: restoration.isPending,
+    /** The product or pack that is being paid for now. */
+    activeItemId: purchase.isPending ? purchase.variables.productId : null,
     errorMessage: purchase.error && getErrorMessage(purchase.error),
     /** The user has paid, so they must be offered a restore instead of a second payment. */
     isInterrupted: purchase.error?.code === 'payment_unreported',

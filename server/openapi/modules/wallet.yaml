@@ -146,6 +146,7 @@ schemas:
       currency: { type: string }
       launchCurrencies: { type: array, items: { type: string } }
       canAcceptPayments: { type: boolean }
+      liveLaunchCount: { type: integer }
       dailySales:
         type: array
         description: Oldest first, ending with today.

@@ -178,6 +178,6 @@ describe('cancelling', () => {
 
     const response = await seller.delete(`/products/${product.id}`);
 
-    expect(response.body.code).toBe('event_has_attendees');
+    expect(response.body.code).toBe('launch_undelivered');
   });
 });

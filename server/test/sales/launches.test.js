@@ -210,6 +210,12 @@ describe('preorders', () => {
     expect(await downloadTexts(preorder)).toEqual(['master']);
   });
 
+  test('refuses to delete a sold preorder that has no file', async () => {
+    const { seller, product } = await createSale(server, { type: 'preorder' });
+
+    expect((await seller.delete(`/products/${product.id}`)).body.code).toBe('launch_undelivered');
+  });
+
   test('refuses to postpone a preorder that is out', async () => {
     const { seller, product } = await createSoldPreorder();
     await passReleaseDate();

@@ -46,6 +46,7 @@ export default function PurchasedFiles({ item: { files, hasDatePassed } }) {
   if (files.length === 0) {
     return (
       <EmptyState
+        isCompact
         icon={Lock}
         tint={COLORS.highlight}
         title={hasDatePassed ? 'The files aren’t here yet' : 'Unlocks on the release date'}

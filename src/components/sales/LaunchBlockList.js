@@ -62,6 +62,8 @@ export default function LaunchBlockList({ blocks, onChange, header }) {
           title={title}
           subtitle={summarizeLaunchBlock(block)}
           onPress={() => editorSheet.openWith(block.id)}
+          // With this handler, releasing a drag does not count as a press.
+          onLongPress={() => {}}
           action={
             <IconButton
               icon={Ellipsis}

@@ -17,7 +17,7 @@ export default {
   launch_cancelled: 'This launch is cancelled.',
   launch_not_published: 'Publish this first.',
   launch_has_buyers: 'People have already bought or applied. Close sales instead.',
-  event_has_attendees: 'People hold tickets for this. Cancel it first, which refunds them.',
+  launch_undelivered: 'People are still waiting for what they paid for. Refund them first.',
   already_delivered: 'This is already out, so its date stays.',
   wrong_media_type: 'That kind of file doesn’t fit here.',
   preorder_full: ({ maxFileCount }) => `A preorder holds up to ${maxFileCount} files.`,

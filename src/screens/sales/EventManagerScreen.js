@@ -2,6 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Rocket from 'lucide-react-native/icons/rocket';
 import { useProducts } from '../../api/products';
+import { useWallet } from '../../api/wallet';
 import CampTemplateList from '../../components/sales/CampTemplateList';
 import LaunchRow from '../../components/sales/LaunchRow';
 import PublishedSheet from '../../components/sales/PublishedSheet';
@@ -49,11 +50,12 @@ function LaunchList({ period, onLaunch }) {
 
 export default function EventManagerScreen({ navigation, route }) {
   const { segment = 'upcoming', publishedProductId } = route.params ?? {};
+  const { data: wallet } = useWallet();
   const startLaunch = () => navigation.navigate('NewLaunch');
   return (
     <Screen
       header={
-        <Header title="Event manager">
+        <Header title="Event manager" subtitle={wallet && `${wallet.liveLaunchCount} live`}>
           <IconButton icon={Plus} label="New launch" variant="primary" onPress={startLaunch} />
         </Header>
       }

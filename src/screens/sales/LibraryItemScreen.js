@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
+import { StyleSheet } from 'react-native';
 import { useLibraryItem } from '../../api/library';
 import PurchasedFiles from '../../components/library/PurchasedFiles';
 import TicketCard from '../../components/library/TicketCard';
 import LaunchFacts from '../../components/sales/LaunchFacts';
 import ProductRow from '../../components/sales/ProductRow';
+import Artwork from '../../components/ui/Artwork';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import QueryView from '../../components/ui/QueryView';
@@ -21,6 +23,9 @@ function Purchase({ item }) {
     navigation.navigate('Product', { handle: seller.handle, slug }, { pop: true });
   return (
     <>
+      {type === 'preorder' ? (
+        <Artwork id={item.id} imagePath={item.coverPath} style={styles.cover} />
+      ) : null}
       <RowGroup>
         <ProductRow
           product={item}
@@ -64,3 +69,7 @@ export default function LibraryItemScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 16 / 10 },
+});

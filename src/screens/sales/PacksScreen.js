@@ -82,6 +82,7 @@ export default function PacksScreen({ route }) {
             accessibilityLabel={`Buy ${pack.title} for ${price}`}
             isCompact
             requiresConnection
+            isLoading={checkout.activeItemId === pack.id}
             isDisabled={checkout.isBusy || checkout.isInterrupted}
             onPress={() => checkout.buyItem(pack)}
             style={styles.priceButton}
@@ -109,7 +110,7 @@ export default function PacksScreen({ route }) {
           label="Restore purchases"
           variant="link"
           requiresConnection
-          isLoading={checkout.isBusy}
+          isLoading={checkout.isRestoring}
           onPress={checkout.restorePurchase}
         />
       </ScrollContent>

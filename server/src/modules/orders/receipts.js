@@ -7,10 +7,10 @@ import { getProduct } from '../products/availability.js';
 import { listOrderTickets } from '../tickets/service.js';
 import { getOrder } from './orderState.js';
 
-const QR_CODE_WIDTH = 480;
+const PIXELS_PER_MODULE = 8;
 
 async function createTicketAttachment({ id, number }) {
-  const png = await QRCode.toBuffer(id, { width: QR_CODE_WIDTH });
+  const png = await QRCode.toBuffer(id, { scale: PIXELS_PER_MODULE });
   return { filename: `ticket-${number}.png`, content: png.toString('base64'), encoding: 'base64' };
 }
 

@@ -24,6 +24,10 @@ export async function listLiveProducts(context, { sellerId, cursor, limit }) {
   return { ...list, items };
 }
 
+export function countLiveProducts({ database, clock }, sellerId) {
+  return queries.selectLiveCount(database, { sellerId, currentTime: clock.getCurrentTime() });
+}
+
 /** Returns a product with its `blocks`. Only its seller gets a draft. */
 export async function getProductBySlug(context, { userId, handle, slug }) {
   const currentTime = context.clock.getCurrentTime();

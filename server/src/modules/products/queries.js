@@ -67,11 +67,21 @@ export function selectManagedProducts(executor, options) {
   return queryList(executor, statement, { sortColumn: 'date', isAscending, cursor, limit });
 }
 
+function buildLiveCondition({ sellerId, currentTime }) {
+  return sql`
+    owner_id = ${sellerId} AND ${IS_PUBLIC_PRODUCT} AND status = 'live'
+    AND (type = 'preorder' OR date > ${currentTime})
+  `;
+}
+
+export async function selectLiveCount(executor, options) {
+  const statement = sql`SELECT count(*) FROM products WHERE ${buildLiveCondition(options)}`;
+  return (await executor.queryRow(statement)).count;
+}
+
 export function selectLiveProducts(executor, { sellerId, currentTime, cursor, limit }) {
   const statement = sql`
-    ${buildProductSelection(currentTime)}
-    WHERE owner_id = ${sellerId} AND ${IS_PUBLIC_PRODUCT} AND status = 'live'
-      AND (type = 'preorder' OR date > ${currentTime})
+    ${buildProductSelection(currentTime)} WHERE ${buildLiveCondition({ sellerId, currentTime })}
   `;
   return queryList(executor, statement, { sortColumn: 'date', isAscending: true, cursor, limit });
 }

@@ -159,18 +159,26 @@ export async function cancelProduct(context, { userId, productId }) {
   return getManagedProduct(context, { userId, productId });
 }
 
+/** After a deletion, no ticket could be checked in and no preorder could get its files. */
+async function hasUndeliveredOrders(executor, product) {
+  if (product.soldCount === 0 || product.cancelledAt) {
+    return false;
+  }
+  if (product.type === 'preorder') {
+    return (await selectProductFiles(executor, product.id)).length === 0;
+  }
+  return product.isEvent && !product.hasDatePassed;
+}
+
 /** Takes the page down. Buyers keep what they bought. */
 export async function deleteProduct(context, { userId, productId }) {
   await assertCanManageProduct(context.database, { userId, productId });
   await runWithProductLock(context, productId, async (transaction, { product, currentTime }) => {
-    // The tickets of a deleted event could not be checked in.
-    if (
-      product.isEvent &&
-      product.soldCount > 0 &&
-      !product.hasDatePassed &&
-      !product.cancelledAt
-    ) {
-      throw new ConflictError('event_has_attendees', `productId=${productId} has valid tickets`);
+    if (await hasUndeliveredOrders(transaction, product)) {
+      throw new ConflictError(
+        'launch_undelivered',
+        `productId=${productId} has undelivered orders`
+      );
     }
     await saveChanges(transaction, product, { status: 'closed', deletedAt: currentTime });
     await addJob(transaction, 'closeApplications', { productId });

@@ -6,6 +6,7 @@ import { formatDecimalAmount } from '../../formats/money.js';
 import { assertTimeZone } from '../../formats/timeZones.js';
 import { ConflictError, UnprocessableError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
+import { countLiveProducts } from '../products/catalogue.js';
 import * as queries from './queries.js';
 
 const DEFAULT_CURRENCY = 'EUR';
@@ -65,6 +66,7 @@ export async function getWallet(context, { userId, timeZone = 'UTC' }) {
     ...balance,
     launchCurrencies: isCurrencyFixed ? [balance.currency] : listSupportedCurrencies(context),
     canAcceptPayments: Boolean(context.paymentProvider),
+    liveLaunchCount: await countLiveProducts(context, userId),
     dailySales: await listDailySales(context, { userId, timeZone }),
   };
 }

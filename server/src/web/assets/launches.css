@@ -36,6 +36,10 @@
 
 .launch {
   gap: 8px;
+  padding-bottom: 0;
+}
+.launch + .site-footer {
+  display: none;
 }
 /* On a phone the cover comes first, and the offer stays at the bottom of the screen. */
 .launch-side {
@@ -155,6 +159,9 @@
     gap: 48px;
     max-width: 1040px;
     padding-top: 56px;
+  }
+  .launch + .site-footer {
+    display: block;
   }
   .launch-side {
     position: sticky;

@@ -37,7 +37,7 @@ export default {
   },
   getProduct: defineSellerRow(200),
   updateProduct: defineSellerRow(200, () => ({ body: { title: 'Encore' } })),
-  deleteProduct: defineSellerRow(204, undefined, { type: 'preorder' }),
+  deleteProduct: defineSellerRow(204, undefined, { type: 'service' }),
   cancelProduct: defineSellerRow(200),
   sendAnnouncement: defineSellerRow(204, () => ({ body: { message: 'Doors at eight.' } })),
   listSales: defineSellerRow(200),
