@@ -53,7 +53,7 @@ export default function PlainTextInput({
     if (isReturn || isTab) {
       event.preventDefault();
       onSubmitEditing();
-    } else if (event.key === 'Backspace' && end === 0) {
+    } else if (event.key === 'Backspace' && inputRef.current.selectionEnd === 0) {
       // The focus may move, and the browser would then delete a letter of the other block.
       event.preventDefault();
       onKeyPress(event);

@@ -52,7 +52,9 @@ test('a block held at the lower edge scrolls the page and drops at its end', asy
   await liftByLongPress(page, page.getByText('Line 0'));
   const { y } = await page.getByRole('toolbar').boundingBox();
   await page.mouse.move(100, y, { steps: 4 });
-  await expect(page.getByRole('button', { name: 'Write at the end' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Write at the end' })).toBeInViewport({
+    ratio: 0.5,
+  });
   await page.mouse.up();
 
   await expect.poll(async () => (await readSavedBlocks()).at(-1).text).toBe('Line 0');

@@ -19,9 +19,8 @@ function CursorAwareScrollView(scrollViewProps) {
   return <KeyboardAwareScrollView bottomOffset={CURSOR_CLEARANCE} {...scrollViewProps} />;
 }
 
-// The key remounts the inputs of a recycled cell, so that text and focus never reach another block.
 const renderRow = (row, accessibilityProps) => (
-  <BlockRow key={row.id} row={row} accessibilityProps={accessibilityProps} />
+  <BlockRow row={row} accessibilityProps={accessibilityProps} />
 );
 
 function PageTitle() {

@@ -6,6 +6,7 @@ import {
   useImperativeHandle,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -34,7 +35,14 @@ function ReorderableItem({ item, renderItem }) {
     return renderItem(item, isDisabled ? undefined : accessibilityProps);
   }, [item, renderItem, isDisabled, stepItem]);
 
-  // Draggable has no key, so its gesture continues when auto-scrolling recycles the cell.
+  // A touch is lost when its view unmounts. When auto-scrolling recycles the lifted item's cell,
+  // Draggable therefore stays, and so does that item's content, hidden.
+  const [touchedItem, setTouchedItem] = useState();
+  const nextTouchedItem = liftedItems?.[0] === item ? item : liftedItems && touchedItem;
+  if (nextTouchedItem !== touchedItem) {
+    setTouchedItem(nextTouchedItem);
+  }
+
   return (
     <Draggable
       itemId={item.id}
@@ -42,7 +50,17 @@ function ReorderableItem({ item, renderItem }) {
       isDisabled={isDisabled || item.id === lockedItemId}
       isLifted={liftedItems?.includes(item)}
     >
-      {content}
+      {[
+        touchedItem && touchedItem.id !== item.id ? (
+          <View key={touchedItem.id} collapsable={false} style={styles.hidden}>
+            {renderItem(touchedItem)}
+          </View>
+        ) : null,
+        // The key remounts a recycled cell's inputs, so text and focus never reach another item.
+        <View key={item.id} collapsable={false}>
+          {content}
+        </View>,
+      ]}
     </Draggable>
   );
 }
@@ -183,5 +201,6 @@ export default function ReorderableList({
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
+  hidden: { height: 0, overflow: 'hidden' },
   inset: { left: SPACING.gutter, right: SPACING.gutter },
 });
