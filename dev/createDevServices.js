@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
@@ -28,6 +29,7 @@ export function createDevServices() {
       RichTextInput: PlainTextInput,
       deviceName: 'Browser preview',
     }),
+    ...(isRunningInExpoGo() && { passkeyClient: null }),
     pushGateway: createScriptedPushGateway(),
     SignInFooter: DemoAccountPicker,
   };

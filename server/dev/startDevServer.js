@@ -14,6 +14,8 @@ export async function startDevServer(environment) {
   const server = await startServer(context, {
     wrapApp: (app) => createDevApp(app, { context, mailSink }),
   });
+  // A client that is paused in a debugger, or compiling under Jest, keeps its connection.
+  Object.assign(server.httpServer, { headersTimeout: 0, timeout: 0, keepAliveTimeout: 0 });
 
   return {
     context,

@@ -94,6 +94,8 @@ components:
       $ref: modules/folders.yaml#/schemas/Folder
     SavedFontLook:
       $ref: modules/fontLooks.yaml#/schemas/SavedFontLook
+    Home:
+      $ref: modules/home.yaml#/schemas/Home
     LaunchBlockType:
       $ref: modules/launchPages.yaml#/schemas/LaunchBlockType
     LaunchBlockItem:
@@ -296,6 +298,8 @@ paths:
     $ref: modules/fontLooks.yaml#/paths/~1font-looks~1{id}
   /health:
     $ref: modules/health.yaml#/paths/~1health
+  /home:
+    $ref: modules/home.yaml#/paths/~1home
   /launch-pages/{handle}/{slug}:
     $ref: modules/launchPages.yaml#/paths/~1launch-pages~1{handle}~1{slug}
   /products/{id}/media/{fileId}:

@@ -47,6 +47,7 @@ export async function startServer(context, { wrapApp = (app) => app, shouldRunJo
   const jobRunner = shouldRunJobs ? await startJobRunner(context, await importJobs()) : null;
 
   return {
+    httpServer,
     port: httpServer.address().port,
     async stop() {
       await Promise.all([closeHttpServer(httpServer), changeListener.stop(), jobRunner?.stop()]);

@@ -15,6 +15,18 @@ export const SEARCH_QUERY_OPTIONS = {
   placeholderData: keepPreviousData,
 };
 
+const BINARY_REQUEST_TIMEOUT_MS = 60_000;
+
+/** Returns the request options that send `bytes` as the body. */
+export function buildBinaryOptions(bytes) {
+  return {
+    headers: { 'Content-Type': 'application/octet-stream' },
+    body: bytes,
+    bodySerializer: () => bytes,
+    timeoutMs: BINARY_REQUEST_TIMEOUT_MS,
+  };
+}
+
 export function useApiQuery({ path, params, ...options }) {
   const { api } = useAccount();
   return useQuery({ ...options, queryFn: () => api.get(path, { params }) });

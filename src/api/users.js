@@ -1,4 +1,11 @@
-import { SEARCH_QUERY_OPTIONS, useApiList, useApiMutation, useApiQuery } from './requests';
+import { useServices } from '../contexts/ServicesContext';
+import {
+  buildBinaryOptions,
+  SEARCH_QUERY_OPTIONS,
+  useApiList,
+  useApiMutation,
+  useApiQuery,
+} from './requests';
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Account']>} */
 export function useMe() {
@@ -17,4 +24,17 @@ export function useUserSearch(query) {
     params: { query: { query, limit: 20 } },
     enabled: query !== '',
   });
+}
+
+export function useSetAvatar() {
+  const { deviceFileStore } = useServices();
+  return useApiMutation(
+    async (api, uri) =>
+      api.put('/me/avatar', buildBinaryOptions(await deviceFileStore.readBytes(uri))),
+    { invalidates: ['me'] }
+  );
+}
+
+export function useDeleteAvatar() {
+  return useApiMutation((api) => api.delete('/me/avatar'), { invalidates: ['me'] });
 }

@@ -1,4 +1,15 @@
 export default [
+  { name: 'Account', path: 'account', getComponent: () => require('./AccountScreen').default },
+  {
+    name: 'EditProfile',
+    path: 'account/profile',
+    getComponent: () => require('./EditProfileScreen').default,
+  },
+  {
+    name: 'AccountData',
+    path: 'account/data',
+    getComponent: () => require('./AccountDataScreen').default,
+  },
   {
     name: 'Passkeys',
     path: 'account/passkeys',

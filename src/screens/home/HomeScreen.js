@@ -1,37 +1,39 @@
-import Bell from 'lucide-react-native/icons/bell';
-import { useMe } from '../../api/users';
-import AreaTile from '../../components/home/AreaTile';
+import { useHome } from '../../api/home';
+import AreaTiles from '../../components/home/AreaTiles';
+import BalanceCards from '../../components/home/BalanceCards';
+import HomeHeader from '../../components/home/HomeHeader';
+import NextSessionCard from '../../components/home/NextSessionCard';
 import RejectedChanges from '../../components/home/RejectedChanges';
-import AppText from '../../components/ui/AppText';
-import IconButton from '../../components/ui/IconButton';
+import MiniPlayer from '../../components/player/MiniPlayer';
+import QueryView from '../../components/ui/QueryView';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
-import Stack from '../../components/ui/Stack';
-import { AREAS } from '../../constants/areas';
-import { COLORS } from '../../constants/theme';
+import Skeleton from '../../components/ui/Skeleton';
 import { usePushMessages } from '../../hooks/usePushMessages';
 
-export default function HomeScreen({ navigation }) {
-  const meQuery = useMe();
+export default function HomeScreen() {
+  const homeQuery = useHome();
+  const home = homeQuery.data;
   usePushMessages();
+
   return (
-    <Screen hasGlow>
-      <ScrollContent onRefresh={meQuery.refetch}>
-        <AppText role="heading" variant="title" color={COLORS.highlight}>
-          {meQuery.data?.displayName}
-        </AppText>
-        <IconButton
-          icon={Bell}
-          label="Notifications"
-          onPress={() => navigation.navigate('Notifications')}
-        />
+    <Screen
+      hasGlow
+      header={<HomeHeader account={home?.account} unreadCount={home?.unreadNotificationCount} />}
+    >
+      <ScrollContent onRefresh={homeQuery.refetch}>
         <RejectedChanges />
-        <Stack isRow isWrapping>
-          {Object.keys(AREAS).map((routeName) => (
-            <AreaTile key={routeName} routeName={routeName} />
-          ))}
-        </Stack>
+        {home?.nextSession ? <NextSessionCard session={home.nextSession} /> : null}
+        <AreaTiles home={home} />
+        <QueryView
+          query={homeQuery}
+          skeleton={<Skeleton cardHeights={[98]} rowCount={0} />}
+          isCompact
+        >
+          {({ account, wallet }) => <BalanceCards account={account} wallet={wallet} />}
+        </QueryView>
       </ScrollContent>
+      <MiniPlayer />
     </Screen>
   );
 }

@@ -10,13 +10,14 @@ export const CACHE_PREFIX = 'cache:';
  */
 export function createAccountStorage(keyValueStore, userId) {
   const getFullKey = (key) => `account:${userId}:${key}`;
+  let isClosed = false;
 
   async function listFullKeys(prefix) {
     const fullKeys = await keyValueStore.getAllKeys();
     return fullKeys.filter((fullKey) => fullKey.startsWith(getFullKey(prefix)));
   }
 
-  async function removeAll(prefix = '') {
+  async function removeAll(prefix) {
     const fullKeys = await listFullKeys(prefix);
     if (fullKeys.length > 0) {
       await keyValueStore.multiRemove(fullKeys);
@@ -33,7 +34,6 @@ export function createAccountStorage(keyValueStore, userId) {
   }
 
   return {
-    removeAll,
     remove: (key) => keyValueStore.removeItem(getFullKey(key)),
 
     /** Resolves to null for a missing key. */
@@ -47,7 +47,16 @@ export function createAccountStorage(keyValueStore, userId) {
       return pairs.map(([, json]) => JSON.parse(json)).filter((value) => value !== null);
     },
 
+    /** For signing out. Later writes, such as a final flush, are dropped. */
+    eraseAndClose() {
+      isClosed = true;
+      return removeAll('');
+    },
+
     async write(key, value) {
+      if (isClosed) {
+        return;
+      }
       try {
         await writeEvictingCache(getFullKey(key), JSON.stringify(value));
       } catch (cause) {

@@ -59,6 +59,10 @@ export default {
       params: { id: (await createAvatar(owner)).split('/').at(-1) },
     }),
   },
+  getHome: {
+    expected: { owner: 200, anonymous: 401 },
+    prepareRequest: () => ({ query: { timeZone: 'Europe/Berlin' } }),
+  },
   getAccount: { expected: { owner: 200, anonymous: 401 } },
   updateProfile: {
     expected: { owner: 200, anonymous: 401 },

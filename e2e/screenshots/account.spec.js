@@ -1,0 +1,17 @@
+import { openApp, test } from '../support/preview';
+import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+
+captureScreenStates('account', '/account');
+captureScreenStates('account-profile', '/account/profile');
+captureScreenStates('account-passkeys', '/account/passkeys');
+captureScreenStates('account-devices', '/account/devices');
+
+test('account sheets and statements', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/account');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'account-sign-out');
+
+  await page.getByRole('button', { name: 'Stay signed in' }).click();
+  await page.getByRole('button', { name: 'Your work and data' }).click();
+  await captureScreen(page, 'account-data');
+});
