@@ -1,7 +1,7 @@
 import { openApp, test } from '../support/preview';
 import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
 
-const LIVE_SESSION_NAME = 'Night Bus vocals';
+const LIVE_SESSION_NAME = 'Last Ferry vocals';
 
 function createPathFinder(sessionName, suffix = '') {
   return async (user) => {
@@ -29,14 +29,14 @@ captureScreenStates('rooms', '/rooms', { handle: 'jonas' });
 captureScreenStates('session-categories', '/sessions/new');
 captureScreenStates('session-templates', '/sessions/new/templates');
 captureScreenStates('session', createPathFinder(LIVE_SESSION_NAME));
-captureScreenStates('session-reschedule', createPathFinder('Night Bus harmonies', '/reschedule'));
+captureScreenStates('session-reschedule', createPathFinder('Last Ferry harmonies', '/reschedule'));
 captureScreenStates('session-duplicate', createPathFinder(LIVE_SESSION_NAME, '/duplicate'));
 captureScreenStates('calendar', '/my-studio?segment=calendar');
 
 for (const [state, sessionName] of Object.entries({
   draft: 'EP listening party',
-  booked: 'Night Bus harmonies',
-  invited: 'Night Bus video',
+  booked: 'Last Ferry harmonies',
+  invited: 'Last Ferry video',
   done: 'EP pre-production',
 })) {
   test(`session status ${state}`, async ({ page }) => {

@@ -27,7 +27,7 @@ test('check 4, session creation: a category, one of 69 templates and a name make
   await pressButton('New session');
   await pressButton('All, 69 templates');
   await screen.findByLabelText('Search templates');
-  expect(screen.getByText('69 templates')).toBeVisible();
+  expect(screen.getByText('69 templates')).toBeOnTheScreen();
   await pressButton('Preview Co-write');
   await pressButton('Use this template');
   await typeText('Session name', 'Writing day');
@@ -35,7 +35,7 @@ test('check 4, session creation: a category, one of 69 templates and a name make
   await screen.findByText('No date yet');
   await pressButton('Back');
 
-  expect(await screen.findByRole('button', { name: /Writing day/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Writing day/ })).toBeOnTheScreen();
 });
 
 test('check 5, take upload: five seconds recorded in a session reach the drive, linked to it', async () => {

@@ -10,12 +10,12 @@ const MIRA_BOOKINGS = [
   [-16, 11, 'Co-write', 'Writing day with Aiko', 'Home studio', { aiko: 'Writer' }],
   [-9, 14, 'Pre-production', 'EP pre-production', 'Home studio', { jonas: 'Producer' }],
   [-3, 18, 'Band rehearsal', 'First run of the set', null, { tomas: 'Musician' }],
-  [1, 14, 'Backing vocals', 'Night Bus harmonies', 'Home studio', { aiko: 'Arranger' }],
+  [1, 14, 'Backing vocals', 'Last Ferry harmonies', 'Home studio', { aiko: 'Arranger' }],
   [4, 10, 'Release planning', 'EP release meeting', null, { lea: 'Designer' }],
 ];
 const JONAS_BOOKINGS = [
-  [-2, 10, 'Band live in the room', 'Ferry Club, day one', 'Room A'],
-  [-1, 10, 'Electric guitar overdubs', 'Ferry Club, guitars', 'Room A'],
+  [-2, 10, 'Band live in the room', 'Harbour Club, day one', 'Room A'],
+  [-1, 10, 'Electric guitar overdubs', 'Harbour Club, guitars', 'Room A'],
   [-1, 15, 'Single mastering', 'Master for Odile', 'Room B'],
   [0, 9, 'Drum tracking', 'Drums with Tomas', 'Room A', { tomas: 'Musician' }],
   [0, 10, 'Interview episode', 'Canal Stories, episode 31', 'Room B', { noor: 'Guest' }],
@@ -23,7 +23,7 @@ const JONAS_BOOKINGS = [
   [0, 17, 'Band rehearsal', 'Evening rehearsal hire', 'Room A'],
   [1, 9, 'Piano recording', 'Aiko’s preludes', 'Room A', { aiko: 'Artist' }],
   [1, 11, 'Commercial voice-over', 'Bakery radio spot', 'Room B'],
-  [2, 10, 'Song mix', 'Night Bus mix', 'Room B', { mira: 'Artist' }],
+  [2, 10, 'Song mix', 'Last Ferry mix', 'Room B', { mira: 'Artist' }],
   [2, 13, 'ADR', 'ADR for Lea’s short', 'Room A', { lea: 'Director' }],
   [3, 9, 'Dry hire', 'Dry hire: Studio Nord', 'Room A'],
   [4, 9, 'Audiobook narration', 'Audiobook, chapters 4 to 7', 'Room B'],
@@ -31,7 +31,7 @@ const JONAS_BOOKINGS = [
   [5, 10, 'Studio maintenance', 'Patchbay and backups', 'Room A'],
 ];
 const LEA_BOOKINGS = [
-  [8, 9, 'Music video shoot', 'Night Bus video', 'Tram depot', { mira: 'Artist' }],
+  [8, 9, 'Music video shoot', 'Last Ferry video', 'Tram depot', { mira: 'Artist' }],
 ];
 // Invitations to anything later stay unanswered.
 const LAST_ACCEPTED_DAY_OFFSET = 4;
@@ -76,7 +76,7 @@ export default async function seedSessions(users, { context }) {
 
   const liveSession = await createSession(mira, {
     templateName: 'Lead vocals',
-    name: 'Night Bus vocals',
+    name: 'Last Ferry vocals',
     room: 'Home studio',
     roles: { jonas: 'Engineer', aiko: 'Musician', lea: 'Guest' },
     startAt: addHours(startOfHour(new Date()), -1),
