@@ -3,8 +3,8 @@ import { useApiList, useApiQuery } from './requests';
 
 const LIST_QUERY_KEY = ['library', 'list'];
 
-export function useLibraryItems() {
-  return useApiList({ queryKey: LIST_QUERY_KEY, path: '/library' });
+export function useLibraryItems({ enabled = true } = {}) {
+  return useApiList({ queryKey: LIST_QUERY_KEY, path: '/library', enabled });
 }
 
 /** Starts from the cached list, so a ticket that was never opened still shows offline. */

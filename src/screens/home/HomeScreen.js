@@ -1,4 +1,5 @@
 import { useHome } from '../../api/home';
+import { useLibraryItems } from '../../api/library';
 import AreaTiles from '../../components/home/AreaTiles';
 import BalanceCards from '../../components/home/BalanceCards';
 import HomeHeader from '../../components/home/HomeHeader';
@@ -15,6 +16,8 @@ export default function HomeScreen() {
   const homeQuery = useHome();
   const home = homeQuery.data;
   usePushMessages();
+  // Cached in the background, so that a ticket bought on the web shows at a door with no signal.
+  useLibraryItems({ enabled: homeQuery.isFetchedAfterMount });
 
   return (
     <Screen
