@@ -7,6 +7,8 @@ function createRequestMethods(token) {
     const response = await fetch(`${process.env.TEST_API_URL}${path}`, {
       method: method.toUpperCase(),
       headers: {
+        // A cold Jest transform can block for longer than the server keeps a connection open.
+        Connection: 'close',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
       },
