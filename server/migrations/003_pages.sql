@@ -66,7 +66,7 @@ CREATE TRIGGER record_deletion AFTER DELETE ON pages
 CREATE TABLE page_versions (
   page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
   version integer NOT NULL,
-  -- The content JSON for versions 1, 26, 51 and so on; otherwise a delta from the previous version.
+  -- Deflated content JSON for versions 1, 26, 51 and so on; else a delta from the previous version.
   data bytea NOT NULL,
   author_id uuid REFERENCES users ON DELETE SET NULL,
   origin text NOT NULL CHECK (origin IN ('edit', 'import', 'restore', 'assistant')),

@@ -1,3 +1,4 @@
+import { deflateSync, inflateSync } from 'node:zlib';
 import { applyDelta, createDelta } from 'fossil-delta';
 import { createContent } from '../../formats/pageContent.js';
 import { NotFoundError } from '../../http/errors.js';
@@ -10,11 +11,11 @@ function getSnapshotVersion(version) {
   return version - ((version - 1) % SNAPSHOT_INTERVAL);
 }
 
-/** Returns the `data` column of a version: a snapshot, or a delta from `previousJson`. */
+/** Returns the `data` column of a version: a deflated snapshot, or a delta from `previousJson`. */
 export function encodeVersion({ version, json, previousJson }) {
   const bytes = Buffer.from(json);
   return getSnapshotVersion(version) === version
-    ? bytes
+    ? deflateSync(bytes)
     : Buffer.from(createDelta(new TextEncoder().encode(previousJson), bytes));
 }
 
@@ -28,7 +29,9 @@ export async function readVersionContent(executor, { pageId, version }) {
   if (rows.at(-1)?.version !== version) {
     throw new NotFoundError(`pageId=${pageId} has no version=${version}`);
   }
-  const [snapshot, ...deltas] = rows.map((row) => new Uint8Array(row.data));
+  const [snapshot, ...deltas] = rows.map(
+    ({ data }, index) => new Uint8Array(index === 0 ? inflateSync(data) : data)
+  );
   const bytes = deltas.reduce((source, delta) => applyDelta(source, delta), snapshot);
   return JSON.parse(new TextDecoder().decode(bytes));
 }
