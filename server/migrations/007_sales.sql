@@ -29,6 +29,8 @@ CREATE TABLE products (
   -- When the buyers of a preorder were told that it is out.
   released_at timestamptz,
   cancelled_at timestamptz,
+  -- Set by the operator after a report.
+  taken_down_at timestamptz,
   -- The row stays, because orders and libraries refer to it.
   deleted_at timestamptz
 );

@@ -30,6 +30,10 @@ components:
       $ref: common.yaml#/parameters/Limit
     Query:
       $ref: common.yaml#/parameters/Query
+    PostId:
+      $ref: modules/posts.yaml#/parameters/PostId
+    StudioOwnerId:
+      $ref: modules/studios.yaml#/parameters/StudioOwnerId
   responses:
     NoContent:
       $ref: common.yaml#/responses/NoContent
@@ -92,6 +96,14 @@ components:
       $ref: modules/folders.yaml#/schemas/ParentFolderId
     Folder:
       $ref: modules/folders.yaml#/schemas/Folder
+    Relationship:
+      $ref: modules/follows.yaml#/schemas/Relationship
+    CircleMember:
+      $ref: modules/follows.yaml#/schemas/CircleMember
+    ListedPerson:
+      $ref: modules/follows.yaml#/schemas/ListedPerson
+    PersonList:
+      $ref: modules/follows.yaml#/schemas/PersonList
     SavedFontLook:
       $ref: modules/fontLooks.yaml#/schemas/SavedFontLook
     Home:
@@ -110,6 +122,14 @@ components:
       $ref: modules/library.yaml#/schemas/LibraryItem
     PurchasedFile:
       $ref: modules/library.yaml#/schemas/PurchasedFile
+    DirectMessageStatus:
+      $ref: modules/messages.yaml#/schemas/DirectMessageStatus
+    DirectMessage:
+      $ref: modules/messages.yaml#/schemas/DirectMessage
+    ConversationSummary:
+      $ref: modules/messages.yaml#/schemas/ConversationSummary
+    Conversation:
+      $ref: modules/messages.yaml#/schemas/Conversation
     Notification:
       $ref: modules/notifications.yaml#/schemas/Notification
     TicketQuantity:
@@ -174,6 +194,12 @@ components:
       $ref: modules/passkeys.yaml#/schemas/PasskeyCredential
     Passkey:
       $ref: modules/passkeys.yaml#/schemas/Passkey
+    PostOpening:
+      $ref: modules/posts.yaml#/schemas/PostOpening
+    Post:
+      $ref: modules/posts.yaml#/schemas/Post
+    PostComment:
+      $ref: modules/posts.yaml#/schemas/PostComment
     ProductType:
       $ref: modules/products.yaml#/schemas/ProductType
     ProductStatus:
@@ -226,6 +252,24 @@ components:
       $ref: modules/shares.yaml#/schemas/Share
     StorageAllocation:
       $ref: modules/storage.yaml#/schemas/StorageAllocation
+    StudioAccent:
+      $ref: modules/studios.yaml#/schemas/StudioAccent
+    StudioFont:
+      $ref: modules/studios.yaml#/schemas/StudioFont
+    StudioDraftVersion:
+      $ref: modules/studios.yaml#/schemas/StudioDraftVersion
+    StudioLink:
+      $ref: modules/studios.yaml#/schemas/StudioLink
+    StudioBlock:
+      $ref: modules/studios.yaml#/schemas/StudioBlock
+    StudioMedia:
+      $ref: modules/studios.yaml#/schemas/StudioMedia
+    StudioPage:
+      $ref: modules/studios.yaml#/schemas/StudioPage
+    StudioEdits:
+      $ref: modules/studios.yaml#/schemas/StudioEdits
+    StudioDraft:
+      $ref: modules/studios.yaml#/schemas/StudioDraft
     Ticket:
       $ref: modules/tickets.yaml#/schemas/Ticket
     Account:
@@ -292,6 +336,18 @@ paths:
     $ref: modules/folders.yaml#/paths/~1folders
   /folders/{id}:
     $ref: modules/folders.yaml#/paths/~1folders~1{id}
+  /circle:
+    $ref: modules/follows.yaml#/paths/~1circle
+  /circle/members:
+    $ref: modules/follows.yaml#/paths/~1circle~1members
+  /follows:
+    $ref: modules/follows.yaml#/paths/~1follows
+  /follows/{userId}:
+    $ref: modules/follows.yaml#/paths/~1follows~1{userId}
+  /followers/{userId}:
+    $ref: modules/follows.yaml#/paths/~1followers~1{userId}
+  /inner-circle/{userId}:
+    $ref: modules/follows.yaml#/paths/~1inner-circle~1{userId}
   /font-looks:
     $ref: modules/fontLooks.yaml#/paths/~1font-looks
   /font-looks/{id}:
@@ -310,6 +366,22 @@ paths:
     $ref: modules/library.yaml#/paths/~1library~1{id}
   /purchased-files/{id}:
     $ref: modules/library.yaml#/paths/~1purchased-files~1{id}
+  /messages:
+    $ref: modules/messages.yaml#/paths/~1messages
+  /messages/counts:
+    $ref: modules/messages.yaml#/paths/~1messages~1counts
+  /conversations:
+    $ref: modules/messages.yaml#/paths/~1conversations
+  /conversations/{userId}:
+    $ref: modules/messages.yaml#/paths/~1conversations~1{userId}
+  /conversations/{userId}/messages:
+    $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1messages
+  /conversations/{userId}/read:
+    $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1read
+  /conversations/{userId}/approve:
+    $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1approve
+  /conversations/{userId}/decline:
+    $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1decline
   /notifications:
     $ref: modules/notifications.yaml#/paths/~1notifications
   /notifications/read:
@@ -366,6 +438,18 @@ paths:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys
   /auth/passkeys/{id}:
     $ref: modules/passkeys.yaml#/paths/~1auth~1passkeys~1{id}
+  /posts:
+    $ref: modules/posts.yaml#/paths/~1posts
+  /posts/{postId}:
+    $ref: modules/posts.yaml#/paths/~1posts~1{postId}
+  /posts/{postId}/media/{variant}:
+    $ref: modules/posts.yaml#/paths/~1posts~1{postId}~1media~1{variant}
+  /posts/{postId}/listeners:
+    $ref: modules/posts.yaml#/paths/~1posts~1{postId}~1listeners
+  /posts/{postId}/comments:
+    $ref: modules/posts.yaml#/paths/~1posts~1{postId}~1comments
+  /posts/{postId}/comments/{commentId}:
+    $ref: modules/posts.yaml#/paths/~1posts~1{postId}~1comments~1{commentId}
   /products:
     $ref: modules/products.yaml#/paths/~1products
   /products/{id}:
@@ -388,6 +472,12 @@ paths:
     $ref: modules/rooms.yaml#/paths/~1rooms~1{id}
   /room-bookings:
     $ref: modules/rooms.yaml#/paths/~1room-bookings
+  /blocked-users:
+    $ref: modules/safety.yaml#/paths/~1blocked-users
+  /blocked-users/{userId}:
+    $ref: modules/safety.yaml#/paths/~1blocked-users~1{userId}
+  /reports:
+    $ref: modules/safety.yaml#/paths/~1reports
   /sessions/{id}/members:
     $ref: modules/sessionMembers.yaml#/paths/~1sessions~1{id}~1members
   /sessions/{id}/members/{userId}:
@@ -426,6 +516,22 @@ paths:
     $ref: modules/storage.yaml#/paths/~1storage~1allocations
   /storage/allocations/{id}/reclaim:
     $ref: modules/storage.yaml#/paths/~1storage~1allocations~1{id}~1reclaim
+  /studio-pages/{handle}:
+    $ref: modules/studios.yaml#/paths/~1studio-pages~1{handle}
+  /studios/{ownerId}/media/{versionId}:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1media~1{versionId}
+  /studios/{ownerId}/draft:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1draft
+  /studios/{ownerId}/publish:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1publish
+  /studios/{ownerId}/discard:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1discard
+  /designed-studios:
+    $ref: modules/studios.yaml#/paths/~1designed-studios
+  /studios/{ownerId}/designers:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1designers
+  /studios/{ownerId}/designers/{userId}:
+    $ref: modules/studios.yaml#/paths/~1studios~1{ownerId}~1designers~1{userId}
   /products/{id}/tickets:
     $ref: modules/tickets.yaml#/paths/~1products~1{id}~1tickets
   /products/{id}/tickets/export:

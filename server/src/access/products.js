@@ -3,7 +3,9 @@ import { ForbiddenError, NotFoundError } from '../http/errors.js';
 import { assertPermission } from './permissions.js';
 
 /** A condition on `products`: anyone may see the launch page. */
-export const IS_PUBLIC_PRODUCT = sql`(products.status <> 'draft' AND products.deleted_at IS NULL)`;
+export const IS_PUBLIC_PRODUCT = sql`(
+  products.status <> 'draft' AND products.deleted_at IS NULL AND products.taken_down_at IS NULL
+)`;
 
 /** Builds a condition on `products` that `userId` manages it. */
 export function buildManagedProductCondition(userId) {

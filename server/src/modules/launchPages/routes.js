@@ -1,5 +1,5 @@
 import { getPageMediaFile } from '../products/pageMedia.js';
-import { sendStoredObject } from '../storedObjects/service.js';
+import { sendPublishedMedia } from '../storedObjects/service.js';
 import { getLaunchPage } from './service.js';
 
 export default function registerLaunchPageRoutes(router, context) {
@@ -10,8 +10,6 @@ export default function registerLaunchPageRoutes(router, context) {
   router.get('/products/:id/media/:fileId', async (request, response) => {
     const { id: productId, fileId } = request.params;
     const lookup = { userId: request.userId, productId, fileId };
-    const { storedObjectId, mediaType } = await getPageMediaFile(context, lookup);
-    const variant = mediaType === 'image' ? 'preview' : 'stream';
-    await sendStoredObject(context, request, response, { storedObjectId, variant });
+    await sendPublishedMedia(context, request, response, await getPageMediaFile(context, lookup));
   });
 }

@@ -2,6 +2,7 @@ import { addJob } from '../../database/jobs.js';
 import { formatMoney } from '../../formats/money.js';
 import { markApplicationPaid } from '../applications/service.js';
 import { grantOwnership } from '../library/service.js';
+import { openApprovedConversation } from '../messages/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { grantPack } from '../packs/service.js';
 import { addToSoldCount } from '../products/availability.js';
@@ -20,6 +21,12 @@ async function deliverProduct(transaction, { order, product, currentTime }) {
   }
   if (product.type === 'camp') {
     await markApplicationPaid(transaction, ownership);
+  }
+  if (product.type === 'service') {
+    await openApprovedConversation(transaction, {
+      userId: order.buyerId,
+      otherUserId: product.ownerId,
+    });
   }
   if (product.type === 'preorder') {
     await retainProductFiles(transaction, { productId: product.id });

@@ -169,3 +169,10 @@ export function markReleased(executor, { productId, currentTime }) {
     RETURNING title, owner_id, sold_count
   `);
 }
+
+export function updateTakedown(executor, { ownerId, slug, takenDownAt }) {
+  return executor.queryRow(sql`
+    UPDATE products SET taken_down_at = ${takenDownAt}
+    WHERE ${buildManagedProductCondition(ownerId)} AND slug = lower(${slug}) RETURNING id, title
+  `);
+}

@@ -81,3 +81,9 @@ export async function sendStoredObject({ database, objectStore }, request, respo
     }
   });
 }
+
+/** Sends a public page's picture or audio as its derived copy. The caller has checked access. */
+export function sendPublishedMedia(context, request, response, { storedObjectId, mediaType }) {
+  const variant = mediaType === 'image' ? 'preview' : 'stream';
+  return sendStoredObject(context, request, response, { storedObjectId, variant });
+}

@@ -4,7 +4,7 @@ import { deleteObjectBytes } from './variants.js';
 
 export { processStoredObject } from './processing.js';
 export { insertStoredObject as createStoredObject } from './queries.js';
-export { openStoredObject, sendStoredObject } from './sending.js';
+export { openStoredObject, sendPublishedMedia, sendStoredObject } from './sending.js';
 export { writeObjectBytes } from './writing.js';
 export { deleteObjectBytes };
 

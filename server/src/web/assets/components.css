@@ -159,31 +159,36 @@
   background: var(--artwork-disc);
   transform: translate(-50%, -50%);
 }
-.variant-0 {
+.variant-0,
+.accent-violet {
   --avatar: var(--primary-text);
   --artwork-start: #b552d6;
   --artwork-end: #3a0ca8;
   --artwork-disc: var(--highlight);
 }
-.variant-1 {
+.variant-1,
+.accent-teal {
   --avatar: var(--accent);
   --artwork-start: #03b5a6;
   --artwork-end: #14306e;
   --artwork-disc: var(--text);
 }
-.variant-2 {
+.variant-2,
+.accent-pink {
   --avatar: var(--pink);
   --artwork-start: #f8629a;
   --artwork-end: #6b1a52;
   --artwork-disc: var(--highlight);
 }
-.variant-3 {
+.variant-3,
+.accent-blue {
   --avatar: var(--blue);
   --artwork-start: #4a90f0;
   --artwork-end: #251a78;
   --artwork-disc: var(--success);
 }
-.variant-4 {
+.variant-4,
+.accent-gold {
   --avatar: var(--highlight);
   --artwork-start: #ee8a3c;
   --artwork-end: #7a1c48;

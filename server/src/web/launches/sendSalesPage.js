@@ -14,7 +14,7 @@ export function formatProductDay(product) {
 export function sendSalesPage(response, templatePath, data) {
   sendPage(response, templatePath, {
     ...data,
-    stylesheets: ['assets/audioPlayer.css', 'assets/launches.css'],
+    stylesheets: ['assets/audioPlayer.css', 'assets/launches.css', ...(data.stylesheets ?? [])],
     typeLabels: TYPE_LABELS,
     buildLaunchPath,
     formatLaunchTime,

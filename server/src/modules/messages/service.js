@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { isPairBlocked, lockUnblockedPair } from '../../access/users.js';
+import { lockUserPair } from '../../database/locks.js';
+import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { publishChange } from '../events/service.js';
+import { resolveInvitee } from '../users/service.js';
+import * as queries from './queries.js';
+
+export {
+  deleteUserMessages as eraseMessages,
+  selectMessageCounts as getMessageCounts,
+} from './queries.js';
+
+function publishConversationChange(executor, userIds) {
+  publishChange(executor, { userIds, resource: 'conversations' });
+}
+
+export function listConversations({ database }, options) {
+  return queries.selectConversations(database, options);
+}
+
+export function listMessages({ database }, options) {
+  return queries.selectMessages(database, options);
+}
+
+/** Also describes a conversation that has no message yet. Its `mailbox` is then null. */
+export async function getConversation({ database }, pair) {
+  const conversation = await queries.selectConversation(database, pair);
+  if (!conversation) {
+    throw new NotFoundError(`userId=${pair.otherUserId} does not exist`);
+  }
+  return conversation;
+}
+
+async function getReplayedMessage(executor, fields) {
+  const message = await queries.selectSentMessage(executor, fields);
+  if (!message) {
+    throw new ForbiddenError(`id=${fields.id} belongs to a message of another conversation`);
+  }
+  return message;
+}
+
+/** A replay with the same `id` returns the stored message. */
+export async function sendMessage(context, { userId, id = randomUUID(), toId, body }) {
+  const recipient = await resolveInvitee(context, { inviterId: userId, userId: toId });
+  const pair = { userId, otherUserId: recipient.id };
+  const fields = { id, fromId: userId, toId, body };
+  return context.database.runTransaction(async (transaction) => {
+    await lockUnblockedPair(transaction, pair);
+    const message = await queries.insertMessage(transaction, fields);
+    if (!message) {
+      return getReplayedMessage(transaction, fields);
+    }
+    await queries.upsertInboxConversation(transaction, { ...pair, isApproved: false });
+    await queries.upsertRecipientConversation(transaction, message);
+    publishConversationChange(transaction, [userId, recipient.id]);
+    return message;
+  });
+}
+
+async function saveApproval(transaction, pair) {
+  await queries.upsertInboxConversation(transaction, { ...pair, isApproved: true });
+  await queries.markMessagesDelivered(transaction, pair);
+  publishConversationChange(transaction, [pair.userId, pair.otherUserId]);
+}
+
+/** Delivers the other user's waiting messages, and their later ones directly. */
+export async function approveSender(context, { userId, otherUserId }) {
+  const sender = await resolveInvitee(context, { inviterId: userId, userId: otherUserId });
+  const pair = { userId, otherUserId: sender.id };
+  await context.database.runTransaction(async (transaction) => {
+    await lockUnblockedPair(transaction, pair);
+    await saveApproval(transaction, pair);
+  });
+}
+
+/** Opens a conversation that is approved both ways, unless either user has blocked the other. */
+export async function openApprovedConversation(transaction, pair) {
+  await lockUserPair(transaction, pair);
+  if (!(await isPairBlocked(transaction, pair))) {
+    await saveApproval(transaction, pair);
+    await saveApproval(transaction, { userId: pair.otherUserId, otherUserId: pair.userId });
+  }
+}
+
+/** Hides the conversation. The sender is not told, and still sees their messages as waiting. */
+export async function declineSender(executor, pair) {
+  const changes = { mailbox: 'declined', isApproved: false, unreadCount: 0 };
+  await queries.updateConversation(executor, pair, changes);
+  publishConversationChange(executor, [pair.userId]);
+}
+
+export async function markConversationRead({ database }, pair) {
+  await queries.updateConversation(database, pair, { unreadCount: 0 });
+  publishConversationChange(database, [pair.userId]);
+}

@@ -1,0 +1,3 @@
+import { announceOpenedPosts } from './service.js';
+
+export default [{ name: 'announceOpenedPosts', run: announceOpenedPosts, schedule: '* * * * *' }];

@@ -1,0 +1,110 @@
+import { assertFilePermission } from '../../access/files.js';
+import { assertPostPermission } from '../../access/posts.js';
+import { UnprocessableError } from '../../http/errors.js';
+import { createSignedPath } from '../../http/signedPaths.js';
+import { publishChange } from '../events/service.js';
+import { listFollowerIds } from '../follows/service.js';
+import { notifyUsers } from '../notifications/service.js';
+import { getUserSummary } from '../users/service.js';
+import * as queries from './queries.js';
+
+export {
+  deleteUserPosts as erasePosts,
+  selectPostedFileIds as listPostedFileIds,
+} from './queries.js';
+
+function addPostPaths(context, userId, { hasPreview, ...post }) {
+  const signPath = (variant) =>
+    createSignedPath(context, { path: `/posts/${post.id}/media/${variant}`, userId });
+  return {
+    ...post,
+    streamPath: signPath('stream'),
+    previewPath: hasPreview ? signPath('preview') : null,
+  };
+}
+
+/** Reaches the author and the Inner Circle. Other followers, who may be many, refetch on opening. */
+export async function publishPostChange(executor, authorId) {
+  const memberIds = await listFollowerIds(executor, { followeeId: authorId, isInner: true });
+  publishChange(executor, { userIds: [authorId, ...memberIds], resource: 'posts' });
+}
+
+async function announcePost(transaction, { id, authorId, title }, { isInner }) {
+  const author = await getUserSummary(transaction, authorId);
+  const userIds = await listFollowerIds(transaction, { followeeId: authorId, isInner });
+  await notifyUsers(transaction, {
+    userIds,
+    actorId: authorId,
+    text: `${author.displayName} shared “${title}” with their ${isInner ? 'Inner Circle' : 'followers'}`,
+    linkPath: `/posts/${id}`,
+  });
+  publishChange(transaction, { userIds: [authorId, ...userIds], resource: 'posts' });
+}
+
+export async function getPost(context, { userId, postId }) {
+  await assertPostPermission(context, { userId, postId, permission: 'view' });
+  const currentTime = context.clock.getCurrentTime();
+  const post = await queries.selectPost(context.database, { userId, postId, currentTime });
+  return addPostPaths(context, userId, post);
+}
+
+export async function listPosts(context, options) {
+  const currentTime = context.clock.getCurrentTime();
+  const list = await queries.selectPosts(context.database, { ...options, currentTime });
+  return { ...list, items: list.items.map((post) => addPostPaths(context, options.userId, post)) };
+}
+
+export async function createPost(context, { userId, fileId, title, note = '', opensAt = null }) {
+  const { database } = context;
+  const file = await assertFilePermission(database, { userId, fileId, permission: 'owner' });
+  if (!['audio', 'video'].includes(file.mediaType)) {
+    throw new UnprocessableError(
+      'not_playable',
+      `fileId=${fileId} has mediaType=${file.mediaType}`
+    );
+  }
+  const fields = { authorId: userId, fileId, title: title ?? file.name, note, opensAt };
+  const postId = await database.runTransaction(async (transaction) => {
+    const post = await queries.insertPost(transaction, fields);
+    await announcePost(transaction, post, { isInner: true });
+    return post.id;
+  });
+  return getPost(context, { userId, postId });
+}
+
+export async function updatePost(context, { userId, postId, ...changes }) {
+  await assertPostPermission(context, { userId, postId, permission: 'owner' });
+  await queries.updatePost(context.database, postId, changes);
+  await publishPostChange(context.database, userId);
+  return getPost(context, { userId, postId });
+}
+
+export async function deletePost(context, { userId, postId }) {
+  await assertPostPermission(context, { userId, postId, permission: 'owner' });
+  await queries.deletePost(context.database, postId);
+  await publishPostChange(context.database, userId);
+}
+
+/** Returns the post's `storedObjectId`. A follower's first request for the stream is their listen. */
+export async function openPostMedia(context, { userId, postId, variant }) {
+  const { database } = context;
+  const { authorId } = await assertPostPermission(context, { userId, postId, permission: 'view' });
+  const isListen = variant === 'stream' && userId !== authorId;
+  if (isListen && (await queries.insertListen(database, { postId, userId }))) {
+    publishChange(database, { userIds: [authorId], resource: 'posts' });
+  }
+  return queries.selectPostFile(database, postId);
+}
+
+export async function listListeners(context, options) {
+  await assertPostPermission(context, { ...options, permission: 'owner' });
+  return queries.selectListeners(context.database, options);
+}
+
+export function announceOpenedPosts({ database, clock }) {
+  return database.runTransaction(async (transaction) => {
+    for (const post of await queries.markOpeningsAnnounced(transaction, clock.getCurrentTime())) {
+      await announcePost(transaction, post, { isInner: false });
+    }
+  });
+}
