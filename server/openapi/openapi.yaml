@@ -130,6 +130,22 @@ components:
       $ref: modules/messages.yaml#/schemas/ConversationSummary
     Conversation:
       $ref: modules/messages.yaml#/schemas/Conversation
+    MixSummary:
+      $ref: modules/mixes.yaml#/schemas/MixSummary
+    Mix:
+      $ref: modules/mixes.yaml#/schemas/Mix
+    MixFrames:
+      $ref: modules/mixes.yaml#/schemas/MixFrames
+    MixVolume:
+      $ref: modules/mixes.yaml#/schemas/MixVolume
+    MixContent:
+      $ref: modules/mixes.yaml#/schemas/MixContent
+    MixTrack:
+      $ref: modules/mixes.yaml#/schemas/MixTrack
+    MixClip:
+      $ref: modules/mixes.yaml#/schemas/MixClip
+    MixPlugins:
+      $ref: modules/mixes.yaml#/schemas/MixPlugins
     Notification:
       $ref: modules/notifications.yaml#/schemas/Notification
     TicketQuantity:
@@ -382,6 +398,10 @@ paths:
     $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1approve
   /conversations/{userId}/decline:
     $ref: modules/messages.yaml#/paths/~1conversations~1{userId}~1decline
+  /mixes:
+    $ref: modules/mixes.yaml#/paths/~1mixes
+  /mixes/{id}:
+    $ref: modules/mixes.yaml#/paths/~1mixes~1{id}
   /notifications:
     $ref: modules/notifications.yaml#/paths/~1notifications
   /notifications/read:
