@@ -1,5 +1,6 @@
 import { createDiskObjectStore } from './adapters/diskObjectStore.js';
 import { createFfmpegProcessor } from './adapters/ffmpegProcessor.js';
+import { createLanguageModel } from './adapters/languageModel.js';
 import { createS3ObjectStore } from './adapters/s3ObjectStore.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
@@ -15,6 +16,7 @@ export function createAdapters(settings) {
     objectStore: settings.s3
       ? createS3ObjectStore(settings.s3)
       : createDiskObjectStore(settings.storageDirectory),
+    languageModel: settings.aiEndpoint ? createLanguageModel(settings.aiEndpoint, logger) : null,
     mediaProcessor: createFfmpegProcessor(logger),
     paymentProvider: null,
   };

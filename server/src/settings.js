@@ -2,6 +2,7 @@ import { cleanEnv, EnvMissingError, makeValidator, num, port, str, url } from 'e
 import { StartupError } from './startupErrors.js';
 
 const MIN_SECRET_LENGTH = 32;
+const MIN_CONTEXT_LENGTH = 2000;
 
 function createValidator(parseValue, isValid) {
   return makeValidator((text) => {
@@ -15,6 +16,10 @@ function createValidator(parseValue, isValid) {
 
 const splitList = (text) => text.split(',').map((item) => item.trim());
 const secret = createValidator(String, (value) => value.length >= MIN_SECRET_LENGTH);
+const contextLength = createValidator(
+  Number,
+  (value) => Number.isInteger(value) && value >= MIN_CONTEXT_LENGTH
+);
 const urlList = createValidator(splitList, (items) => items.every((item) => URL.canParse(item)));
 const fingerprintList = createValidator(splitList, (items) =>
   items.every((item) => /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i.test(item))
@@ -43,6 +48,16 @@ const CORE_VARIABLES = {
     desc: 'comma-separated SHA-256 fingerprints, as AB:CD:…',
   }),
   PASSKEY_ORIGINS: urlList({ default: undefined, desc: 'comma-separated extra web origins' }),
+  AI_CONTEXT_CHARACTERS: contextLength({
+    default: 16_000,
+    desc: `the characters of the user's work in one prompt, at least ${MIN_CONTEXT_LENGTH}`,
+  }),
+};
+
+const AI_VARIABLES = {
+  AI_BASE_URL: url({ desc: 'the address of an OpenAI-compatible endpoint, usually ending in /v1' }),
+  AI_MODEL: str({ desc: 'the name of the model at AI_BASE_URL' }),
+  AI_API_KEY: str({ default: undefined, desc: 'the bearer token, if the endpoint requires one' }),
 };
 
 const DISK_VARIABLES = {
@@ -72,8 +87,10 @@ function validateVariables(environment, specifications) {
 
 export function readSettings(environment) {
   const hasS3 = Boolean(environment.S3_ENDPOINT);
+  const hasAiEndpoint = Boolean(environment.AI_BASE_URL);
   const variables = validateVariables(environment, {
     ...CORE_VARIABLES,
+    ...(hasAiEndpoint && AI_VARIABLES),
     ...(hasS3 ? S3_VARIABLES : DISK_VARIABLES),
   });
 
@@ -93,6 +110,12 @@ export function readSettings(environment) {
     appleTeamId: variables.APPLE_TEAM_ID,
     androidFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS ?? [],
     passkeyOrigins: variables.PASSKEY_ORIGINS ?? [],
+    aiContextLength: variables.AI_CONTEXT_CHARACTERS,
+    aiEndpoint: hasAiEndpoint && {
+      baseUrl: variables.AI_BASE_URL,
+      modelName: variables.AI_MODEL,
+      apiKey: variables.AI_API_KEY,
+    },
     storageDirectory: hasS3 ? null : variables.STORAGE_DIRECTORY,
     s3: hasS3 && {
       endpoint: variables.S3_ENDPOINT,
