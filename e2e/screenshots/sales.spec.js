@@ -3,8 +3,8 @@ import { openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
   captureScreenStates,
+  captureView,
   captureWebPage,
-  signInDemoUser,
 } from '../support/screenshots';
 import { signUpOnWeb } from '../support/webSignIn';
 
@@ -16,20 +16,6 @@ function createPathFinder(listPath, type, buildPath) {
 const findLaunchPath = (type, suffix = '') =>
   createPathFinder('/products', type, (id) => `/launches/${id}${suffix}`);
 const findPurchasePath = (type) => createPathFinder('/library', type, (id) => `/library/${id}`);
-
-/** Captures what shows after pressing each of `buttonNames` in turn. */
-function captureView(name, path, { buttonNames = [], handle = 'mira' } = {}) {
-  test(`${name} view`, async ({ page }) => {
-    const user = await signInDemoUser(handle);
-    await openApp(page, user, typeof path === 'string' ? path : await path(user));
-    await page.getByRole('button').first().waitFor();
-    for (const buttonName of buttonNames) {
-      await page.getByRole('button', { name: buttonName }).last().click();
-      await page.getByRole('dialog').last().waitFor();
-    }
-    await captureScreen(page, name);
-  });
-}
 
 captureScreenStates('get-paid', '/get-paid');
 captureScreenStates('wallet', '/wallet');

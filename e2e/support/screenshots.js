@@ -102,3 +102,17 @@ export function captureScreenStates(name, path, { handle = 'mira' } = {}) {
       captureLaunch(page, { user: await createUser(), path, name, state: 'empty' }));
   }
 }
+
+/** Captures what shows after pressing each of `buttonNames` in turn. */
+export function captureView(name, path, { buttonNames = [], handle = 'mira' } = {}) {
+  test(`${name} view`, async ({ page }) => {
+    const user = await signInDemoUser(handle);
+    await openApp(page, user, typeof path === 'string' ? path : await path(user));
+    await page.getByRole('button').first().waitFor();
+    for (const buttonName of buttonNames) {
+      await page.getByRole('button', { name: buttonName }).last().click();
+      await page.getByRole('dialog').last().waitFor();
+    }
+    await captureScreen(page, name);
+  });
+}

@@ -15,3 +15,8 @@ export function updateItem(items, itemId, changes) {
 export function removeItem(items, itemId) {
   return items.filter((item) => item.id !== itemId);
 }
+
+/** Returns `items` after those of `newItems` whose id it does not have. */
+export function prependMissingItems(items, newItems) {
+  return [...newItems.filter(({ id }) => !items.some((item) => item.id === id)), ...items];
+}

@@ -12,7 +12,7 @@ import Stack from '../ui/Stack';
 import PlayButton from './PlayButton';
 import Scrubber from './Scrubber';
 
-function InlinePlayer({ track }) {
+export function InlinePlayer({ track }) {
   const positionMs = usePositionMs(track);
   const durationMs = useDurationMs(track);
   return (

@@ -7,11 +7,11 @@ import Button from '../ui/Button';
 import Stack from '../ui/Stack';
 
 /** @param {{ fileId: string | null, path: string | null }} props.cover */
-export default function CoverPicker({ productId, cover, onChange }) {
+export default function CoverPicker({ artworkId, cover, onChange }) {
   const filePicker = useSheet();
   return (
     <Stack gap="sm">
-      <Artwork id={productId} imagePath={cover.path} style={styles.cover} />
+      <Artwork id={artworkId} imagePath={cover.path} style={styles.cover} />
       <Stack isRow gap="sm">
         <Button
           icon={ImagePlus}

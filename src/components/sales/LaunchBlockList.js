@@ -1,8 +1,5 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 import { LAUNCH_BLOCK_TYPES, MAX_LAUNCH_BLOCK_COUNT } from '../../constants/launchBlocks';
 import { COLORS, SPACING } from '../../constants/theme';
@@ -13,8 +10,8 @@ import { summarizeLaunchBlock } from '../../utils/launchBlocks';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
-import MenuSheet from '../ui/MenuSheet';
 import ReorderableList from '../ui/ReorderableList';
+import ReorderMenu from '../ui/ReorderMenu';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import AddLaunchBlockButton from './AddLaunchBlockButton';
@@ -42,12 +39,7 @@ export default function LaunchBlockList({ blocks, onChange, header }) {
     showToast('Block removed', { label: 'Undo', onPress: restoreBlock });
   }
 
-  const createMoveItem = (icon, label, toIndex) => ({
-    icon,
-    label,
-    isDisabled: !blocks[toIndex],
-    onPress: () => onChange(moveItem(blocks, { fromIndex: menuIndex, toIndex })),
-  });
+  const moveBlock = (move) => onChange(moveItem(blocks, move));
 
   function renderBlock(block, accessibilityProps) {
     const { label, icon, tint } = LAUNCH_BLOCK_TYPES[block.type];
@@ -82,7 +74,7 @@ export default function LaunchBlockList({ blocks, onChange, header }) {
       <ReorderableList
         items={blocks}
         renderItem={renderBlock}
-        onMove={(move) => onChange(moveItem(blocks, move))}
+        onMove={moveBlock}
         ListHeaderComponent={
           <Stack style={styles.header}>
             {header}
@@ -100,14 +92,13 @@ export default function LaunchBlockList({ blocks, onChange, header }) {
           />
         }
       />
-      <MenuSheet
+      <ReorderMenu
         {...menu.props}
         title="Block"
-        items={[
-          createMoveItem(ArrowUp, 'Move up', menuIndex - 1),
-          createMoveItem(ArrowDown, 'Move down', menuIndex + 1),
-          { icon: Trash2, label: 'Remove', isDestructive: true, onPress: removeBlock },
-        ]}
+        index={menuIndex}
+        itemCount={blocks.length}
+        onMove={moveBlock}
+        onRemove={removeBlock}
       />
       {editedBlock ? (
         <LaunchBlockSheet

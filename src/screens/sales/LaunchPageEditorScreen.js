@@ -41,7 +41,7 @@ function LaunchPageEditor({ product }) {
       <LaunchBlockList
         blocks={blocks}
         onChange={setBlocks}
-        header={<CoverPicker productId={product.id} cover={cover} onChange={setCover} />}
+        header={<CoverPicker artworkId={product.id} cover={cover} onChange={setCover} />}
       />
       <DiscardGuard
         hasUnsavedInput={blocks !== savedBlocks || cover.fileId !== product.coverFileId}

@@ -1,5 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useSales } from '../../api/orders';
+import { useProduct } from '../../api/products';
+import MessageButton from '../../components/messages/MessageButton';
 import PersonRow from '../../components/people/PersonRow';
 import LaunchHeader from '../../components/sales/LaunchHeader';
 import Button from '../../components/ui/Button';
@@ -7,6 +9,7 @@ import Chip from '../../components/ui/Chip';
 import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
 import RefundSheet from '../../components/wallet/RefundSheet';
 import { COLORS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
@@ -17,6 +20,7 @@ import { formatCount } from '../../utils/text';
 export default function LaunchSalesScreen({ route }) {
   const { productId } = route.params;
   const salesQuery = useSales(productId);
+  const isService = useProduct(productId).data?.type === 'service';
   const refundSheet = useSheet();
 
   function renderSale(sale) {
@@ -31,13 +35,16 @@ export default function LaunchSalesScreen({ route }) {
           .join(' · ')}
         action={
           status === 'paid' ? (
-            <Button
-              variant="link"
-              label={actionLabel}
-              accessibilityLabel={`${actionLabel}: ${buyer.displayName}`}
-              requiresConnection
-              onPress={() => refundSheet.openWith(sale)}
-            />
+            <Stack isRow>
+              {isService ? <MessageButton user={buyer} isIconOnly /> : null}
+              <Button
+                variant="link"
+                label={actionLabel}
+                accessibilityLabel={`${actionLabel}: ${buyer.displayName}`}
+                requiresConnection
+                onPress={() => refundSheet.openWith(sale)}
+              />
+            </Stack>
           ) : (
             <Chip label="Refunded" />
           )

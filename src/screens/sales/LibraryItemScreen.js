@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLibraryItem } from '../../api/library';
 import PurchasedFiles from '../../components/library/PurchasedFiles';
 import TicketCard from '../../components/library/TicketCard';
+import MessageButton from '../../components/messages/MessageButton';
 import LaunchFacts from '../../components/sales/LaunchFacts';
 import ProductRow from '../../components/sales/ProductRow';
 import Artwork from '../../components/ui/Artwork';
@@ -23,6 +24,7 @@ function Purchase({ item }) {
     navigation.navigate('Product', { handle: seller.handle, slug }, { pop: true });
   return (
     <>
+      {type === 'service' ? <MessageButton user={seller} /> : null}
       {type === 'preorder' ? (
         <Artwork id={item.id} imagePath={item.coverPath} style={styles.cover} />
       ) : null}
@@ -40,7 +42,7 @@ function Purchase({ item }) {
           icon={Handshake}
           tint={COLORS.blue}
           title="You’re booked"
-          message={`${seller.displayName} will be in touch to arrange it.`}
+          message={`Arrange the details with ${seller.displayName}.`}
         />
       ) : (
         <LaunchFacts product={item} />

@@ -3,6 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { StyleSheet } from 'react-native';
 import { useLaunchPage } from '../../api/products';
+import ReportSheet from '../../components/circle/ReportSheet';
 import LaunchBlock from '../../components/sales/LaunchBlock';
 import LaunchFacts from '../../components/sales/LaunchFacts';
 import OfferPanel from '../../components/sales/OfferPanel';
@@ -11,6 +12,7 @@ import LinkActions from '../../components/sharing/LinkActions';
 import AppText from '../../components/ui/AppText';
 import Artwork from '../../components/ui/Artwork';
 import Avatar from '../../components/ui/Avatar';
+import Button from '../../components/ui/Button';
 import Chip from '../../components/ui/Chip';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
@@ -22,23 +24,31 @@ import SectionHeader from '../../components/ui/SectionHeader';
 import Sheet from '../../components/ui/Sheet';
 import Skeleton from '../../components/ui/Skeleton';
 import Stack from '../../components/ui/Stack';
+import Touchable from '../../components/ui/Touchable';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
-import { COLORS } from '../../constants/theme';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { isAccessError } from '../../utils/errors';
 
 function LaunchPageContent({ page }) {
   const navigation = useNavigation();
   const { id: productId, seller, description, otherProducts } = page;
+  const reportSheet = useSheet();
   return (
     <>
       <Artwork id={productId} imagePath={page.coverPath} style={styles.cover} />
-      <Stack isRow gap="sm">
+      <Touchable
+        label={`${seller.displayName}’s studio`}
+        onPress={() => navigation.push('Studio', { handle: seller.handle })}
+        style={styles.seller}
+      >
         <Avatar user={seller} size={28} />
         <Stack isFlexible>
-          <AppText variant="caption">{seller.displayName}</AppText>
+          <AppText variant="captionStrong" color={COLORS.primaryText}>
+            {seller.displayName}
+          </AppText>
         </Stack>
-      </Stack>
+      </Touchable>
       <AppText role="heading" variant="title">
         {page.title}
       </AppText>
@@ -78,6 +88,10 @@ function LaunchPageContent({ page }) {
         Tax is included, and Roomtone takes no cut. {seller.displayName} gets the full amount, with
         your name and email address.
       </AppText>
+      {page.isSeller ? null : (
+        <Button variant="link" label="Report this page" onPress={reportSheet.open} />
+      )}
+      <ReportSheet {...reportSheet.props} subjectType="product" subjectId={productId} />
     </>
   );
 }
@@ -114,4 +128,11 @@ export default function ProductScreen({ route }) {
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 4 / 3 },
+  seller: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: -SPACING.sm,
+  },
 });

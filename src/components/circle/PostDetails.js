@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Headphones from 'lucide-react-native/icons/headphones';
+import { StyleSheet } from 'react-native';
+import { AREA_TINTS, COLORS } from '../../constants/theme';
+import { formatRelativeTime } from '../../utils/dates';
+import { createPostTrack, describePostAudience } from '../../utils/posts';
+import PersonRow from '../people/PersonRow';
+import { InlinePlayer } from '../player/AudioFilePlayer';
+import VideoPlayer from '../player/VideoPlayer';
+import AppText from '../ui/AppText';
+import Artwork from '../ui/Artwork';
+import Card from '../ui/Card';
+import Chip from '../ui/Chip';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import SectionHeader from '../ui/SectionHeader';
+
+export default function PostDetails({ post }) {
+  const navigation = useNavigation();
+  const { id: postId, author, listenerCount } = post;
+  return (
+    <>
+      {post.mediaType === 'video' ? (
+        <VideoPlayer video={post} title={post.title} />
+      ) : (
+        <Artwork id={postId} style={styles.artwork} />
+      )}
+      <AppText role="heading" variant="title">
+        {post.title}
+      </AppText>
+      <Chip label={describePostAudience(post)} tint={AREA_TINTS.studio} />
+      {post.mediaType === 'audio' ? (
+        <Card>
+          <InlinePlayer track={createPostTrack(post)} />
+        </Card>
+      ) : null}
+      {post.note ? <AppText selectable>{post.note}</AppText> : null}
+      <RowGroup>
+        {listenerCount === null ? (
+          <PersonRow
+            user={author}
+            subtitle={formatRelativeTime(post.createdAt)}
+            hasChevron
+            onPress={() => navigation.push('Studio', { handle: author.handle })}
+          />
+        ) : (
+          <Row
+            icon={Headphones}
+            tint={COLORS.accent}
+            title={`Heard by ${listenerCount}`}
+            hasChevron
+            onPress={() => navigation.navigate('PostListeners', { postId })}
+          />
+        )}
+      </RowGroup>
+      <SectionHeader title="Comments" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { height: 150 },
+});

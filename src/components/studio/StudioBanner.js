@@ -1,0 +1,33 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { STUDIO_ACCENTS } from '../../constants/studio';
+import { applyOpacity, COLORS, SPACING } from '../../constants/theme';
+import AppText from '../ui/AppText';
+import Artwork from '../ui/Artwork';
+import StudioTitle from './StudioTitle';
+
+// Keeps the text readable on any picture.
+const SCRIM_COLORS = [0, 0.6, 0.75].map((opacity) => applyOpacity(COLORS.background, opacity));
+
+export default function StudioBanner({ studio, block }) {
+  const tagline = block.text ?? studio.bio;
+  return (
+    <Artwork
+      id={STUDIO_ACCENTS[studio.accent].artworkId}
+      imagePath={studio.mediaByVersionId[block.versionId]?.path}
+      style={styles.banner}
+    >
+      <LinearGradient colors={SCRIM_COLORS} style={styles.text}>
+        <StudioTitle font={studio.font} variant="title">
+          {block.title || studio.owner.displayName}
+        </StudioTitle>
+        {tagline ? <AppText>{tagline}</AppText> : null}
+      </LinearGradient>
+    </Artwork>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { minHeight: 190, justifyContent: 'flex-end' },
+  text: { padding: SPACING.lg, paddingTop: SPACING.xxl },
+});

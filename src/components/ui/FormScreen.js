@@ -1,0 +1,29 @@
+import Button from './Button';
+import DiscardGuard from './DiscardGuard';
+import ErrorText from './ErrorText';
+import Header from './Header';
+import Screen from './Screen';
+import ScrollContent from './ScrollContent';
+
+/** A Screen around the fields of a useApiForm that needs a connection. */
+export default function FormScreen({ form, title, submitLabel, children }) {
+  return (
+    <Screen
+      header={<Header title={title} />}
+      footer={
+        <>
+          <ErrorText message={form.errorMessage} />
+          <Button
+            label={submitLabel}
+            requiresConnection
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <ScrollContent>{children}</ScrollContent>
+      <DiscardGuard hasUnsavedInput={form.isDirty} />
+    </Screen>
+  );
+}

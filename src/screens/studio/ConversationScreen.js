@@ -1,0 +1,74 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Store from 'lucide-react-native/icons/store';
+import { useEffect } from 'react';
+import { useConversation, useMarkConversationRead } from '../../api/messages';
+import PersonMenu from '../../components/circle/PersonMenu';
+import ConversationFooter from '../../components/messages/ConversationFooter';
+import MessageList from '../../components/messages/MessageList';
+import Header from '../../components/ui/Header';
+import IconButton from '../../components/ui/IconButton';
+import QueryScreen from '../../components/ui/QueryScreen';
+import Screen from '../../components/ui/Screen';
+import { useSheet } from '../../hooks/useSheet';
+
+function LoadedConversation({ conversation, fetchTime }) {
+  const { user, relationship, unreadCount } = conversation;
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { mutateAsync: markRead } = useMarkConversationRead(user.id);
+  const menu = useSheet();
+
+  // fetchTime is a dependency because a new message can leave unreadCount as it was.
+  useEffect(() => {
+    if (isFocused && unreadCount > 0) {
+      markRead().catch(() => {
+        // The count stays above zero, so the next fetch repeats the request.
+      });
+    }
+  }, [isFocused, unreadCount, fetchTime, markRead]);
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={user.displayName}
+          subtitle={`@${user.handle}${relationship.isFollower ? ' · follows you' : ''}`}
+        >
+          <IconButton icon={Ellipsis} label="Conversation options" onPress={menu.open} />
+        </Header>
+      }
+      footer={<ConversationFooter conversation={conversation} />}
+    >
+      <MessageList conversation={conversation} />
+      <PersonMenu
+        {...menu.props}
+        user={user}
+        relationship={relationship}
+        items={[
+          {
+            icon: Store,
+            label: 'View studio',
+            onPress: () => navigation.push('Studio', { handle: user.handle }),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+export default function ConversationScreen({ route }) {
+  const { userId } = route.params;
+  const query = useConversation(userId);
+  return (
+    <QueryScreen query={query} title="Messages">
+      {(conversation) => (
+        <LoadedConversation
+          key={userId}
+          conversation={conversation}
+          fetchTime={query.dataUpdatedAt}
+        />
+      )}
+    </QueryScreen>
+  );
+}

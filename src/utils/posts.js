@@ -1,0 +1,19 @@
+import { formatDay } from './dates';
+import { formatCount } from './text';
+
+export function describePostAudience({ isOpen, opensAt }) {
+  if (isOpen) {
+    return 'All followers';
+  }
+  return opensAt ? `Followers: ${formatDay(opensAt)}` : 'Inner Circle';
+}
+
+/** Only a post's author gets its `listenerCount`. */
+export function describePostActivity({ author, listenerCount, commentCount }) {
+  const lead = listenerCount === null ? author.displayName : `Heard by ${listenerCount}`;
+  return commentCount > 0 ? `${lead} · ${formatCount(commentCount, 'comment')}` : lead;
+}
+
+export function createPostTrack({ id, title, streamPath, peaks, durationMs }) {
+  return { id, title, streamPath, peaks, durationMs };
+}
