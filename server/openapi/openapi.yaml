@@ -62,6 +62,16 @@ components:
       $ref: common.yaml#/schemas/Problem
     UserSummary:
       $ref: common.yaml#/schemas/UserSummary
+    AssistantStatus:
+      $ref: modules/assistant.yaml#/schemas/AssistantStatus
+    AssistantThread:
+      $ref: modules/assistant.yaml#/schemas/AssistantThread
+    AssistantRefinement:
+      $ref: modules/assistant.yaml#/schemas/AssistantRefinement
+    AssistantMessage:
+      $ref: modules/assistant.yaml#/schemas/AssistantMessage
+    AssistantMessageList:
+      $ref: modules/assistant.yaml#/schemas/AssistantMessageList
     EmailCode:
       $ref: modules/auth.yaml#/schemas/EmailCode
     SignIn:
@@ -234,12 +244,30 @@ components:
       $ref: modules/products.yaml#/schemas/Product
     ManagedProduct:
       $ref: modules/products.yaml#/schemas/ManagedProduct
+    ProjectItemType:
+      $ref: modules/projects.yaml#/schemas/ProjectItemType
+    ProjectItemReference:
+      $ref: modules/projects.yaml#/schemas/ProjectItemReference
+    ProjectStage:
+      $ref: modules/projects.yaml#/schemas/ProjectStage
+    NextStep:
+      $ref: modules/projects.yaml#/schemas/NextStep
+    Project:
+      $ref: modules/projects.yaml#/schemas/Project
+    ProjectList:
+      $ref: modules/projects.yaml#/schemas/ProjectList
     ReviewLink:
       $ref: modules/reviewLinks.yaml#/schemas/ReviewLink
     Room:
       $ref: modules/rooms.yaml#/schemas/Room
     RoomBooking:
       $ref: modules/rooms.yaml#/schemas/RoomBooking
+    ItemType:
+      $ref: modules/search.yaml#/schemas/ItemType
+    ItemSummary:
+      $ref: modules/search.yaml#/schemas/ItemSummary
+    ItemSummaryList:
+      $ref: modules/search.yaml#/schemas/ItemSummaryList
     SessionInvitee:
       $ref: modules/sessionMembers.yaml#/schemas/SessionInvitee
     SessionMember:
@@ -300,6 +328,16 @@ components:
       $ref: modules/wallet.yaml#/schemas/PayoutAccountState
 # `npm run generate:api` writes every $ref in this file.
 paths:
+  /assistant:
+    $ref: modules/assistant.yaml#/paths/~1assistant
+  /assistant/messages:
+    $ref: modules/assistant.yaml#/paths/~1assistant~1messages
+  /assistant/refinements:
+    $ref: modules/assistant.yaml#/paths/~1assistant~1refinements
+  /assistant/drafts:
+    $ref: modules/assistant.yaml#/paths/~1assistant~1drafts
+  /assistant/messages/{id}/undo:
+    $ref: modules/assistant.yaml#/paths/~1assistant~1messages~1{id}~1undo
   /auth/code:
     $ref: modules/auth.yaml#/paths/~1auth~1code
   /auth/verify:
@@ -482,6 +520,14 @@ paths:
     $ref: modules/products.yaml#/paths/~1products~1{id}~1files
   /products/{id}/files/{productFileId}:
     $ref: modules/products.yaml#/paths/~1products~1{id}~1files~1{productFileId}
+  /projects:
+    $ref: modules/projects.yaml#/paths/~1projects
+  /projects/{id}:
+    $ref: modules/projects.yaml#/paths/~1projects~1{id}
+  /projects/{id}/items:
+    $ref: modules/projects.yaml#/paths/~1projects~1{id}~1items
+  /projects/{id}/items/{type}/{itemId}:
+    $ref: modules/projects.yaml#/paths/~1projects~1{id}~1items~1{type}~1{itemId}
   /files/{id}/review-links:
     $ref: modules/reviewLinks.yaml#/paths/~1files~1{id}~1review-links
   /files/{id}/review-links/{linkId}:
@@ -498,6 +544,8 @@ paths:
     $ref: modules/safety.yaml#/paths/~1blocked-users~1{userId}
   /reports:
     $ref: modules/safety.yaml#/paths/~1reports
+  /search:
+    $ref: modules/search.yaml#/paths/~1search
   /sessions/{id}/members:
     $ref: modules/sessionMembers.yaml#/paths/~1sessions~1{id}~1members
   /sessions/{id}/members/{userId}:

@@ -21,7 +21,7 @@ paths:
 schemas:
   Home:
     type: object
-    required: [account, wallet, nextSession, weekSessionCount, takeCount]
+    required: [account, wallet, nextSession, nextStep, weekSessionCount, takeCount]
     properties:
       account: { $ref: 'users.yaml#/schemas/Account' }
       wallet:
@@ -38,5 +38,7 @@ schemas:
         description: The Session that is live or comes next.
         additionalProperties: true
       weekSessionCount: { type: integer }
+      nextStep: { $ref: 'projects.yaml#/schemas/NextStep' }
+      followerCount: { type: integer }
       takeCount: { type: integer }
       unreadNotificationCount: { type: integer }

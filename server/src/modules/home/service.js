@@ -2,7 +2,9 @@ import { TZDate } from '@date-fns/tz';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { assertTimeZone } from '../../formats/timeZones.js';
+import { countFollowers } from '../follows/service.js';
 import { countUnreadNotifications } from '../notifications/service.js';
+import { findNextStep } from '../projects/service.js';
 import { countScheduledSessions, findNextSession } from '../sessions/service.js';
 import { getAccount } from '../users/service.js';
 import { getWallet } from '../wallet/service.js';
@@ -32,8 +34,10 @@ export async function getHome(context, { userId, timeZone = 'UTC' }) {
     account: getAccount(database, userId),
     wallet: summarizeWallet(context, { userId, timeZone }),
     nextSession: findNextSession(context, { userId }),
+    nextStep: findNextStep(context, userId),
     weekSessionCount: countWeekSessions(context, { userId, timeZone }),
     takeCount: countTakes(database, userId),
+    followerCount: countFollowers(database, userId),
     unreadNotificationCount: countUnreadNotifications(database, userId),
   };
   const values = await Promise.all(Object.values(promisesByField));
