@@ -8,7 +8,7 @@ const BOUNDARY = 'upload-boundary';
  * Opens `POST /files` and sends everything up to the file's first byte. The caller writes the
  * bytes to `request`, then calls `finishUpload`, which resolves to the status.
  */
-export function startStreamedUpload({ serverUrl, token, sizeBytes }) {
+export function startStreamedUpload({ serverUrl, token, sizeBytes, uploadId = randomUUID() }) {
   const request = sendHttpRequest(`${serverUrl}/files`, {
     method: 'POST',
     agent: false,
@@ -22,7 +22,7 @@ export function startStreamedUpload({ serverUrl, token, sizeBytes }) {
     (error) => error.code
   );
   const partHeader = `--${BOUNDARY}\r\nContent-Disposition: form-data; name=`;
-  const fields = { uploadId: randomUUID(), name: 'Archive.bin', kind: 'other', sizeBytes };
+  const fields = { uploadId, name: 'Archive.bin', kind: 'other', sizeBytes };
   for (const [name, value] of Object.entries(fields)) {
     request.write(`${partHeader}"${name}"\r\n\r\n${value}\r\n`);
   }

@@ -80,3 +80,17 @@ test('marks notifications as read', async () => {
   const response = await recipient.get('/notifications');
   expect(response.body.items).toMatchObject([{ isRead: true }]);
 });
+
+test('delivers a queued invitation once SMTP is back', async () => {
+  const { owner, resource } = await createOwnedResource();
+  const email = createEmailAddress();
+  server.silenceLogs();
+  server.mailer.isFailing = true;
+  await owner.post('/shares', { ...resource, email, permission: 'view' }).expect(201);
+  await server.runQueuedJobs();
+
+  server.mailer.isFailing = false;
+  await server.retryFailedJobs();
+
+  expect(server.mailer.listMails(email)).toHaveLength(1);
+});

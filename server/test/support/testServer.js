@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { createApiClient, createUserClient } from '../../dev/apiClients.js';
 import { createDevAdapters } from '../../dev/createDevAdapters.js';
@@ -27,6 +28,13 @@ export function setUpTestServer({ variables, overrideAdapters } = {}) {
     mailer,
     createUser: (fields) => createUserClient(server, fields),
     runQueuedJobs: async () => runQueuedJobs(server.context, await importJobs()),
+    /** Runs failed jobs now instead of after their back-off. */
+    async retryFailedJobs() {
+      await server.context.database.execute(sql`
+        SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())
+      `);
+      await server.runQueuedJobs();
+    },
     async runScheduledJob(name) {
       const jobs = await importJobs();
       await jobs.find((job) => job.name === name).run(server.context, {});
