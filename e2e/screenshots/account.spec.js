@@ -5,6 +5,7 @@ captureScreenStates('account', '/account');
 captureScreenStates('account-profile', '/account/profile');
 captureScreenStates('account-passkeys', '/account/passkeys');
 captureScreenStates('account-devices', '/account/devices');
+captureScreenStates('account-delete', '/account/delete');
 
 test('account sheets and statements', async ({ page }) => {
   await openApp(page, await signInDemoUser('mira'), '/account');

@@ -328,6 +328,10 @@ components:
       $ref: modules/wallet.yaml#/schemas/PayoutAccountState
 # `npm run generate:api` writes every $ref in this file.
 paths:
+  /me/export:
+    $ref: modules/accounts.yaml#/paths/~1me~1export
+  /me/deletion:
+    $ref: modules/accounts.yaml#/paths/~1me~1deletion
   /assistant:
     $ref: modules/assistant.yaml#/paths/~1assistant
   /assistant/messages:

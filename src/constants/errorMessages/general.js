@@ -18,5 +18,7 @@ export default {
   passkey_rejected: 'That passkey wasn’t accepted. Try again, or use an email code.',
   passkey_unavailable: 'This phone has no passkey to offer. Use an email code instead.',
   unreadable_picture: 'Couldn’t read this picture. Try a JPEG or PNG.',
+  refunds_exceed_balance:
+    'Your balance can’t cover these refunds. You can delete your account once the orders are delivered.',
   self_invitation: 'That’s you. Pick someone else.',
 };

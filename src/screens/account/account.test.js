@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../test/support/devices';
 import { pressButton, typeText } from '../../../test/support/interactions';
-import { createUser } from '../../../test/support/serverApi';
+import { createUser, readLatestCode } from '../../../test/support/serverApi';
 
 async function signOut() {
   await screen.findByText('Free space');
@@ -49,4 +49,17 @@ test('names unsent work before signing out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText(/only on this phone: 1 edited page\./)).toBeOnTheScreen();
+});
+
+test('erases the account from the phone after deleting it with a code', async () => {
+  const user = await createUser();
+  const device = await launchApp(user, '/account/delete');
+  await pressButton('Delete my account');
+  await waitFor(async () => expect(await readLatestCode(user.email)).toBeDefined());
+
+  await typeText('Code', await readLatestCode(user.email));
+  await pressButton('Delete for good');
+
+  await screen.findByText('Your account is deleted.');
+  expect(await device.services.keyValueStore.getAllKeys()).toEqual([]);
 });

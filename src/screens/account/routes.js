@@ -20,4 +20,9 @@ export default [
     path: 'account/devices',
     getComponent: () => require('./DevicesScreen').default,
   },
+  {
+    name: 'DeleteAccount',
+    path: 'account/delete',
+    getComponent: () => require('./DeleteAccountScreen').default,
+  },
 ];

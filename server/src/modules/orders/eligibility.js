@@ -7,6 +7,7 @@ import {
   hasFreeSeats,
   isOnSale,
 } from '../products/availability.js';
+import { findEmailAddress } from '../users/service.js';
 import { hasActiveReservation } from './orderState.js';
 
 export const MAX_TICKET_QUANTITY = 10;
@@ -58,6 +59,10 @@ export async function assertCanOrder(executor, request) {
 /** Decides whether a payment that has just arrived still gets what it was for. */
 export async function canFulfilOrder(executor, { order, product, currentTime }) {
   const { buyerId: userId, productId, packId, quantity } = order;
+  const isBuyerDeleted = !(await findEmailAddress(executor, userId));
+  if (isBuyerDeleted) {
+    return false;
+  }
   if (packId) {
     return true;
   }

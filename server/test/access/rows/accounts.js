@@ -63,6 +63,14 @@ export default {
     expected: { owner: 200, anonymous: 401 },
     prepareRequest: () => ({ query: { timeZone: 'Europe/Berlin' } }),
   },
+  exportAccount: { expected: { owner: 200, anonymous: 401 } },
+  previewAccountDeletion: { expected: { owner: 200, anonymous: 401 } },
+  deleteAccount: {
+    expected: { owner: 204, stranger: 422, anonymous: 401 },
+    prepareRequest: async ({ server, owner }) => ({
+      body: { code: await requestEmailCode(server, owner.email) },
+    }),
+  },
   getAccount: { expected: { owner: 200, anonymous: 401 } },
   updateProfile: {
     expected: { owner: 200, anonymous: 401 },

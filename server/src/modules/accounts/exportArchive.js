@@ -1,0 +1,74 @@
+import { renderMarkdownPage } from '../../formats/markdown/pages.js';
+import { createZipArchive } from '../../formats/zipArchive.js';
+import { consumeRateLimit } from '../../http/rateLimits.js';
+import { getAvatarStream } from '../avatars/service.js';
+import { getVersionFileName } from '../files/versions.js';
+import { readVersionContent } from '../pages/versionStorage.js';
+import { openStoredObject } from '../storedObjects/service.js';
+import * as queries from './exportQueries.js';
+
+const EXPORT_LIMIT = { name: 'account_exports', maxCount: 10, windowSeconds: 86_400 };
+
+async function* generateHistoryLines(database, pageId) {
+  for (const { version, createdAt } of await queries.selectPageVersions(database, pageId)) {
+    const content = await readVersionContent(database, { pageId, version });
+    yield `${JSON.stringify({ version, createdAt, ...content })}\n`;
+  }
+}
+
+async function listPageEntries({ database }, userId) {
+  const pages = await queries.selectPages(database, userId);
+  return pages.flatMap(({ id: pageId, title, version }) => [
+    {
+      pathSegments: ['Pages', `${title || 'Untitled'}.md`],
+      readContent: async () =>
+        renderMarkdownPage(await readVersionContent(database, { pageId, version })),
+    },
+    {
+      pathSegments: ['Page history', `${title || 'Untitled'}.jsonl`],
+      readContent: async () => generateHistoryLines(database, pageId),
+    },
+  ]);
+}
+
+async function listFileEntries(context, userId) {
+  const fileVersions = await queries.selectFileVersions(context.database, userId);
+  return fileVersions.map(({ name, folderNames, isCurrent, sizeBytes, ...fileVersion }) => {
+    const fileName = getVersionFileName(name, fileVersion);
+    return {
+      pathSegments: isCurrent
+        ? ['Drive', ...folderNames, fileName]
+        : ['Drive history', ...folderNames, `v${fileVersion.version} ${fileName}`],
+      sizeBytes,
+      readContent: () => openStoredObject(context, fileVersion.storedObjectId),
+    };
+  });
+}
+
+async function listRecordEntries(context, userId) {
+  const { database } = context;
+  const entries = Object.entries(queries.buildRecordStatements(userId)).map(
+    ([name, statement]) => ({
+      pathSegments: ['Records', `${name}.json`],
+      readContent: async () => JSON.stringify(await database.queryRows(statement), null, 2),
+    })
+  );
+  const avatarId = await queries.selectAvatarId(database, userId);
+  if (avatarId) {
+    entries.push({
+      pathSegments: ['Records', 'picture.jpg'],
+      readContent: () => getAvatarStream(context, avatarId),
+    });
+  }
+  return entries;
+}
+
+/** Returns a stream of a zip with every page, file version and record of the user. */
+export async function createExportArchive(context, { userId }) {
+  await consumeRateLimit(context, EXPORT_LIMIT, userId);
+  return createZipArchive([
+    ...(await listRecordEntries(context, userId)),
+    ...(await listPageEntries(context, userId)),
+    ...(await listFileEntries(context, userId)),
+  ]);
+}
