@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { uploadFile } from '../../test/support/files';
 import { createLaunch } from '../../test/support/sales';
+import { createStudioTeam } from '../../test/support/studio';
 import { openApp, openWebPage, test } from '../support/preview';
 import { findAccessibilityViolations } from '../support/publicPages';
 import { signUpOnWeb } from '../support/webSignIn';
@@ -60,4 +61,19 @@ test('a studio page has no serious accessibility finding', async ({ page }) => {
   await openWebPage(page, `/@${(await publishStudio('Winter tour')).handle}`);
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test('dragging a block in the builder saves the new order', async ({ page }) => {
+  const { owner, builderPath, draftPath } = await createStudioTeam();
+  await openApp(page, owner, builderPath);
+
+  await page.getByRole('button', { name: 'Edit Circle' }).hover();
+  await page.mouse.down();
+  // The second match is the lifted copy.
+  await expect(page.getByText('Hear new work first')).toHaveCount(2);
+  const { x, y } = await page.getByRole('button', { name: 'Edit Banner' }).boundingBox();
+  await page.mouse.move(x + 100, y + 40, { steps: 8 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await owner.get(draftPath)).blocks[0].type).toBe('circle');
 });

@@ -13,6 +13,8 @@ const COMMENT_PATH = '/posts/{postId}/comments/{commentId}';
 const MUTATION_OPTIONS = { invalidates: ['posts'] };
 // Follows decide who has access, and a post goes with its file.
 const POST_META = { resources: ['follows', 'files'] };
+// Only the author gets a change event when the streaming copy is ready.
+const STREAM_POLL_INTERVAL_MS = 5000;
 
 /** @param {'own' | 'following'} scope */
 export function usePosts(scope) {
@@ -27,6 +29,7 @@ export function usePosts(scope) {
 export function usePost(postId) {
   return useApiQuery({
     queryKey: ['posts', postId],
+    refetchInterval: ({ state }) => state.data?.streamPath === null && STREAM_POLL_INTERVAL_MS,
     meta: POST_META,
     path: '/posts/{postId}',
     params: { path: { postId } },

@@ -1,11 +1,16 @@
-import { formatDay } from './dates';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseDate } from './dates';
 import { formatCount } from './text';
 
 export function describePostAudience({ isOpen, opensAt }) {
   if (isOpen) {
     return 'All followers';
   }
-  return opensAt ? `Followers: ${formatDay(opensAt)}` : 'Inner Circle';
+  if (!opensAt) {
+    return 'Inner Circle';
+  }
+  const dayCount = differenceInCalendarDays(parseDate(opensAt), new Date());
+  return dayCount > 0 ? `Opens in ${formatCount(dayCount, 'day')}` : 'Opens today';
 }
 
 /** Only a post's author gets its `listenerCount`. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { createUserClient } from '../apiClients.js';
+import { createPostStream } from '../postStreams.js';
 import { synthesizeAudio } from '../synthesizeAudio.js';
 import { uploadFile } from '../uploads.js';
 
@@ -92,7 +93,7 @@ async function createPost(author, { track, ...fields }) {
   return (await author.post('/posts', { ...fields, fileId, title: track.title }).expect(201)).body;
 }
 
-async function seedPosts({ mira, aiko, noor }) {
+async function seedPosts({ mira, aiko, noor }, server) {
   await createPost(aiko, {
     track: { title: 'Thaw, first pass', instruments: ['piano', 'bass'], variation: 2 },
     note: 'One microphone, lid open, before breakfast.',
@@ -102,6 +103,7 @@ async function seedPosts({ mira, aiko, noor }) {
     note: 'Finished this last night. Is the second chorus too much?',
     opensAt: addDays(new Date(), 6),
   });
+  await createPostStream(server, post);
   for (const [listener, text] of [
     [noor, 'Not too much. I played it three times on the way to work.'],
     [aiko, 'Keep it, and drop the drums for the first two bars.'],
@@ -134,6 +136,6 @@ export default async function seedStudios(users, server) {
   await seedOtherStudios(users);
   await seedDesignedStudio(users);
   await seedFollows(users);
-  await seedPosts(users);
+  await seedPosts(users, server);
   await seedMessages(users, server);
 }

@@ -237,7 +237,8 @@ schemas:
       durationMs: { type: integer, nullable: true }
       peaks: { type: array, nullable: true, items: { type: number } }
       aspectRatio: { type: number, nullable: true }
-      streamPath: { type: string }
+      streamPath:
+        { type: string, nullable: true, description: Null until there is a streaming copy. }
       previewPath: { type: string, nullable: true }
       hasListened: { type: boolean }
       commentCount: { type: integer }

@@ -206,6 +206,7 @@ schemas:
       date: { $ref: '../common.yaml#/schemas/Instant' }
       timeZone: { type: string }
       hasDatePassed: { type: boolean }
+      isPublic: { type: boolean, description: False for a draft and after a takedown. }
       venue: { type: string }
       description: { type: string }
       coverFileId: { $ref: '#/schemas/CoverFileId' }

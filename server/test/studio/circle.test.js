@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { insertFollowers } from '../../dev/followers.js';
+import { createPostStream } from '../../dev/postStreams.js';
 import { uploadFile } from '../../dev/uploads.js';
 import { listPostedFileIds } from '../../src/modules/posts/service.js';
 import {
@@ -119,8 +120,15 @@ describe('early access posts', () => {
     expect((await member.get(`/files/${file.id}`)).status).toBe(403);
   });
 
+  test('does not serve the original while there is no streaming copy', async () => {
+    const { member, post } = await createAudience();
+
+    expect((await member.get(`/posts/${post.id}/media/stream`)).status).toBe(404);
+  });
+
   test('stops the stream for someone who was taken out of the Inner Circle', async () => {
-    const { author, member } = await createAudience();
+    const { author, member, post } = await createAudience();
+    await createPostStream(server, post);
     const [{ streamPath }] = await listItems(member, '/posts');
 
     await author.delete(`/inner-circle/${member.id}`).expect(204);
@@ -130,6 +138,7 @@ describe('early access posts', () => {
 
   test('lists each listener once, and never the author', async () => {
     const { author, member, post } = await createAudience();
+    await createPostStream(server, post);
 
     for (const listener of [member, member, author]) {
       await listener.get(`/posts/${post.id}/media/stream`).expect(200);

@@ -62,6 +62,16 @@ describe('blocking', () => {
     expect((await designer.get(`/studios/${owner.id}/draft`)).status).toBe(403);
   });
 
+  test('shows the conversation again after unblocking', async () => {
+    const [user, otherUser] = await createUsers(server, 2);
+    await sendMessage(user, otherUser);
+    await user.put(`/blocked-users/${otherUser.id}`).expect(204);
+
+    await user.delete(`/blocked-users/${otherUser.id}`).expect(204);
+
+    expect(await listItems(user, '/conversations')).toMatchObject([{ id: otherUser.id }]);
+  });
+
   test('allows messages again after unblocking', async () => {
     const { blocker, blockedUser } = await createBlock();
 
@@ -81,6 +91,18 @@ describe('operator commands', () => {
       page: `@${sender.handle}`,
       message: 'Buy\nfollowers',
     });
+  });
+
+  test('list-reports names a reported launch page as take-down-page expects it', async () => {
+    const { seller, buyer, product } = await createLaunch(server);
+
+    await buyer
+      .post('/reports', { subjectType: 'product', subjectId: product.id, reason: 'spam' })
+      .expect(201);
+
+    expect(await runCommand('list-reports')).toContain(
+      `"page":"@${seller.handle}/${product.slug}"`
+    );
   });
 
   test('resolve-report removes a report from the list', async () => {

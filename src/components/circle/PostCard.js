@@ -15,6 +15,7 @@ export default function PostCard({ post }) {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const isNew = post.author.id !== userId && !post.hasListened;
+  const isPlayable = post.mediaType === 'audio' && post.streamPath !== null;
   return (
     <Card tint={AREA_TINTS.studio} style={styles.card}>
       <Stack isRow style={styles.header}>
@@ -29,10 +30,8 @@ export default function PostCard({ post }) {
         leading={<Artwork id={post.id} imagePath={post.previewPath} size={56} />}
         title={post.title}
         subtitle={describePostActivity(post)}
-        hasChevron={post.mediaType !== 'audio'}
-        action={
-          post.mediaType === 'audio' ? <PlayButton track={createPostTrack(post)} size={44} /> : null
-        }
+        hasChevron={!isPlayable}
+        action={isPlayable ? <PlayButton track={createPostTrack(post)} size={44} /> : null}
         onPress={() => navigation.navigate('Post', { postId: post.id })}
       />
     </Card>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Headphones from 'lucide-react-native/icons/headphones';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
 import { AREA_TINTS, COLORS } from '../../constants/theme';
 import { formatRelativeTime } from '../../utils/dates';
@@ -18,9 +19,10 @@ import SectionHeader from '../ui/SectionHeader';
 export default function PostDetails({ post }) {
   const navigation = useNavigation();
   const { id: postId, author, listenerCount } = post;
+  const playerType = post.streamPath && post.mediaType;
   return (
     <>
-      {post.mediaType === 'video' ? (
+      {playerType === 'video' ? (
         <VideoPlayer video={post} title={post.title} />
       ) : (
         <Artwork id={postId} style={styles.artwork} />
@@ -29,7 +31,10 @@ export default function PostDetails({ post }) {
         {post.title}
       </AppText>
       <Chip label={describePostAudience(post)} tint={AREA_TINTS.studio} />
-      {post.mediaType === 'audio' ? (
+      {playerType ? null : (
+        <Chip icon={Hourglass} label="Preparing the stream" tint={COLORS.highlight} />
+      )}
+      {playerType === 'audio' ? (
         <Card>
           <InlinePlayer track={createPostTrack(post)} />
         </Card>

@@ -11,5 +11,8 @@ const CHIPS_BY_AVAILABILITY = {
 };
 
 export default function LaunchStatusChip({ product }) {
+  if (product.status !== 'draft' && !product.isPublic) {
+    return <Chip label="Taken down" tint={COLORS.danger} />;
+  }
   return <Chip {...CHIPS_BY_AVAILABILITY[product.availability]} />;
 }

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   bannerMenuButton: {
     position: 'absolute',
     top: SPACING.sm,
-    right: SPACING.sm,
+    left: SPACING.sm,
     backgroundColor: applyOpacity(COLORS.background, 0.4),
   },
   rowMenuButton: { marginHorizontal: -SPACING.sm },

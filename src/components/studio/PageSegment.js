@@ -63,6 +63,11 @@ function StudioOverview({ draft }) {
       <Card>
         <AppText variant="overline">Your one link</AppText>
         <DraftStatusChip draft={draft} />
+        {draft.publishedAt ? null : (
+          <AppText variant="caption">
+            Until you publish, it shows your name, your bio and what you have on sale.
+          </AppText>
+        )}
         <LinkActions url={draft.publicUrl} title={owner.displayName} />
       </Card>
       <RowGroup>

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
 import { MAX_STUDIO_LINK_COUNT, MAX_URL_LENGTH } from '../../constants/studio';
 import { EMPTY_LINK } from '../../utils/studioBlockForms';
@@ -30,7 +30,7 @@ export default function SocialsFields({ control }) {
             placeholder="Instagram"
             action={
               <IconButton
-                icon={X}
+                icon={Trash}
                 label={`Remove link ${index + 1}`}
                 variant="plain"
                 onPress={() => remove(index)}

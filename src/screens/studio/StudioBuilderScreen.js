@@ -32,7 +32,7 @@ function StudioBuilder({ draft }) {
   return (
     <Screen
       header={
-        <Header title="Studio page" subtitle={editor.isOwner ? null : draft.owner.displayName}>
+        <Header title="Builder" subtitle={editor.isOwner ? null : draft.owner.displayName}>
           <IconButton icon={Eye} label="Preview" onPress={openPreview} />
           {editor.isOwner ? (
             <Button
@@ -76,7 +76,7 @@ function StudioBuilder({ draft }) {
 export default function StudioBuilderScreen({ route }) {
   const draftQuery = useStudioDraft(route.params.ownerId);
   return (
-    <QueryScreen query={draftQuery} title="Studio page" skeleton={<Skeleton cardHeights={[190]} />}>
+    <QueryScreen query={draftQuery} title="Builder" skeleton={<Skeleton cardHeights={[190]} />}>
       {(draft) => <StudioBuilder draft={draft} />}
     </QueryScreen>
   );

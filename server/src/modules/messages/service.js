@@ -90,6 +90,12 @@ export async function declineSender(executor, pair) {
   publishConversationChange(executor, [pair.userId]);
 }
 
+/** Shows a hidden conversation again, without approving the other user. */
+export async function restoreConversation(executor, pair) {
+  await queries.updateConversation(executor, pair, { mailbox: 'inbox' });
+  publishConversationChange(executor, [pair.userId]);
+}
+
 export async function markConversationRead({ database }, pair) {
   await queries.updateConversation(database, pair, { unreadCount: 0 });
   publishConversationChange(database, [pair.userId]);

@@ -3,19 +3,20 @@ import { buildAudienceCondition } from '../../access/posts.js';
 import { buildAssignments } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
 
+const POSTS_WITH_MEDIA = sql`
+  posts JOIN files ON files.id = file_id JOIN stored_objects ON stored_objects.id = stored_object_id
+`;
+
 function buildPostSelection({ userId, currentTime }) {
   return sql`
     SELECT posts.id, users.summary AS author, title, note, opens_at, posts.created_at,
       (opens_at <= ${currentTime}) IS TRUE AS is_open, media_type, duration_ms, peaks, aspect_ratio,
-      variants ? 'preview' AS has_preview,
+      variants,
       EXISTS (SELECT FROM post_listens WHERE post_id = posts.id AND user_id = ${userId}) AS has_listened,
       (SELECT count(*) FROM post_comments WHERE post_id = posts.id) AS comment_count,
       CASE WHEN posts.author_id = ${userId}
         THEN (SELECT count(*) FROM post_listens WHERE post_id = posts.id) END AS listener_count
-    FROM posts
-    JOIN users ON users.id = posts.author_id
-    JOIN files ON files.id = file_id
-    JOIN stored_objects ON stored_objects.id = stored_object_id
+    FROM ${POSTS_WITH_MEDIA} JOIN users ON users.id = posts.author_id
   `;
 }
 
@@ -34,7 +35,7 @@ export function selectPosts(executor, { userId, currentTime, scope, cursor, limi
 
 export function selectPostFile(executor, postId) {
   return executor.queryRow(sql`
-    SELECT stored_object_id FROM posts JOIN files ON files.id = file_id WHERE posts.id = ${postId}
+    SELECT stored_object_id, variants FROM ${POSTS_WITH_MEDIA} WHERE posts.id = ${postId}
   `);
 }
 

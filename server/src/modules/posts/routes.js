@@ -33,9 +33,8 @@ export default function registerPostRoutes(router, context) {
   });
 
   router.get('/posts/:postId/media/:variant', async (request, response) => {
-    const { userId, params } = request;
-    const file = await openPostMedia(context, { ...params, userId });
-    await sendStoredObject(context, request, response, { ...file, variant: params.variant });
+    const media = await openPostMedia(context, { ...request.params, userId: request.userId });
+    await sendStoredObject(context, request, response, media);
   });
 
   router.get('/posts/:postId/listeners', async ({ userId, params, query }, response) => {

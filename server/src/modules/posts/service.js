@@ -1,6 +1,6 @@
 import { assertFilePermission } from '../../access/files.js';
 import { assertPostPermission } from '../../access/posts.js';
-import { UnprocessableError } from '../../http/errors.js';
+import { NotFoundError, UnprocessableError } from '../../http/errors.js';
 import { createSignedPath } from '../../http/signedPaths.js';
 import { publishChange } from '../events/service.js';
 import { listFollowerIds } from '../follows/service.js';
@@ -13,14 +13,19 @@ export {
   selectPostedFileIds as listPostedFileIds,
 } from './queries.js';
 
-function addPostPaths(context, userId, { hasPreview, ...post }) {
-  const signPath = (variant) =>
-    createSignedPath(context, { path: `/posts/${post.id}/media/${variant}`, userId });
-  return {
-    ...post,
-    streamPath: signPath('stream'),
-    previewPath: hasPreview ? signPath('preview') : null,
-  };
+/** A post is stream-only. The original stands in for its copy only on a server without FFmpeg. */
+async function isVariantReady({ mediaProcessor }, { variants, variant }) {
+  return (
+    Boolean(variants[variant]) || (variant === 'stream' && !(await mediaProcessor.isAvailable()))
+  );
+}
+
+async function addPostPaths(context, userId, { variants, ...post }) {
+  const signPath = async (variant) =>
+    (await isVariantReady(context, { variants, variant }))
+      ? createSignedPath(context, { path: `/posts/${post.id}/media/${variant}`, userId })
+      : null;
+  return { ...post, streamPath: await signPath('stream'), previewPath: await signPath('preview') };
 }
 
 /** Reaches the author and the Inner Circle. Other followers, who may be many, refetch on opening. */
@@ -51,7 +56,10 @@ export async function getPost(context, { userId, postId }) {
 export async function listPosts(context, options) {
   const currentTime = context.clock.getCurrentTime();
   const list = await queries.selectPosts(context.database, { ...options, currentTime });
-  return { ...list, items: list.items.map((post) => addPostPaths(context, options.userId, post)) };
+  const items = await Promise.all(
+    list.items.map((post) => addPostPaths(context, options.userId, post))
+  );
+  return { ...list, items };
 }
 
 export async function createPost(context, { userId, fileId, title, note = '', opensAt = null }) {
@@ -85,15 +93,19 @@ export async function deletePost(context, { userId, postId }) {
   await publishPostChange(context.database, userId);
 }
 
-/** Returns the post's `storedObjectId`. A follower's first request for the stream is their listen. */
+/** Returns what to send. A follower's first request for the stream is their listen. */
 export async function openPostMedia(context, { userId, postId, variant }) {
   const { database } = context;
   const { authorId } = await assertPostPermission(context, { userId, postId, permission: 'view' });
+  const { storedObjectId, variants } = await queries.selectPostFile(database, postId);
+  if (!(await isVariantReady(context, { variants, variant }))) {
+    throw new NotFoundError(`postId=${postId} has no variant=${variant}`);
+  }
   const isListen = variant === 'stream' && userId !== authorId;
   if (isListen && (await queries.insertListen(database, { postId, userId }))) {
     publishChange(database, { userIds: [authorId], resource: 'posts' });
   }
-  return queries.selectPostFile(database, postId);
+  return { storedObjectId, variant };
 }
 
 export async function listListeners(context, options) {

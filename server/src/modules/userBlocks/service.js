@@ -2,7 +2,7 @@ import { lockUserPair } from '../../database/locks.js';
 import { BadRequestError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
 import { removeFollow } from '../follows/service.js';
-import { declineSender } from '../messages/service.js';
+import { declineSender, restoreConversation } from '../messages/service.js';
 import { revokeDesignerAccess } from '../studios/designers.js';
 import { getUserSummary } from '../users/service.js';
 import * as queries from './queries.js';
@@ -32,6 +32,8 @@ export async function blockUser({ database }, { userId, blockedId }) {
 }
 
 export async function unblockUser({ database }, { userId, blockedId }) {
-  await queries.deleteUserBlock(database, { userId, otherUserId: blockedId });
+  const pair = { userId, otherUserId: blockedId };
+  await queries.deleteUserBlock(database, pair);
+  await restoreConversation(database, pair);
   publishChange(database, { userIds: [userId, blockedId], resource: 'follows' });
 }

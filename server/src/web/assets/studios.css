@@ -94,9 +94,13 @@
 }
 
 .tiles {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
+}
+
+.tiles > * {
+  flex: 1 1 300px;
 }
 
 .product,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createPostStream } from '../../../dev/postStreams.js';
 import {
   createFollower,
   createInnerCircleMember,
@@ -20,7 +21,7 @@ function defineOwnDataRow(status, buildRequest) {
 }
 
 /** `member` is in the Inner Circle, and `follower` is not. */
-function definePostRow(statuses, body) {
+function definePostRow(statuses, { body, needsStream } = {}) {
   return {
     expected: { ...statuses, follower: 403, anonymous: 401 },
     async prepareRequest({ server, owner }) {
@@ -29,6 +30,9 @@ function definePostRow(statuses, body) {
         createFollower(server, owner),
         createPost(owner),
       ]);
+      if (needsStream) {
+        await createPostStream(server, post);
+      }
       const commentId = randomUUID();
       await owner.put(`/posts/${post.id}/comments/${commentId}`, { text: 'Rough mix' }).expect(204);
       const params = { postId: post.id, commentId, variant: 'stream' };
@@ -56,12 +60,12 @@ export default {
     }),
   },
   getPost: definePostRow({ owner: 200, member: 200 }),
-  updatePost: definePostRow({ owner: 200, member: 403 }, { note: 'New bridge' }),
+  updatePost: definePostRow({ owner: 200, member: 403 }, { body: { note: 'New bridge' } }),
   deletePost: definePostRow({ owner: 204, member: 403 }),
-  getPostMedia: definePostRow({ owner: 200, member: 200, stranger: 403 }),
+  getPostMedia: definePostRow({ owner: 200, member: 200, stranger: 403 }, { needsStream: true }),
   listPostListeners: definePostRow({ owner: 200, member: 403 }),
   listPostComments: definePostRow({ owner: 200, member: 200 }),
-  addPostComment: definePostRow({ owner: 204, member: 204 }, { text: 'Lovely' }),
+  addPostComment: definePostRow({ owner: 204, member: 204 }, { body: { text: 'Lovely' } }),
   deletePostComment: definePostRow({ owner: 204, member: 403 }),
 
   sendMessage: defineOwnDataRow(201, ({ id }) => ({
