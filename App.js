@@ -14,8 +14,11 @@ import { ConnectivityProvider } from './src/contexts/ConnectivityContext';
 import { ServicesProvider } from './src/contexts/ServicesContext';
 import { ToastProvider } from './src/contexts/ToastContext';
 import RootNavigator from './src/navigation/RootNavigator';
+import { lockPortrait } from './src/services/device/orientation';
 
 SplashScreen.preventAutoHideAsync();
+// Only the workstation rotates. app.json sets the initial orientation for iOS alone.
+lockPortrait();
 
 export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);

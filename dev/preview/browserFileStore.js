@@ -71,6 +71,8 @@ export function createBrowserFileStore() {
     getFileSize: async (uri) => (uri ? (await fetchBlob(uri)).size : 0),
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
     importFile: async (uri, relativePath) => writeFile(relativePath, await fetchBlob(uri)),
+    copyFile: async (sourcePath, relativePath) =>
+      writeFile(relativePath, await fetchBlob(urisByPath.get(sourcePath))),
     downloadFile: async ({ url, headers, relativePath }) =>
       writeFile(relativePath, await fetchBlob(url, headers)),
     deleteFile: deleteByPrefix,

@@ -5,6 +5,7 @@ import { openApp, test } from './preview';
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 640 },
+  landscape: { width: 844, height: 390 },
   desktop: { width: 1280, height: 860 },
 };
 
@@ -46,6 +47,10 @@ export async function captureScreen(page, name, { isLoading = false } = {}) {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   }
   await saveScreenshots(page, name, { viewportNames: ['small', 'phone'] });
+}
+
+export function captureLandscape(page, name) {
+  return saveScreenshots(page, name, { viewportNames: ['landscape'] });
 }
 
 export function captureWebPage(page, name) {

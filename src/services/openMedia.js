@@ -2,6 +2,8 @@ import { createFileTrack } from '../utils/files';
 import { createPlayer } from './audio/player';
 import { createRecorder } from './audio/recorder';
 import { createTakeJournal } from './audio/takeJournal';
+import { openMixStore } from './mixing/openMixStore';
+import { createSourceCache } from './mixing/sourceCache';
 import { createOfflineFiles } from './storage/offlineFiles';
 import { createUploadQueue } from './uploads/uploadQueue';
 
@@ -13,9 +15,9 @@ function hasLostDestination(upload, file) {
   );
 }
 
-/** Starts the player, recorder and file transfers of one account. `close` erases nothing. */
+/** Starts the player, recorder, mixes and file transfers of one account. `close` erases nothing. */
 export async function openMedia({ account, services, nativeRecorder, showToast, showError }) {
-  const { apiUrl, deviceFileStore } = services;
+  const { apiUrl, deviceFileStore, scratchFiles } = services;
   const accountDirectoryPath = `accounts/${account.userId}`;
 
   const offlineFiles = await createOfflineFiles({
@@ -65,19 +67,33 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
     }
   });
 
+  const mixStore = await openMixStore({ account, showToast });
+  const sourceCache = createSourceCache({
+    account,
+    services,
+    uploadQueue,
+    offlineFiles,
+    directoryPath: `${accountDirectoryPath}/mixSources`,
+  });
+
   return {
     player,
     recorder,
     uploadQueue,
     offlineFiles,
+    mixStore,
+    sourceCache,
+    exportDirectoryPath: `${accountDirectoryPath}/exports`,
     getMediaUri,
 
-    /** For signing out: deletes unsent uploads and offline copies from the device. */
+    /** For signing out: deletes unsent uploads, offline copies and mix audio from the device. */
     async eraseDeviceFiles() {
       player.stop();
       await recorder.stopRecording();
       const { entries } = uploadQueue.store.getState();
       await Promise.all(entries.map((entry) => uploadQueue.cancelUpload(entry.payload.id)));
+      await sourceCache.waitUntilIdle();
+      scratchFiles.deleteDirectory(accountDirectoryPath);
       await deviceFileStore.deleteDirectory(accountDirectoryPath);
       await deviceFileStore.deleteTemporaryFiles();
     },

@@ -55,6 +55,13 @@ export function createFakeDeviceFileStore(network) {
       fakeFileSystem.bytesByUri.delete(uri);
     },
 
+    async copyFile(sourcePath, relativePath) {
+      fakeFileSystem.bytesByUri.set(
+        getFileUri(relativePath),
+        await readBytes(getFileUri(sourcePath))
+      );
+    },
+
     async uploadFile({ uri, url, headers, fields, signal }) {
       const body = createUploadForm(fields, await readBytes(uri));
       const response = await network.fetch(

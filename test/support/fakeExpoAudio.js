@@ -92,6 +92,7 @@ export const expoAudioMock = {
   getRecordingPermissionsAsync: getMicrophonePermission,
   requestRecordingPermissionsAsync: getMicrophonePermission,
   requestNotificationPermissionsAsync: async () => ({ granted: true }),
+  async setIsAudioActiveAsync() {},
   async setAudioModeAsync(mode) {
     fakeAudio.mode = mode;
   },

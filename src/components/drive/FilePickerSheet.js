@@ -7,6 +7,7 @@ import { useMedia } from '../../contexts/MediaProviders';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePickAndUpload } from '../../hooks/useUploads';
 import { getErrorMessage } from '../../utils/errors';
+import { matchesSearch } from '../../utils/text';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import ErrorText from '../ui/ErrorText';
@@ -17,7 +18,7 @@ import Stack from '../ui/Stack';
 import FileRow from './FileRow';
 import UploadProgress from './UploadProgress';
 
-function UploadControls({ mediaType, onUploaded }) {
+function UploadControls({ mediaType, destination, onUploaded }) {
   const { uploadQueue } = useMedia();
   const pickAndUpload = usePickAndUpload();
   const [{ uploadId, error }, setState] = useState({});
@@ -30,7 +31,7 @@ function UploadControls({ mediaType, onUploaded }) {
   }, []);
 
   async function uploadFrom(source) {
-    const [queuedId] = await pickAndUpload({ source, mediaType });
+    const [queuedId] = await pickAndUpload({ source, mediaType, destination });
     if (queuedId) {
       setState({ uploadId: queuedId });
       const file = await uploadQueue.waitForUpload(queuedId);
@@ -74,21 +75,28 @@ function UploadControls({ mediaType, onUploaded }) {
   );
 }
 
-function FileChoices({ mediaType, onSelect }) {
+function FileChoices({ mediaType, filter, destination, pendingFiles = [], controls, onSelect }) {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
-  const filesQuery = useFiles({ mediaType, query });
+  const filesQuery = useFiles({ ...filter, mediaType, query });
+  const storedFiles = filesQuery.data ?? [];
+  const matchingPendingFiles = pendingFiles.filter(
+    ({ id, name }) =>
+      matchesSearch(name, query ?? '') && !storedFiles.some((file) => file.id === id)
+  );
   return (
     <PagedList
       query={filesQuery}
+      items={[...matchingPendingFiles, ...storedFiles]}
       header={
         <>
+          {controls}
           <SearchField
             placeholder="Search your Drive"
             value={searchText}
             onChangeText={setSearchText}
           />
-          <UploadControls mediaType={mediaType} onUploaded={onSelect} />
+          <UploadControls mediaType={mediaType} destination={destination} onUploaded={onSelect} />
         </>
       }
       renderItem={(file) => (
@@ -110,9 +118,21 @@ function FileChoices({ mediaType, onSelect }) {
  * Picks one of the user's own drive files, or uploads one from the phone.
  *
  * @param {'audio' | 'video' | 'image'} [props.mediaType]
+ * @param {object} [props.filter] Parameters of `GET /files` that select other files.
+ * @param {object} [props.destination] Further fields of an upload, such as `sessionId`.
+ * @param {object[]} [props.pendingFiles] Unsent uploads that can be picked too.
+ * @param {import('react').ReactNode} [props.controls] Shown above the search field.
  * @param {(file: import('../../api/schema').components['schemas']['File']) => void} props.onSelect
  */
-export default function FilePickerSheet({ mediaType, onSelect, ...sheetProps }) {
+export default function FilePickerSheet({
+  mediaType,
+  filter,
+  destination,
+  pendingFiles,
+  controls,
+  onSelect,
+  ...sheetProps
+}) {
   function selectFile(file) {
     onSelect(file);
     sheetProps.onClose();
@@ -120,7 +140,10 @@ export default function FilePickerSheet({ mediaType, onSelect, ...sheetProps }) 
 
   return (
     <Sheet title="Choose a file" isTall isScrollable={false} {...sheetProps}>
-      <FileChoices mediaType={mediaType} onSelect={selectFile} />
+      <FileChoices
+        {...{ mediaType, filter, destination, pendingFiles, controls }}
+        onSelect={selectFile}
+      />
     </Sheet>
   );
 }

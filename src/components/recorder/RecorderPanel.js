@@ -3,12 +3,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
-import { useEffect } from 'react';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useFiles } from '../../api/files';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useMedia } from '../../contexts/MediaProviders';
+import { useIsMicrophoneDenied } from '../../hooks/useIsMicrophoneDenied';
 import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import AppText from '../ui/AppText';
@@ -58,18 +58,13 @@ function LevelDisplay() {
 export default function RecorderPanel({ sessionId }) {
   const { recorder } = useMedia();
   const phase = useStore(recorder.store, (state) => state.phase);
-  const isDenied = useStore(recorder.store, (state) => state.isDenied);
+  const isDenied = useIsMicrophoneDenied();
   const isPaused = phase === 'paused';
   const isActive = phase === 'recording' || isPaused;
   // The next take is numbered after those in the query cache.
   useFiles(sessionId ? { sessionId } : { kind: 'take' });
 
   useFocusEffect(recorder.registerVisiblePanel);
-  useEffect(() => {
-    recorder.refreshPermission();
-    const subscription = AppState.addEventListener('change', recorder.refreshPermission);
-    return () => subscription.remove();
-  }, [recorder]);
 
   return (
     <Stack gap="lg">

@@ -4,19 +4,25 @@ import { COLORS, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import AppText from './AppText';
 import Stack from './Stack';
 
+// The community Slider treats a value of 0 as missing, and then shows its minimum.
+const NEAR_ZERO = 1e-6;
+
 /** A label, a slider and its value as text. Other props go to the community Slider. */
-export default function SliderRow({ label, valueText, ...sliderProps }) {
+export default function SliderRow({ label, value, valueText, isLabelHidden, ...sliderProps }) {
   return (
     <Stack isRow gap="sm">
-      <AppText variant="caption" style={styles.label}>
-        {label}
-      </AppText>
+      {isLabelHidden ? null : (
+        <AppText variant="caption" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       <Slider
         aria-label={label}
         minimumTrackTintColor={COLORS.accent}
         maximumTrackTintColor={COLORS.track}
         thumbTintColor={COLORS.white}
         tapToSeek
+        value={value || NEAR_ZERO}
         {...sliderProps}
         style={styles.slider}
       />

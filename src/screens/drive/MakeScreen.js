@@ -7,10 +7,12 @@ import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
+import MixList from '../../components/workstation/MixList';
 import { useSheet } from '../../hooks/useSheet';
 
 const SEGMENTS = [
   { value: 'record', label: 'Record', Content: RecordSegment },
+  { value: 'mixes', label: 'Mixes', Content: MixList },
   { value: 'drive', label: 'Drive', Content: DriveSegment },
   { value: 'library', label: 'Library', Content: LibraryList },
 ];

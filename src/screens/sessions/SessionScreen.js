@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSession } from '../../api/sessions';
 import MiniPlayer from '../../components/player/MiniPlayer';
@@ -52,6 +53,13 @@ export default function SessionScreen({ navigation, route }) {
         hasOfflineNotice={false}
         header={
           <Header title={session.name}>
+            {session.canSeeFiles ? (
+              <IconButton
+                icon={SlidersHorizontal}
+                label="Workstation"
+                onPress={() => navigation.navigate('SessionMixes', { sessionId })}
+              />
+            ) : null}
             <IconButton icon={Ellipsis} label="Session actions" onPress={menu.open} />
           </Header>
         }

@@ -1,4 +1,4 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 
 // The audio mode belongs to the whole process, so only this module sets it.
 
@@ -19,6 +19,12 @@ export async function applyPlaybackMode() {
   if (!isRecordingMode) {
     await setAudioModeAsync(PLAYBACK_MODE);
   }
+}
+
+/** The mixing library leaves the iOS audio session alone, so it is activated here. */
+export async function activateMixOutput() {
+  await applyPlaybackMode();
+  await setIsAudioActiveAsync(true);
 }
 
 export function enterRecordingMode({ allowsBackgroundRecording }) {

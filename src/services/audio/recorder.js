@@ -75,7 +75,9 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       });
       store.setState({ interruptedTakeName: wasInterrupted ? name : null });
       playHaptic('success');
-      listeners.forEach((listener) => listener({ fileId: take.id, name, wasInterrupted }));
+      listeners.forEach((listener) =>
+        listener({ fileId: take.id, name, durationMs, wasInterrupted })
+      );
     } catch (error) {
       onError(error);
     }
@@ -153,6 +155,9 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       await pendingTransition;
     },
 
+    /** The length of the take at this moment. The store's `elapsedMs` is up to one poll old. */
+    readElapsedMs: () => getElapsedMs(nativeRecorder.getStatus()),
+
     togglePause() {
       if (hasPhase('recording')) {
         nativeRecorder.pause();
@@ -187,7 +192,7 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       store.setState({ isDenied: await isMicrophoneDenied() });
     },
 
-    /** @param {(take: { fileId: string, name: string, wasInterrupted: boolean }) => void} listener */
+    /** `listener` gets the `fileId`, `name`, `durationMs` and `wasInterrupted` of each saved take. */
     subscribeToTakes(listener) {
       listeners.add(listener);
       return () => {

@@ -9,7 +9,7 @@ import { pickDocuments, pickFromCameraRoll } from './filePickers';
 const MAX_SHARED_NAME_LENGTH = 63;
 const TEMPORARY_DIRECTORY_NAME = 'transfers';
 
-function deleteIfPresent(entry) {
+export function deleteIfPresent(entry) {
   if (entry.exists) {
     entry.delete();
   }
@@ -42,7 +42,7 @@ async function downloadTo(file, { url, headers }) {
   }
 }
 
-function runWithHandle(uri, callback) {
+export function runWithHandle(uri, callback) {
   const handle = new File(uri).open(FileMode.ReadWrite);
   try {
     return callback(handle);
@@ -65,6 +65,11 @@ export const deviceFileStore = {
   pickFromCameraRoll,
   /** Moves the file at `uri` to `relativePath`. */
   importFile,
+
+  async copyFile(sourcePath, relativePath) {
+    const destination = createParentDirectory(new File(Paths.document, relativePath));
+    await new File(Paths.document, sourcePath).copy(destination, { overwrite: true });
+  },
 
   getFileUri: (relativePath) => new File(Paths.document, relativePath).uri,
 
