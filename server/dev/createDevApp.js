@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { createProblemHandler } from '../src/http/problems.js';
 import { DEMO_ACCOUNTS, signInWithoutCode } from './accounts.js';
 import { createPaymentRouter } from './payments/createPaymentRouter.js';
+import { getPaymentSimulator } from './payments/paymentSimulator.js';
 
 const eta = new Eta({ views: import.meta.dirname });
 
@@ -43,7 +44,7 @@ export function createDevApp(app, { context, mailSink }) {
     response.status(204).end();
   });
 
-  devApp.use('/dev', createPaymentRouter(context.paymentProvider));
+  devApp.use('/dev', createPaymentRouter(getPaymentSimulator(context)));
   devApp.use('/dev', createProblemHandler(context.logger));
   devApp.use(app);
   return devApp;

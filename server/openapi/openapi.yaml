@@ -164,6 +164,8 @@ components:
       $ref: modules/orders.yaml#/schemas/OrderStatus
     PaymentReference:
       $ref: modules/orders.yaml#/schemas/PaymentReference
+    BankTransferDetails:
+      $ref: modules/orders.yaml#/schemas/BankTransferDetails
     Order:
       $ref: modules/orders.yaml#/schemas/Order
     Sale:
@@ -452,6 +454,8 @@ paths:
     $ref: modules/orders.yaml#/paths/~1orders
   /orders/restore:
     $ref: modules/orders.yaml#/paths/~1orders~1restore
+  /orders/{id}:
+    $ref: modules/orders.yaml#/paths/~1orders~1{id}
   /orders/{id}/confirm:
     $ref: modules/orders.yaml#/paths/~1orders~1{id}~1confirm
   /orders/{id}/cancel:

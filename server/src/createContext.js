@@ -1,5 +1,6 @@
 import { createDatabase } from './database/createDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
+import { createBankTransferProvider } from './modules/bankTransfers/provider.js';
 import { createDatabaseUrlError } from './startupErrors.js';
 
 /**
@@ -27,5 +28,9 @@ export async function createContext({ settings, adapters }) {
     throw createDatabaseUrlError(error);
   }
   await migrateDatabase(database, logger);
-  return { ...adapters, settings, database };
+  // This provider keeps its records in the database, so it cannot be created with the adapters.
+  const paymentProvider = settings.bankAccount
+    ? createBankTransferProvider({ database, settings })
+    : adapters.paymentProvider;
+  return { ...adapters, paymentProvider, settings, database };
 }

@@ -1,4 +1,10 @@
 import { cleanEnv, EnvMissingError, makeValidator, num, port, str, url } from 'envalid';
+import { isValidBIC } from 'ibantools';
+import {
+  isSepaIban,
+  MAX_PARTY_NAME_LENGTH,
+  normalizeIdentifier,
+} from './formats/sepa/identifiers.js';
 import { StartupError } from './startupErrors.js';
 
 const MIN_SECRET_LENGTH = 32;
@@ -24,6 +30,12 @@ const urlList = createValidator(splitList, (items) => items.every((item) => URL.
 const fingerprintList = createValidator(splitList, (items) =>
   items.every((item) => /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i.test(item))
 );
+const partyName = createValidator(
+  (text) => text.replace(/\s+/g, ' ').trim(),
+  (name) => name !== '' && name.length <= MAX_PARTY_NAME_LENGTH
+);
+const iban = createValidator(normalizeIdentifier, isSepaIban);
+const bic = createValidator(normalizeIdentifier, isValidBIC);
 
 const CORE_VARIABLES = {
   DATABASE_URL: url({ desc: 'the PostgreSQL connection URL' }),
@@ -72,6 +84,15 @@ const S3_VARIABLES = {
   S3_SECRET_KEY: str({ desc: 'the secret access key' }),
 };
 
+// Setting any of these turns on bank transfers and requires the others.
+const BANK_VARIABLES = {
+  BANK_ACCOUNT_NAME: partyName({
+    desc: `the account holder as the bank spells it, at most ${MAX_PARTY_NAME_LENGTH} characters`,
+  }),
+  BANK_IBAN: iban({ desc: 'the IBAN of a EUR account in a SEPA country' }),
+  BANK_BIC: bic({ desc: 'the BIC of that account, 8 or 11 characters' }),
+};
+
 function validateVariables(environment, specifications) {
   function reportInvalidVariables({ errors }) {
     const lines = Object.entries(errors).map(([name, error]) => {
@@ -87,10 +108,12 @@ function validateVariables(environment, specifications) {
 
 export function readSettings(environment) {
   const hasS3 = Boolean(environment.S3_ENDPOINT);
+  const hasBankAccount = Object.keys(BANK_VARIABLES).some((name) => environment[name]);
   const hasAiEndpoint = Boolean(environment.AI_BASE_URL);
   const variables = validateVariables(environment, {
     ...CORE_VARIABLES,
     ...(hasAiEndpoint && AI_VARIABLES),
+    ...(hasBankAccount && BANK_VARIABLES),
     ...(hasS3 ? S3_VARIABLES : DISK_VARIABLES),
   });
 
@@ -115,6 +138,11 @@ export function readSettings(environment) {
       baseUrl: variables.AI_BASE_URL,
       modelName: variables.AI_MODEL,
       apiKey: variables.AI_API_KEY,
+    },
+    bankAccount: hasBankAccount && {
+      accountName: variables.BANK_ACCOUNT_NAME,
+      iban: variables.BANK_IBAN,
+      bic: variables.BANK_BIC,
     },
     storageDirectory: hasS3 ? null : variables.STORAGE_DIRECTORY,
     s3: hasS3 && {

@@ -1,6 +1,6 @@
 import { useServices } from '../contexts/ServicesContext';
 import { purchaseProduct, restoreLatestPurchase } from '../services/purchases';
-import { useApiList, useApiMutation } from './requests';
+import { useApiList, useApiMutation, useApiQuery } from './requests';
 
 const PURCHASE_OPTIONS = { invalidates: ['library', 'me'] };
 
@@ -10,6 +10,14 @@ export function usePacks() {
 
 export function usePendingOrders() {
   return useApiList({ queryKey: ['library', 'orders'], path: '/orders' });
+}
+
+export function useOrder(id) {
+  return useApiQuery({
+    queryKey: ['library', 'orders', id],
+    path: '/orders/{id}',
+    params: { path: { id } },
+  });
 }
 
 export function usePurchaseProduct() {

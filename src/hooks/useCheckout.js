@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { usePurchaseProduct, useRestorePurchase } from '../api/orders';
 import { useAccount } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import { playHaptic } from '../services/device/haptics';
 import { getErrorMessage } from '../utils/errors';
@@ -15,6 +17,8 @@ const MESSAGES_BY_ORDER_STATUS = {
  * @param {(order: object) => void} [options.onPaid]
  */
 export function useCheckout({ onPaid } = {}) {
+  const navigation = useNavigation();
+  const { billing } = useServices();
   const purchase = usePurchaseProduct();
   const restoration = useRestorePurchase();
   const { invalidateResources } = useAccount();
@@ -25,6 +29,8 @@ export function useCheckout({ onPaid } = {}) {
       playHaptic('success');
       showToast(`“${order.title}” is yours`);
       onPaid?.(order);
+    } else if (order.paymentMethod === 'bank_transfer') {
+      navigation.navigate('Order', { orderId: order.id });
     } else if (MESSAGES_BY_ORDER_STATUS[order.status]) {
       showToast(MESSAGES_BY_ORDER_STATUS[order.status]);
     }
@@ -41,6 +47,7 @@ export function useCheckout({ onPaid } = {}) {
 
   return {
     isBusy: purchase.isPending || restoration.isPending,
+    canRestore: Boolean(billing),
     isRestoring: restoration.isPending,
     /** The product or pack that is being paid for now. */
     activeItemId: purchase.isPending ? purchase.variables.productId : null,

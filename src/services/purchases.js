@@ -28,10 +28,17 @@ async function reportPayment(api, { orderId, paymentRef }) {
   }
 }
 
-/** Orders, pays and confirms. Resolves to the order, which is `failed` when the user cancels. */
+/**
+ * Orders, pays and confirms. Resolves to the order, which is `failed` when the user cancels, and
+ * `pending` when they are to pay it at their bank.
+ */
 export async function purchaseProduct({ api, billing }, orderFields) {
+  const order = await api.post('/orders', { body: orderFields });
+  if (order.paymentMethod === 'bank_transfer') {
+    return order;
+  }
   assertBillingExists(billing);
-  const { id: orderId, productId } = await api.post('/orders', { body: orderFields });
+  const { id: orderId, productId } = order;
   const { status, paymentRef } = await billing.purchase(productId);
   if (status === 'paid') {
     return reportPayment(api, { orderId, paymentRef });

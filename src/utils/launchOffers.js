@@ -28,8 +28,8 @@ function describeCampOffer({ availability, application }) {
 /**
  * Returns what the user can do on a launch page. Without a `step`, the button is disabled.
  *
- * @returns {{ label: string, step?: 'checkout' | 'apply' | 'manage' | 'open', note?: string,
- *   canWithdraw?: boolean, maxQuantity?: number }}
+ * @returns {{ label: string, step?: 'checkout' | 'apply' | 'manage' | 'open' | 'transfer',
+ *   note?: string, canWithdraw?: boolean, maxQuantity?: number }}
  */
 export function describeOffer(page) {
   if (page.isSeller) {
@@ -37,6 +37,13 @@ export function describeOffer(page) {
   }
   if (page.availability === 'cancelled') {
     return { label: 'Cancelled' };
+  }
+  if (page.transferOrderId) {
+    return {
+      step: 'transfer',
+      label: 'Show payment details',
+      note: 'Your order is awaiting payment.',
+    };
   }
   const canBuyAgain =
     ['ticket', 'service'].includes(page.type) && page.availability === 'available';

@@ -8,8 +8,8 @@ const eta = new Eta({ views: import.meta.dirname });
 export function createPaymentRouter(provider) {
   const router = express.Router();
 
-  router.post('/payments', ({ body }, response) => {
-    response.status(201).json(provider.recordPayment(body?.orderId));
+  router.post('/payments', async ({ body }, response) => {
+    response.status(201).json(await provider.recordPayment(body?.orderId));
   });
 
   router.get('/checkout/:orderId', ({ params }, response) => {
@@ -25,8 +25,8 @@ export function createPaymentRouter(provider) {
     response.redirect(303, new URL(provider.getCheckout(params.orderId).returnUrl).pathname);
   });
 
-  router.get('/bank', (_request, response) => {
-    response.json({ items: provider.listVerifications() });
+  router.get('/bank', async (_request, response) => {
+    response.json({ items: await provider.listVerifications() });
   });
 
   return router;

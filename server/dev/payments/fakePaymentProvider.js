@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
-import { NotFoundError, UnprocessableError } from '../../src/http/errors.js';
+import { maskIban, parseIban } from '../../src/formats/sepa/identifiers.js';
+import { NotFoundError } from '../../src/http/errors.js';
 import { createRecordStore } from './recordStore.js';
 
 /**
@@ -44,15 +44,14 @@ export function createFakePaymentProvider({ storageDirectory, publicUrl }) {
     createRefund: createTransfer,
     createPayout: createTransfer,
 
+    validatePayoutAccount({ accountNumber }) {
+      parseIban(accountNumber);
+    },
     async createPayoutAccount({ accountRef, holderName, accountNumber }) {
-      const iban = electronicFormatIBAN(accountNumber.replace(/\s/g, ''));
-      if (!isValidIBAN(iban)) {
-        throw new UnprocessableError('invalid_account_number', 'accountNumber is not a valid IBAN');
-      }
       const code = String(randomInt(100_000, 1_000_000));
       prependRecord('verifications', { accountRef, holderName, code });
       return {
-        maskedNumber: `${iban.slice(0, 2)} •••• ${iban.slice(-4)}`,
+        maskedNumber: maskIban(parseIban(accountNumber)),
         verificationInstructions: `This is a test bank. Your code is at ${publicUrl}/dev/bank`,
       };
     },

@@ -7,6 +7,7 @@ import { createOrder } from '../../src/modules/orders/service.js';
 import { requestPayout } from '../../src/modules/payouts/service.js';
 import { createProduct } from '../../src/modules/products/service.js';
 import { createUserClient } from '../apiClients.js';
+import { getPaymentSimulator } from '../payments/paymentSimulator.js';
 import { synthesizeAudio } from '../synthesizeAudio.js';
 import { uploadFile } from '../uploads.js';
 import { APPLICATION_MESSAGES, FAN_NAMES, LAUNCHES } from './launchContent.js';
@@ -32,7 +33,7 @@ async function buyProduct(context, { buyer, product, quantity, daysAgo = 0 }) {
     productId: product.id,
     quantity,
   });
-  await confirmPayment(pastContext, context.paymentProvider.recordPayment(order.id));
+  await confirmPayment(pastContext, await getPaymentSimulator(pastContext).recordPayment(order.id));
 }
 
 async function launchPreorder(context, seller, { fields, trackTitle }) {
@@ -71,7 +72,7 @@ async function seedCamp(context, { organiser, applicants }) {
 async function seedPayout(context, seller) {
   const account = { holderName: seller.displayName, accountNumber: 'DE89370400440532013000' };
   await seller.put('/payout-account', account).expect(200);
-  const [{ code }] = context.paymentProvider.listVerifications();
+  const [{ code }] = await getPaymentSimulator(context).listVerifications();
   await seller.post('/payout-account/verify', { code }).expect(200);
   await requestPayout(createPastContext(context, 1), { userId: seller.id, amountMinor: 12_000 });
 }

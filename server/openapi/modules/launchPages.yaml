@@ -91,4 +91,8 @@ schemas:
           isSeller: { type: boolean }
           isOwned: { type: boolean }
           application: { $ref: 'camps.yaml#/schemas/Application' }
+          transferOrderId:
+            type: string
+            nullable: true
+            description: The visitor's order of this product that awaits a bank transfer.
           otherProducts: { type: array, items: { $ref: 'products.yaml#/schemas/Product' } }

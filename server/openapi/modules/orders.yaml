@@ -63,6 +63,20 @@ paths:
               schema: { $ref: '#/schemas/Order' }
         default: { $ref: '../common.yaml#/responses/Problem' }
 
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      summary: Get one of the signed-in buyer's orders
+      parameters:
+        - { $ref: '../common.yaml#/parameters/Id' }
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/Order' }
+        default: { $ref: '../common.yaml#/responses/Problem' }
+
   /orders/{id}/confirm:
     post:
       operationId: confirmOrder
@@ -157,6 +171,16 @@ schemas:
     required: [paymentRef]
     properties:
       paymentRef: { type: string, minLength: 1, maxLength: 200 }
+  BankTransferDetails:
+    type: object
+    required: [accountName, iban, bic, amount, reference, qrCodeText]
+    properties:
+      accountName: { type: string }
+      iban: { type: string }
+      bic: { type: string }
+      amount: { type: string, description: 'A decimal in EUR, such as 10.50.' }
+      reference: { type: string, description: An ISO 11649 creditor reference. }
+      qrCodeText: { type: string, description: The content of an EPC QR code. }
   Order:
     type: object
     required:
@@ -177,16 +201,25 @@ schemas:
     properties:
       id: { $ref: '../common.yaml#/schemas/Id' }
       productId: { type: string }
+      packId: { type: string, nullable: true }
       buyerId: { $ref: '../common.yaml#/schemas/Id' }
       title: { type: string }
       quantity: { type: integer }
       amountMinor: { type: integer }
       currency: { type: string }
       status: { $ref: '#/schemas/OrderStatus' }
-      paymentMethod: { type: string }
+      paymentMethod:
+        type: string
+        description: A `card` order is paid through Billing, a `bank_transfer` as `checkout` says.
       paymentRef: { type: string, nullable: true }
       checkout:
-        { type: object, nullable: true, additionalProperties: true, description: How to pay. }
+        type: object
+        nullable: true
+        additionalProperties: true
+        description: How to pay.
+        properties:
+          url: { type: string }
+          bankTransfer: { $ref: '#/schemas/BankTransferDetails' }
       expiresAt: { $ref: '../common.yaml#/schemas/Instant' }
   Sale:
     type: object

@@ -106,6 +106,10 @@ paths:
               properties:
                 holderName: { $ref: '../common.yaml#/schemas/Name' }
                 accountNumber: { $ref: '../common.yaml#/schemas/Name' }
+                emailCode:
+                  type: string
+                  maxLength: 32
+                  description: From `POST /auth/code`. Replacing an account without it gives 422 `email_code_required`.
       responses:
         '200':
           description: The payout account.

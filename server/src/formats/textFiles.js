@@ -11,7 +11,7 @@ function createUnreadableError(reason, detail) {
   return new UnprocessableError('unreadable_file', detail, { reason });
 }
 
-function decodeText(bytes) {
+export function decodeText(bytes) {
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import commands from '../../src/modules/wallet/commands.js';
+import { requestEmailCode } from '../support/emailCodes.js';
 import {
   addPayoutAccount,
   addVerifiedPayoutAccount,
@@ -103,8 +104,9 @@ describe('payouts', () => {
 
   test('requires a new verification after the account changes', async () => {
     const seller = await createPayableSeller();
+    const emailCode = await requestEmailCode(server, seller.email);
 
-    await addPayoutAccount(server, seller);
+    await addPayoutAccount(server, seller, { emailCode });
 
     expect((await seller.get('/payout-account')).body.account.isVerified).toBe(false);
   });

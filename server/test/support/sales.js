@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { getPaymentSimulator } from '../../dev/payments/paymentSimulator.js';
 import { uploadFile } from '../../dev/uploads.js';
 
 const DAY_MS = 86_400_000;
@@ -69,9 +70,10 @@ export async function getTicketCode(attendee) {
 }
 
 /** Adds an unverified payout account, and returns the code that the fake bank sent to it. */
-export async function addPayoutAccount(server, user) {
-  await user.put('/payout-account', { holderName: user.id, accountNumber: TEST_IBAN }).expect(200);
-  const verifications = server.context.paymentProvider.listVerifications();
+export async function addPayoutAccount(server, user, fields) {
+  const account = { holderName: user.id, accountNumber: TEST_IBAN, ...fields };
+  await user.put('/payout-account', account).expect(200);
+  const verifications = await getPaymentSimulator(server.context).listVerifications();
   return verifications.find(({ holderName }) => holderName === user.id).code;
 }
 

@@ -7,10 +7,10 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { formatShortLaunchDay } from '../../utils/launchDates';
 import { formatCount } from '../../utils/text';
 import ProductRow from '../sales/ProductRow';
-import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import PagedList from '../ui/PagedList';
 import OpenRequests from './OpenRequests';
+import RestorePurchasesButton from './RestorePurchasesButton';
 
 function describeItem(item) {
   const { type, tickets, seller } = item;
@@ -51,15 +51,7 @@ export default function LibraryList() {
           message="Music, films and tickets that you buy stay here for good, and use none of your space."
         />
       }
-      ListFooterComponent={
-        <Button
-          label="Restore purchases"
-          variant="link"
-          requiresConnection
-          isLoading={checkout.isBusy}
-          onPress={checkout.restorePurchase}
-        />
-      }
+      ListFooterComponent={<RestorePurchasesButton checkout={checkout} />}
     />
   );
 }

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Tent from 'lucide-react-native/icons/tent';
 import { useOwnApplications } from '../../api/camps';
-import { useCancelOrder, usePendingOrders } from '../../api/orders';
+import { usePendingOrders } from '../../api/orders';
 import { APPLICATION_STATUSES, PRODUCT_TYPES } from '../../constants/productTypes';
 import { COLORS } from '../../constants/theme';
 import { formatMoney } from '../../utils/money';
 import AppText from '../ui/AppText';
-import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import LoadMoreButton from '../ui/LoadMoreButton';
 import Row from '../ui/Row';
@@ -18,7 +17,6 @@ export default function OpenRequests() {
   const navigation = useNavigation();
   const { data: orders = [] } = usePendingOrders();
   const applicationsQuery = useOwnApplications();
-  const cancelOrder = useCancelOrder();
   const applications = applicationsQuery.data ?? [];
   if (orders.length + applications.length === 0) {
     return null;
@@ -37,15 +35,8 @@ export default function OpenRequests() {
             tint={COLORS.highlight}
             title={title}
             subtitle={`Awaiting payment · ${formatMoney(amountMinor, currency)}`}
-            action={
-              <Button
-                variant="link"
-                label="Cancel"
-                accessibilityLabel={`Cancel the order for ${title}`}
-                requiresConnection
-                onPress={() => cancelOrder.mutate(id)}
-              />
-            }
+            hasChevron
+            onPress={() => navigation.navigate('Order', { orderId: id })}
           />
         ))}
         {applications.map(({ id, title, slug, seller, status }) => (

@@ -36,6 +36,7 @@ export default function OfferPanel({ page }) {
     apply: { onPress: applicationSheet.open },
     manage: { onPress: () => navigation.popTo('Launch', { productId }) },
     open: { onPress: openPurchase },
+    transfer: { onPress: () => navigation.navigate('Order', { orderId: page.transferOrderId }) },
   };
   const buttonProps = checkout.isInterrupted
     ? { label: 'Restore purchase', onPress: checkout.restorePurchase }

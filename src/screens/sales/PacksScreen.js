@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet } from 'react-native';
 import { usePacks } from '../../api/orders';
 import { useMe } from '../../api/users';
+import RestorePurchasesButton from '../../components/library/RestorePurchasesButton';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
@@ -106,13 +107,7 @@ export default function PacksScreen({ route }) {
           )}
         </QueryView>
         <ErrorText message={checkout.errorMessage} />
-        <Button
-          label="Restore purchases"
-          variant="link"
-          requiresConnection
-          isLoading={checkout.isRestoring}
-          onPress={checkout.restorePurchase}
-        />
+        <RestorePurchasesButton checkout={checkout} />
       </ScrollContent>
     </Screen>
   );

@@ -59,6 +59,7 @@ export default [
     path: 'library/:productId',
     getComponent: () => require('./LibraryItemScreen').default,
   },
+  { name: 'Order', path: 'orders/:orderId', getComponent: () => require('./OrderScreen').default },
   { name: 'Wallet', path: 'wallet', getComponent: () => require('./WalletScreen').default },
   { name: 'Payout', path: 'wallet/payout', getComponent: () => require('./PayoutScreen').default },
   { name: 'Packs', path: 'packs/:kind', getComponent: () => require('./PacksScreen').default },

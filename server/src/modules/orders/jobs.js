@@ -1,8 +1,10 @@
 import { expireOrders, pollRecentOrders, syncOrderPayments } from './payments.js';
 import { sendReceipt } from './receipts.js';
 import { refundProductOrders } from './refunds.js';
+import { sendTransferInstructions } from './transferInstructions.js';
 
 export default [
+  { name: 'sendTransferInstructions', run: sendTransferInstructions },
   { name: 'sendReceipt', run: sendReceipt },
   { name: 'refundProductOrders', run: refundProductOrders },
   { name: 'syncOrderPayments', run: syncOrderPayments },

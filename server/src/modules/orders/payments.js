@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { requirePaymentProvider } from '../../adapters/paymentProvider.js';
 import { addJob } from '../../database/jobs.js';
 import { UnprocessableError } from '../../http/errors.js';
+import { notifyUsers } from '../notifications/service.js';
 import { canFulfilOrder } from './eligibility.js';
 import { fulfilOrder } from './fulfilment.js';
 import { getOrder, publishOrderChange, runWithOrderLock, saveOrderChanges } from './orderState.js';
@@ -29,6 +30,14 @@ async function fetchPayment(context, paymentRef) {
   return payment;
 }
 
+/** A transfer arrives days after the checkout, when the buyer is no longer looking at the order. */
+async function notifyOfArrival(transaction, { id, buyerId, title, paymentMethod }) {
+  if (paymentMethod === 'bank_transfer') {
+    const text = `Your payment arrived. “${title}” is yours.`;
+    await notifyUsers(transaction, { userIds: [buyerId], text, linkPath: `/orders/${id}` });
+  }
+}
+
 async function applyPayment(transaction, state) {
   const { order, paymentRef } = state;
   if (order.paymentRef === paymentRef) {
@@ -39,6 +48,7 @@ async function applyPayment(transaction, state) {
     return order;
   }
   if (await canFulfilOrder(transaction, state)) {
+    await notifyOfArrival(transaction, order);
     return fulfilOrder(transaction, state);
   }
   const reason = 'It was no longer available when your payment arrived.';
@@ -88,7 +98,7 @@ export async function syncOrderPayments(context, { orderId }) {
   return order;
 }
 
-function queuePaymentSync(executor, orderId) {
+export function queuePaymentSync(executor, orderId) {
   return addJob(executor, 'syncOrderPayments', { orderId }, { jobKey: `payments:${orderId}` });
 }
 

@@ -36,6 +36,16 @@ export function selectPendingOrders(executor, { userId, currentTime, cursor, lim
   return queryList(executor, statement, { sortColumn: 'created_at', cursor, limit });
 }
 
+/** Returns the id of the user's order of a product that awaits a bank transfer, or null. */
+export async function findTransferOrderId(executor, { userId, productId, currentTime }) {
+  const order = await executor.queryRow(sql`
+    SELECT id FROM orders
+    WHERE buyer_id = ${userId} AND product_id = ${productId} AND status = 'pending'
+      AND expires_at > ${currentTime} AND payment_method = 'bank_transfer' AND checkout IS NOT NULL
+  `);
+  return order?.id ?? null;
+}
+
 export function selectSales(executor, { productId, cursor, limit }) {
   const statement = sql`
     SELECT orders.id, title, quantity, amount_minor, currency, status, paid_at,

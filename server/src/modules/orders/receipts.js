@@ -9,9 +9,13 @@ import { getOrder } from './orderState.js';
 
 const PIXELS_PER_MODULE = 8;
 
-async function createTicketAttachment({ id, number }) {
-  const png = await QRCode.toBuffer(id, { scale: PIXELS_PER_MODULE });
-  return { filename: `ticket-${number}.png`, content: png.toString('base64'), encoding: 'base64' };
+export async function createQrCodeAttachment(filename, text) {
+  const png = await QRCode.toBuffer(text, { scale: PIXELS_PER_MODULE });
+  return { filename, content: png.toString('base64'), encoding: 'base64' };
+}
+
+function createTicketAttachment({ id, number }) {
+  return createQrCodeAttachment(`ticket-${number}.png`, id);
 }
 
 function formatOrderSummary({ id, title, quantity, amountMinor, currency, paidAt }, sellerName) {

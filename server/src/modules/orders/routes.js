@@ -1,6 +1,6 @@
 import { confirmOwnOrder, restorePurchase } from './payments.js';
 import { refundOrder } from './refunds.js';
-import { cancelOrder, createOrder, listPendingOrders, listSales } from './service.js';
+import { cancelOrder, createOrder, getOwnOrder, listPendingOrders, listSales } from './service.js';
 
 export default function registerOrderRoutes(router, context) {
   router.get('/orders', async ({ userId, query }, response) => {
@@ -13,6 +13,10 @@ export default function registerOrderRoutes(router, context) {
 
   router.post('/orders/restore', async ({ userId, body }, response) => {
     response.json(await restorePurchase(context, { ...body, userId }));
+  });
+
+  router.get('/orders/:id', async ({ userId, params }, response) => {
+    response.json(await getOwnOrder(context, { userId, orderId: params.id }));
   });
 
   router.post('/orders/:id/confirm', async ({ userId, params, body }, response) => {

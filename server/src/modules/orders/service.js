@@ -3,8 +3,9 @@ import { min as getEarliestDate } from 'date-fns/min';
 import { assertIsBuyer } from '../../access/orders.js';
 import { assertCanBuyProduct, assertCanManageProduct } from '../../access/products.js';
 import { requirePaymentProvider } from '../../adapters/paymentProvider.js';
+import { addJob } from '../../database/jobs.js';
 import { isUuid } from '../../formats/uuids.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, NotFoundError, UnprocessableError } from '../../http/errors.js';
 import { findPack } from '../packs/service.js';
 import { runWithProductLock } from '../products/availability.js';
 import { lockUser } from '../users/service.js';
@@ -18,8 +19,14 @@ import {
 } from './orderState.js';
 import * as queries from './queries.js';
 
+export { findTransferOrderId } from './queries.js';
+
 /** @param {object} item A product or a pack. */
 function buildOrder(item, { provider, userId, quantity, expectedAmountMinor, currentTime }) {
+  if (!provider.currencies.includes(item.currency)) {
+    const detail = `The payment provider does not support currency=${item.currency}`;
+    throw new UnprocessableError('currency_unsupported', detail);
+  }
   const amountMinor = item.priceMinor * quantity;
   if (expectedAmountMinor !== undefined && expectedAmountMinor !== amountMinor) {
     const detail = `expectedAmountMinor=${expectedAmountMinor} differs from amountMinor=${amountMinor}`;
@@ -44,6 +51,7 @@ function buildOrder(item, { provider, userId, quantity, expectedAmountMinor, cur
 async function openOrder(transaction, { order, pendingOrder }) {
   const isReusable =
     hasActiveReservation(pendingOrder, order.createdAt) &&
+    pendingOrder.paymentMethod === order.paymentMethod &&
     pendingOrder.quantity === order.quantity &&
     pendingOrder.amountMinor === order.amountMinor;
   if (isReusable) {
@@ -83,6 +91,16 @@ function openProductOrder(context, request) {
   });
 }
 
+function saveCheckout({ database }, { orderId, checkout }) {
+  return database.runTransaction(async (transaction) => {
+    const order = await queries.lockOrder(transaction, orderId);
+    if (checkout.bankTransfer && !order.checkout) {
+      await addJob(transaction, 'sendTransferInstructions', { orderId });
+    }
+    return saveOrderChanges(transaction, orderId, { checkout });
+  });
+}
+
 /** Reserves the seats and fixes the amount. `productId` may be the id of a pack. */
 export async function createOrder(context, { productId, quantity = 1, ...options }) {
   const provider = requirePaymentProvider(context);
@@ -99,7 +117,7 @@ export async function createOrder(context, { productId, quantity = 1, ...options
     currency: order.currency,
     returnUrl: `${context.settings.publicUrl}/web/orders/${order.id}`,
   });
-  return queries.updateOrder(context.database, order.id, { checkout });
+  return saveCheckout(context, { orderId: order.id, checkout });
 }
 
 export async function getOwnOrder({ database }, { userId, orderId }) {

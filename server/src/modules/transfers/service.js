@@ -68,6 +68,13 @@ export async function submitTransfer(context, { transferId }) {
   }
 }
 
+/** Submits now what the queued jobs would submit later. */
+export async function submitPendingTransfers(context) {
+  for (const { id } of await queries.selectPendingTransfers(context.database)) {
+    await submitTransfer(context, { transferId: id });
+  }
+}
+
 /** The provider's calls are idempotent, so submitting again only reads the current status. */
 export async function pollPendingTransfers({ database }) {
   for (const { id } of await queries.selectPendingTransfers(database)) {

@@ -1,7 +1,11 @@
+import { listBankDiscrepancies } from '../bankTransfers/service.js';
 import { selectDiscrepancies } from './reconciliationQueries.js';
 
 async function reconcileWallets({ database }) {
-  const discrepancies = await selectDiscrepancies(database);
+  const discrepancies = [
+    ...(await selectDiscrepancies(database)),
+    ...(await listBankDiscrepancies(database)),
+  ];
   if (discrepancies.length === 0) {
     return { output: 'Orders, transfers and wallet entries agree.', exitCode: 0 };
   }
@@ -16,7 +20,7 @@ export default [
     name: 'reconcile',
     parameters: [],
     description:
-      'Compares orders, refunds and payouts with wallet entries. Exits 1 if they differ.',
+      'Compares orders, refunds and payouts with wallet and bank entries. Exits 1 if they differ.',
     run: reconcileWallets,
   },
 ];

@@ -1,7 +1,9 @@
+import QRCode from 'qrcode';
 import { getLaunchPage } from '../../modules/launchPages/service.js';
 import { MAX_TICKET_QUANTITY } from '../../modules/orders/eligibility.js';
 import { syncOrderPayments } from '../../modules/orders/payments.js';
 import { cancelOrder, createOrder, getOwnOrder } from '../../modules/orders/service.js';
+import { getTransferInstructions } from '../../modules/orders/transferInstructions.js';
 import { getProduct } from '../../modules/products/availability.js';
 import { buildLaunchPath } from '../../modules/products/links.js';
 import { findEmailAddress } from '../../modules/users/service.js';
@@ -18,6 +20,7 @@ const ERROR_MESSAGES = {
   already_owned: 'You already have this. It’s in your library.',
   application_not_accepted: 'You can pay once you’re accepted, and until your deadline.',
   invalid_quantity: 'You can only buy one of these at a time.',
+  currency_unsupported: 'Payments in this currency aren’t available. You haven’t been charged.',
   payments_unavailable: 'Payments aren’t set up here yet. You haven’t been charged.',
 };
 
@@ -34,10 +37,28 @@ async function getReturnPath({ database, clock }, { packId, productId }) {
   return buildLaunchPath(await getProduct(database, { productId, currentTime }));
 }
 
+async function sendTransferPage(context, response, order) {
+  const instructions = await getTransferInstructions(context, order);
+  sendSalesPage(response, 'checkout/transfer', {
+    title: 'Pay by bank transfer',
+    stylesheets: ['assets/transfer.css'],
+    scripts: ['assets/copyButtons.js'],
+    order,
+    instructions,
+    qrCodeSvg: await QRCode.toString(instructions.qrCodeText, { type: 'svg' }),
+  });
+}
+
 export default function registerCheckoutRoutes(router, context) {
   async function sendCheckoutPage(response, { userId, ...data }) {
     const email = await findEmailAddress(context.database, userId);
-    sendSalesPage(response, 'checkout/checkout', { ...data, title: 'Checkout', email });
+    const paymentMethod = context.paymentProvider?.paymentMethod;
+    sendSalesPage(response, 'checkout/checkout', {
+      ...data,
+      title: 'Checkout',
+      email,
+      paymentMethod,
+    });
   }
 
   router
@@ -76,6 +97,10 @@ export default function registerCheckoutRoutes(router, context) {
     const order = await syncOrderPayments(context, { orderId });
     if (order.status === 'paid' && !order.packId) {
       response.redirect(303, `/web/library/${order.productId}?paid=1`);
+      return;
+    }
+    if (order.status === 'pending' && order.checkout?.bankTransfer) {
+      await sendTransferPage(context, response, order);
       return;
     }
     const returnPath = await getReturnPath(context, order);

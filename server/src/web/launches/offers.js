@@ -45,6 +45,9 @@ export function describeOffer(page) {
   if (page.isSeller) {
     return { label: 'This is your launch' };
   }
+  if (page.transferOrderId) {
+    return { label: 'Awaiting your payment' };
+  }
   if (page.isOwned && ['preorder', 'camp'].includes(type)) {
     return { label: 'You have this' };
   }

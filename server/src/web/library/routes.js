@@ -1,5 +1,6 @@
 import QRCode from 'qrcode';
 import { getLibraryItem, listLibraryItems } from '../../modules/library/service.js';
+import { listPendingOrders } from '../../modules/orders/service.js';
 import { findEmailAddress } from '../../modules/users/service.js';
 import { requireSignIn } from '../authCookie.js';
 import { readField, readId } from '../forms.js';
@@ -13,7 +14,13 @@ export default function registerWebLibraryRoutes(router, context) {
   router.get('/web/library', requireSignIn, async ({ userId, query }, response) => {
     const list = await listLibraryItems(context, { userId, cursor: readField(query, 'cursor') });
     const email = await findEmailAddress(context.database, userId);
-    sendSalesPage(response, 'library/library', { ...list, title: 'Your library', email });
+    const { items: pendingOrders } = await listPendingOrders(context, { userId });
+    sendSalesPage(response, 'library/library', {
+      ...list,
+      title: 'Your library',
+      email,
+      pendingOrders,
+    });
   });
 
   router.get('/web/library/:id', requireSignIn, async ({ userId, params, query }, response) => {

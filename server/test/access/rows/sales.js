@@ -78,6 +78,7 @@ export default {
     expected: { stranger: 201, owner: 403, anonymous: 401 },
     prepareRequest: async ({ owner }) => ({ body: { productId: (await launchProduct(owner)).id } }),
   },
+  getOrder: definePendingOrderRow({ isPaid: false }),
   confirmOrder: definePendingOrderRow({ isPaid: true }),
   restorePurchase: definePendingOrderRow({ isPaid: true }),
   cancelOrder: definePendingOrderRow({ isPaid: false }),

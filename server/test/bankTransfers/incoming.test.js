@@ -1,0 +1,297 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  buildStatement,
+  TEST_BANK_VARIABLES,
+  TEST_PAYER_IBAN,
+} from '../../dev/payments/statements.js';
+import { formatIdentifier } from '../../src/formats/sepa/identifiers.js';
+import { importStatement } from '../../src/modules/bankTransfers/statements.js';
+import { createOperator, createTransferOrder } from '../support/bankTransfers.js';
+import { createOrder, getBalanceMinor, getFutureDate, TEST_IBAN } from '../support/sales.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createWebVisitor } from '../support/webVisitors.js';
+
+const server = setUpTestServer({ variables: TEST_BANK_VARIABLES });
+const { importEntries, importOpenEntry, exportTransfers, runCommand } = createOperator(server);
+
+// Leaves no earlier test's transfer for the next export.
+beforeEach(async () => {
+  await exportTransfers();
+});
+
+describe('checkout', () => {
+  test('gives an EPC QR code with the account, the amount and the reference', async () => {
+    const { order, reference } = await createTransferOrder(server);
+
+    expect(order.checkout.bankTransfer.qrCodeText).toBe(
+      `BCD\n002\n1\nSCT\nTESTDEB0XXX\nRoomtone Test GmbH\nDE36000000000000000000\nEUR10.00\n\n${reference}`
+    );
+  });
+
+  test('mails the instructions once when the order is repeated', async () => {
+    const { buyer, product, reference } = await createTransferOrder(server);
+
+    await createOrder(buyer, product);
+
+    expect(await server.listMails(buyer.email)).toMatchObject([
+      {
+        text: expect.stringContaining(`Reference: ${formatIdentifier(reference)}`),
+        attachments: [{ filename: 'bank-transfer.png' }],
+      },
+    ]);
+  });
+
+  test('reserves the seats for three days', async () => {
+    const { order } = await createTransferOrder(server);
+
+    expect(Date.parse(order.expiresAt) - Date.parse(order.createdAt)).toBe(3 * 86_400_000);
+  });
+
+  test('ends the reservation when the event starts', async () => {
+    const { order, product } = await createTransferOrder(server, { date: getFutureDate(1) });
+
+    expect(order.expiresAt).toBe(product.date);
+  });
+
+  test('offers only EUR for a launch', async () => {
+    const seller = await server.createUser();
+
+    expect((await seller.get('/wallet')).body.launchCurrencies).toEqual(['EUR']);
+  });
+
+  test('links the launch page to the order that awaits payment', async () => {
+    const { buyer, product, order } = await createTransferOrder(server);
+
+    const page = await createWebVisitor(server, buyer).get(new URL(product.publicUrl).pathname);
+
+    expect(page.text).toContain(`href="/web/orders/${order.id}"`);
+  });
+
+  test('does not accept the reference as proof of payment', async () => {
+    const { buyer, order, reference } = await createTransferOrder(server);
+
+    const response = await buyer.post(`/orders/${order.id}/confirm`, { paymentRef: reference });
+
+    expect(response.body.code).toBe('payment_not_confirmed');
+  });
+});
+
+describe('importing a statement', () => {
+  test('credits the seller for a reference inside other text', async () => {
+    const { seller, credit, reference } = await createTransferOrder(server);
+    const remittanceText = `Show ${formatIdentifier(reference).toLowerCase()} 1 ticket`;
+
+    await importEntries([{ ...credit, remittanceText }]);
+
+    expect(await getBalanceMinor(seller)).toBe(1000);
+  });
+
+  test('notifies the buyer', async () => {
+    const { buyer, credit } = await createTransferOrder(server);
+
+    await importEntries([credit]);
+
+    expect((await buyer.get('/notifications')).body.items[0].text).toMatch('Your payment arrived');
+  });
+
+  test('grants a pack', async () => {
+    const buyer = await server.createUser();
+    const { checkout } = await createOrder(buyer, { id: 'credits-100' });
+
+    await importEntries([{ amountMinor: 300, endToEndId: checkout.bankTransfer.reference }]);
+
+    expect((await buyer.get('/me')).body.aiCredits).toBe(120);
+  });
+
+  test.each(['B-1', 'NONREF'])(
+    'skips the overlap of two statements with bankReference=%s',
+    async (bankReference) => {
+      const firstCredit = { ...(await createTransferOrder(server)).credit, bankReference };
+      const secondCredit = { ...(await createTransferOrder(server)).credit, bankReference };
+      await importEntries([firstCredit]);
+
+      expect(await importEntries([secondCredit, firstCredit])).toEqual(['paid', 'duplicate']);
+    }
+  );
+
+  test('keeps two identical payments of one day apart', async () => {
+    const credit = { ...(await createTransferOrder(server)).credit, bankReference: 'NONREF' };
+
+    expect(await importEntries([credit, credit])).toEqual(['paid', 'open']);
+  });
+
+  test('records a payment once when operators import in parallel', async () => {
+    const bytes = buildStatement([(await createTransferOrder(server)).credit]);
+
+    const outcomes = await Promise.all([1, 2, 3].map(() => importStatement(server.context, bytes)));
+
+    expect(outcomes.flat().sort()).toEqual(['duplicate', 'duplicate', 'paid']);
+  });
+
+  test('confirms the order by a job when the command fails after its commit', async () => {
+    const { seller, credit } = await createTransferOrder(server);
+    const failingContext = { ...server.context, paymentProvider: null };
+    await expect(importStatement(failingContext, buildStatement([credit]))).rejects.toThrow();
+
+    await server.runQueuedJobs();
+
+    expect(await getBalanceMinor(seller)).toBe(1000);
+  });
+
+  test('rejects the statement of another account', async () => {
+    const importPromise = importEntries([{ amountMinor: 1000 }], { iban: TEST_IBAN });
+
+    await expect(importPromise).rejects.toThrow('expected BANK_IBAN');
+  });
+
+  test('refunds a payment that arrives after its seat has gone', async () => {
+    const { product, credit } = await createTransferOrder(server, { seats: 1 });
+    server.clock.advanceTime({ days: 4 });
+    await createOrder(await server.createUser(), product);
+
+    await importEntries([credit]);
+
+    expect(await exportTransfers()).toMatchObject([{ amountMinor: 1000, iban: TEST_PAYER_IBAN }]);
+  });
+
+  test.each([
+    ['short', { amountMinor: 999 }],
+    ['excess', { amountMinor: 1001 }],
+    ['wrong_currency', { currency: 'CHF' }],
+    ['unknown', { remittanceText: 'Concert' }],
+    ['reversal', { isReturn: true }],
+    ['reversal', { amountMinor: -1000 }],
+  ])('lists an entry as %s and credits nothing for %j', async (reason, overrides) => {
+    const { seller, credit } = await createTransferOrder(server);
+
+    const entry = await importOpenEntry({ ...credit, ...overrides });
+
+    expect(entry.reason).toBe(reason);
+    expect(await getBalanceMinor(seller)).toBe(0);
+  });
+
+  test('lists a second payment as repeated', async () => {
+    const { credit } = await createTransferOrder(server);
+    await importEntries([credit]);
+
+    expect((await importOpenEntry(credit)).reason).toBe('repeated');
+  });
+
+  test('lists a payment that names two orders as ambiguous', async () => {
+    const sales = [await createTransferOrder(server), await createTransferOrder(server)];
+    const remittanceText = sales.map((sale) => sale.reference).join(', ');
+
+    expect((await importOpenEntry({ amountMinor: 1000, remittanceText })).reason).toBe('ambiguous');
+  });
+
+  test('reports a missing statement through the closing balances', async () => {
+    await importEntries([], { balance: { date: '2020-03-02', amountMinor: 5000 } });
+    await importEntries([{ amountMinor: 700, bookingDate: '2020-03-04' }], {
+      balance: { date: '2020-03-04', amountMinor: 6000 },
+    });
+
+    expect(await runCommand('reconcile')).toContain(
+      '2020-03-02 and 2020-03-04: expected=1000 actual=700'
+    );
+  });
+});
+
+describe('resolving an open entry', () => {
+  test('lists the payer with a masked IBAN', async () => {
+    await importOpenEntry({ amountMinor: 450, payerName: 'Ida Berg' });
+
+    expect(await runCommand('list-entries')).toContain('Payer: Ida Berg  NL •••• 4300');
+  });
+
+  test('finds the unpaid orders with the same amount', async () => {
+    const { reference } = await createTransferOrder(server, { priceMinor: 1234 });
+    const entry = await importOpenEntry({ amountMinor: 1234 });
+
+    expect(await runCommand('find-orders', entry.id)).toContain(reference);
+  });
+
+  test('credits the seller for an assigned payment', async () => {
+    const { seller, reference } = await createTransferOrder(server);
+    const entry = await importOpenEntry({ amountMinor: 1000 });
+
+    await runCommand('assign-payment', entry.id, reference);
+
+    expect(await getBalanceMinor(seller)).toBe(1000);
+  });
+
+  test('names the amount that a short payment leaves missing', async () => {
+    const { reference } = await createTransferOrder(server);
+    const entry = await importOpenEntry({ amountMinor: 600 });
+    await runCommand('assign-payment', entry.id, reference);
+
+    const repeatedOutput = await runCommand('assign-payment', entry.id, reference);
+
+    expect(repeatedOutput).toContain('€4.00 is still missing');
+  });
+
+  test.each([[[1250]], [[600, 650]]])(
+    'sends back the surplus of the payments %j',
+    async (amounts) => {
+      const { order, reference } = await createTransferOrder(server);
+
+      for (const amountMinor of amounts) {
+        await runCommand('assign-payment', (await importOpenEntry({ amountMinor })).id, reference);
+      }
+
+      expect(await exportTransfers()).toMatchObject([{ amountMinor: 250, iban: TEST_PAYER_IBAN }]);
+      expect(await runCommand('reconcile')).not.toContain(order.id);
+    }
+  );
+
+  test('refuses to combine payments from two accounts', async () => {
+    const { reference } = await createTransferOrder(server);
+    await runCommand('assign-payment', (await importOpenEntry({ amountMinor: 600 })).id, reference);
+    const entry = await importOpenEntry({ amountMinor: 400, payerIban: TEST_IBAN });
+
+    await expect(runCommand('assign-payment', entry.id, reference)).rejects.toThrow(
+      'another account'
+    );
+  });
+
+  test('refuses to assign a payment to a paid order', async () => {
+    const { credit, reference } = await createTransferOrder(server);
+    await importEntries([credit]);
+    const entry = await importOpenEntry(credit);
+
+    await expect(runCommand('assign-payment', entry.id, reference)).rejects.toThrow('already paid');
+  });
+
+  test('returns a payment to its payer', async () => {
+    const entry = await importOpenEntry({ amountMinor: 777 });
+
+    await runCommand('return-payment', entry.id);
+
+    expect(await exportTransfers()).toMatchObject([{ amountMinor: 777, iban: TEST_PAYER_IBAN }]);
+  });
+
+  test('refuses to return a debit', async () => {
+    const entry = await importOpenEntry({ amountMinor: -490 });
+
+    await expect(runCommand('return-payment', entry.id)).rejects.toThrow('not a credit');
+  });
+
+  test('lets only one of two parallel operators resolve an entry', async () => {
+    const { reference } = await createTransferOrder(server);
+    const entry = await importOpenEntry({ amountMinor: 1000 });
+
+    const results = await Promise.allSettled([
+      runCommand('assign-payment', entry.id, reference),
+      runCommand('return-payment', entry.id),
+    ]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  test('no longer lists a dismissed entry', async () => {
+    const entry = await importOpenEntry({ amountMinor: -490 });
+
+    await runCommand('dismiss-entry', entry.id);
+
+    expect(await runCommand('list-entries')).not.toContain(entry.id);
+  });
+});

@@ -1,0 +1,67 @@
+import { XMLParser } from 'fast-xml-parser';
+import { buildOrderCredit, buildStatement } from '../../dev/payments/statements.js';
+import { parseDecimalAmount } from '../../src/formats/money.js';
+import { listOpenEntries } from '../../src/modules/bankTransfers/openEntries.js';
+import { importStatement } from '../../src/modules/bankTransfers/statements.js';
+import { createTransferFile } from '../../src/modules/bankTransfers/transferFiles.js';
+import { importModuleFiles } from '../../src/modules/importModuleFiles.js';
+import { createLaunch, createOrder } from './sales.js';
+
+const parser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'CdtTrfTxInf' });
+
+/** Reads a pain.001 file as a bank would. */
+export function readTransfers(xml) {
+  const { PmtInfId, CdtTrfTxInf } = parser.parse(xml).Document.CstmrCdtTrfInitn.PmtInf;
+  return CdtTrfTxInf.map(({ PmtId, Amt, Cdtr, CdtrAcct, RmtInf }) => ({
+    batchId: PmtInfId,
+    endToEndId: PmtId.EndToEndId,
+    amountMinor: parseDecimalAmount(Amt.InstdAmt, 'EUR'),
+    name: Cdtr.Nm,
+    iban: CdtrAcct.Id.IBAN,
+    text: RmtInf.Ustrd,
+  }));
+}
+
+export function buildDebit({ endToEndId, amountMinor }) {
+  return { endToEndId, amountMinor: -amountMinor };
+}
+
+export function buildReturn({ endToEndId, amountMinor }) {
+  return { endToEndId, amountMinor, isReturn: true };
+}
+
+/** Returns the operator's actions on a server from setUpTestServer. */
+export function createOperator(server) {
+  const operator = {
+    importEntries: (entries, options) =>
+      importStatement(server.context, buildStatement(entries, options)),
+
+    /** Imports an entry that matches nothing, and returns it as it is listed. */
+    async importOpenEntry(entry) {
+      const bankReference = crypto.randomUUID();
+      await operator.importEntries([{ ...entry, bankReference }]);
+      const openEntries = await listOpenEntries(server.context);
+      return openEntries.find((openEntry) => openEntry.bankReference === bankReference);
+    },
+
+    async exportTransfers() {
+      const file = await createTransferFile(server.context);
+      return file ? readTransfers(file.xml) : [];
+    },
+
+    async runCommand(commandName, ...values) {
+      const commands = (await importModuleFiles('commands.js')).flat();
+      const command = commands.find(({ name }) => name === commandName);
+      return (await command.run(server.context, ...values)).output;
+    },
+  };
+  return operator;
+}
+
+/** As createLaunch, with the buyer's pending `order`, its `reference` and the `credit` that pays it. */
+export async function createTransferOrder(server, overrides) {
+  const launch = await createLaunch(server, overrides);
+  const order = await createOrder(launch.buyer, launch.product);
+  const { reference } = order.checkout.bankTransfer;
+  return { ...launch, order, reference, credit: buildOrderCredit(order) };
+}
