@@ -1,9 +1,8 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, beforeAll, expect, inject, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 import { createApiClient } from '../../dev/apiClients.js';
 import { startMailSink } from '../../dev/mailSink.js';
 import {
@@ -11,19 +10,18 @@ import {
   buildStatement,
   TEST_BANK_VARIABLES,
 } from '../../dev/payments/statements.js';
+import { startProductionProcess } from '../../dev/serverProcess.js';
 import { createTemporaryEnvironment } from '../../dev/temporaryEnvironment.js';
 import { buildDebit, readTransfers } from '../support/bankTransfers.js';
 import { createEmailAddress } from '../support/emailCodes.js';
 import { createOrder, getBalanceMinor, launchProduct, TEST_IBAN } from '../support/sales.js';
 
-const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../../src');
-const STARTUP_TIMEOUT_MS = 50_000;
+const OPERATOR_ENTRY_PATH = path.join(import.meta.dirname, '../../src/operator.js');
 
 let environment;
 let mailSink;
 let variables;
 let serverProcess;
-let exitPromise;
 
 beforeAll(async () => {
   environment = await createTemporaryEnvironment(inject('templateDatabaseUrl'));
@@ -31,25 +29,16 @@ beforeAll(async () => {
   variables = {
     ...environment.variables,
     ...TEST_BANK_VARIABLES,
-    PATH: process.env.PATH,
     PUBLIC_URL: `http://127.0.0.1:${environment.variables.PORT}`,
     SECRET_KEY: crypto.randomUUID(),
     SMTP_URL: mailSink.smtpUrl,
     MAIL_FROM: 'roomtone@example.com',
-    LOG_LEVEL: 'error',
   };
-  serverProcess = spawn(process.execPath, [path.join(SOURCE_DIRECTORY, 'main.js')], {
-    env: variables,
-    stdio: 'inherit',
-  });
-  exitPromise = once(serverProcess, 'exit');
-  const checkHealth = () => createApiClient(variables.PUBLIC_URL).get('/health').expect(200);
-  await vi.waitFor(checkHealth, STARTUP_TIMEOUT_MS);
+  serverProcess = await startProductionProcess(variables);
 });
 
 afterAll(async () => {
-  serverProcess.kill();
-  await exitPromise;
+  await serverProcess.stop();
   await mailSink.stop();
   await environment.remove();
 });
@@ -65,7 +54,7 @@ async function signUp() {
 
 /** Rejects when the command exits with another code than 0. */
 async function runOperator(...values) {
-  const commandLine = [path.join(SOURCE_DIRECTORY, 'operator.js'), ...values];
+  const commandLine = [OPERATOR_ENTRY_PATH, ...values];
   return (await promisify(execFile)(process.execPath, commandLine, { env: variables })).stdout;
 }
 

@@ -5,7 +5,9 @@ import { listOpenEntries } from '../../src/modules/bankTransfers/openEntries.js'
 import { importStatement } from '../../src/modules/bankTransfers/statements.js';
 import { createTransferFile } from '../../src/modules/bankTransfers/transferFiles.js';
 import { importModuleFiles } from '../../src/modules/importModuleFiles.js';
-import { createLaunch, createOrder } from './sales.js';
+import { addPayoutAccount, addVerifiedPayoutAccount, createLaunch, createOrder } from './sales.js';
+
+export const OTHER_ACCOUNT = { holderName: 'Ada Lind', accountNumber: 'AT611904300234573201' };
 
 const parser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'CdtTrfTxInf' });
 
@@ -64,4 +66,27 @@ export async function createTransferOrder(server, overrides) {
   const order = await createOrder(launch.buyer, launch.product);
   const { reference } = order.checkout.bankTransfer;
   return { ...launch, order, reference, credit: buildOrderCredit(order) };
+}
+
+export async function createAccountHolder(server) {
+  const user = await server.createUser();
+  await addPayoutAccount(server, user);
+  return user;
+}
+
+/** Returns a seller whose payout of 10.00 is the only unsent transfer. */
+export async function requestPayout(server) {
+  const { importEntries, exportTransfers } = createOperator(server);
+  const { seller, credit } = await createTransferOrder(server);
+  await importEntries([credit]);
+  await addVerifiedPayoutAccount(server, seller);
+  await importEntries((await exportTransfers()).map(buildDebit));
+  await seller.post('/payouts', { amountMinor: 1000 }).expect(201);
+  return seller;
+}
+
+export async function exportPayout(server) {
+  const seller = await requestPayout(server);
+  const [payout] = await createOperator(server).exportTransfers();
+  return { seller, payout };
 }

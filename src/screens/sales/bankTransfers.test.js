@@ -61,10 +61,8 @@ test('leads to the ticket when the payment arrives', async () => {
   await launchApp(buyer, orderPath);
   await screen.findByText('Awaiting payment');
 
-  await Promise.all([
-    anonymous.post('/dev/payments', { orderId: order.id }),
-    pressButton('Open in your library'),
-  ]);
+  await anonymous.post('/dev/payments', { orderId: order.id });
+  await pressButton('Open in your library');
 
   expect(await screen.findByText('Show this at the door')).toBeVisible();
 });

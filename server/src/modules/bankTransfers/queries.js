@@ -94,8 +94,6 @@ export async function eraseDeletedUsersDetails(executor) {
         AND NOT EXISTS (
           SELECT FROM bank_transfers WHERE user_id = users.id AND (status = 'pending' OR is_owed)
         )
-    ), deleted_payout_accounts AS (
-      DELETE FROM payout_accounts WHERE user_id IN (SELECT id FROM erasable_users)
     ), deleted_bank_accounts AS (
       DELETE FROM bank_accounts WHERE user_id IN (SELECT id FROM erasable_users)
     ), erased_transfers AS (

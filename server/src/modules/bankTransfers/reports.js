@@ -1,6 +1,9 @@
 import { formatMoney } from '../../formats/money.js';
 import { maskIban, SEPA_CURRENCY } from '../../formats/sepa/identifiers.js';
 
+// Some banks repeat the other party's IBAN in the remittance text.
+const IBAN_PATTERN = /\b(?!RF)[A-Z]{2}\d{2}[A-Z0-9]{11,30}\b/g;
+
 const OUTCOME_LABELS = {
   paid: 'Orders paid',
   refunded: 'Late payments to be refunded',
@@ -38,7 +41,7 @@ export function formatEntry(entry) {
   const { id, bookingDate, amountMinor, currency, reason, payerIban, reference } = entry;
   return formatRecord([id, bookingDate, formatMoney(amountMinor, currency), reason], {
     Payer: [entry.payerName, payerIban && maskIban(payerIban)],
-    Text: [entry.remittanceText],
+    Text: [entry.remittanceText?.replace(IBAN_PATTERN, maskIban)],
     'Bank reference': [entry.bankReference],
     Order: [reference, reference && formatEuros(entry.orderAmountMinor)],
     'Transfer or file': [entry.messageId],
