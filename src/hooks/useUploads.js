@@ -24,8 +24,8 @@ export function useFilesWithUploads(files = [], isInList) {
 
 /** Returns the whole percent sent, or null while the upload waits. */
 export function useUploadPercent(uploadId) {
-  return useStore(useMedia().uploadQueue.progressStore, (progress) =>
-    progress.uploadId === uploadId ? Math.floor(progress.fraction * 100) : null
+  return useStore(useMedia().uploadQueue.progressStore, ({ [uploadId]: fraction }) =>
+    fraction === undefined ? null : Math.floor(fraction * 100)
   );
 }
 

@@ -34,6 +34,26 @@ async function recordOffline() {
   await screen.findByText('pending upload');
 }
 
+test('uploads a take while a video is still being sent', async () => {
+  const { deviceFileStore } = device.services;
+  const stalledUpload = jest
+    .spyOn(deviceFileStore, 'uploadFile')
+    .mockReturnValueOnce(new Promise(() => {}));
+  deviceFileStore.addPickedFile({
+    name: 'Roll.mov',
+    mimeType: 'video/quicktime',
+    content: 'video',
+  });
+  await pressButton('Add to Drive');
+  await pressButton('Upload from Files');
+  await waitFor(() => expect(stalledUpload).toHaveBeenCalled());
+  await pressControl('tab', 'Record');
+
+  await recordTake(1000);
+
+  expect(await waitForStoredTake()).toMatchObject({ name: 'Take 1.wav' });
+});
+
 test('uploads a take with its markers on stop', async () => {
   await startTake(1000);
   await screen.findByText('0:01.0');

@@ -6,8 +6,6 @@ import { getExtension, truncateFileName } from '../../utils/files';
 import { createPersistentQueue } from '../sync/persistentQueue';
 import { fitsQuota, sendUpload } from './sendUpload';
 
-const NO_PROGRESS = { uploadId: null, fraction: 0 };
-
 /**
  * @typedef {object} Upload
  * @property {string} id The idempotency key, and the id that a new file gets on the server.
@@ -25,12 +23,21 @@ const NO_PROGRESS = { uploadId: null, fraction: 0 };
 /** @param {(upload: Upload, result: { file?: object, error?: AppError }) => void} options.onSettled */
 export async function createUploadQueue({ account, services, directoryPath, onSettled }) {
   const { deviceFileStore } = services;
-  const queue = await createPersistentQueue({ name: 'uploadQueue', storage: account.storage });
-  const progressStore = createStore(() => NO_PROGRESS);
+  // Takes have their own queue, so that none waits behind a large file.
+  const queues = await Promise.all(
+    ['uploadQueue', 'takeQueue'].map((name) =>
+      createPersistentQueue({ name, storage: account.storage })
+    )
+  );
+  const [fileQueue, takeQueue] = queues;
+  const progressStore = createStore(() => ({}));
   const waitersByUploadId = new Map();
-  let activeTransfer = null;
+  const abortControllersByUploadId = new Map();
 
-  const getEntries = () => queue.store.getState().entries;
+  const getQueue = (upload) => (upload.kind === 'take' ? takeQueue : fileQueue);
+  const getEntries = () => queues.flatMap((queue) => queue.store.getState().entries);
+  const retryEntry = (entry) => getQueue(entry.payload).retryEntry(entry);
+  const resumeSending = () => queues.forEach((queue) => queue.resumeSending());
   const findEntry = (uploadId) => getEntries().find((entry) => entry.payload.id === uploadId);
 
   function removeWaiter(uploadId) {
@@ -44,19 +51,18 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
     account.queryClient.setQueryData(['files', file.id], file);
     // The entry stays visible as pending until the refetched lists include the file.
     await account.invalidateResources(['files', 'me']);
-    await queue.removeEntry(entry.id);
+    await getQueue(upload).removeEntry(entry.id);
     removeWaiter(upload.id)?.resolve(file);
     onSettled(upload, { file });
     await deviceFileStore.deleteFile(upload.relativePath);
   }
 
-  queue.registerHandler('upload', async (upload, entry) => {
+  async function sendEntry(upload, entry) {
     const abortController = new AbortController();
-    activeTransfer = { uploadId: upload.id, abortController };
+    abortControllersByUploadId.set(upload.id, abortController);
     const onProgress = (sentBytes) =>
       progressStore.setState({
-        uploadId: upload.id,
-        fraction: Math.min(sentBytes / upload.sizeBytes, 1) || 0,
+        [upload.id]: Math.min(sentBytes / upload.sizeBytes, 1) || 0,
       });
     try {
       const { signal } = abortController;
@@ -69,10 +75,16 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
       }
       throw error;
     } finally {
-      activeTransfer = null;
-      progressStore.setState(NO_PROGRESS);
+      abortControllersByUploadId.delete(upload.id);
+      progressStore.setState({ [upload.id]: undefined });
     }
-  });
+  }
+
+  const store = createStore(() => ({ entries: getEntries() }));
+  for (const queue of queues) {
+    queue.store.subscribe(() => store.setState({ entries: getEntries() }));
+    queue.registerHandler('upload', sendEntry);
+  }
 
   async function retryUploadsThatFit() {
     const listBlockedEntries = () =>
@@ -83,7 +95,7 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
     try {
       const usage = await account.api.get('/me');
       const entries = listBlockedEntries().filter((entry) => fitsQuota(usage, entry.payload));
-      await Promise.all(entries.map((entry) => queue.retryEntry(entry)));
+      await Promise.all(entries.map(retryEntry));
     } catch {
       // The check runs again when the change stream reconnects.
     }
@@ -92,7 +104,7 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
   const unsubscribe = account.changeStream.subscribe({
     onChange: ({ resource }) => resource === 'me' && retryUploadsThatFit(),
     onOpen() {
-      queue.resumeSending();
+      resumeSending();
       retryUploadsThatFit();
     },
   });
@@ -100,7 +112,8 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
 
   return {
     /** A zustand store of `{ entries }`, whose payloads are Uploads. */
-    store: queue.store,
+    store,
+    /** A zustand store of the sent fraction of each running upload, by id. */
     progressStore,
 
     /**
@@ -124,7 +137,7 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
         relativePath,
         sizeBytes,
       };
-      await queue.addEntry({ type: 'upload', label: name, payload });
+      await getQueue(payload).addEntry({ type: 'upload', label: name, payload });
       return id;
     },
 
@@ -135,9 +148,9 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
     async retryUpload(uploadId) {
       const entry = findEntry(uploadId);
       if (entry?.problem) {
-        await queue.retryEntry(entry);
+        await retryEntry(entry);
       }
-      queue.resumeSending();
+      resumeSending();
     },
 
     /** Stops the upload and deletes its file from the device. */
@@ -146,10 +159,8 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
       if (!entry) {
         return;
       }
-      await queue.removeEntry(entry.id);
-      if (activeTransfer?.uploadId === uploadId) {
-        activeTransfer.abortController.abort();
-      }
+      await getQueue(entry.payload).removeEntry(entry.id);
+      abortControllersByUploadId.get(uploadId)?.abort();
       const problem = { code: 'upload_cancelled', detail: `uploadId=${uploadId} was cancelled` };
       removeWaiter(uploadId)?.reject(new AppError(problem));
       await deviceFileStore.deleteFile(entry.payload.relativePath);
@@ -157,8 +168,8 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
 
     close() {
       unsubscribe();
-      queue.stop();
-      activeTransfer?.abortController.abort();
+      queues.forEach((queue) => queue.stop());
+      abortControllersByUploadId.forEach((abortController) => abortController.abort());
     },
   };
 }
