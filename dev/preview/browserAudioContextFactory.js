@@ -5,7 +5,11 @@ const createOfflineContext = (frameCount) => new OfflineAudioContext(2, frameCou
 /** The AudioContextFactory of the preview, on the browser's own Web Audio. */
 export const browserAudioContextFactory = {
   isAvailable: () => true,
-  createOutput: () => ({ context: new AudioContext({ sampleRate: SAMPLE_RATE }), GainNode }),
+  createOutput: () => ({
+    context: new AudioContext({ sampleRate: SAMPLE_RATE }),
+    GainNode,
+    async waitForRender() {},
+  }),
   createOfflineOutput: (frameCount) => ({ context: createOfflineContext(frameCount), GainNode }),
   async decodeFile(uri) {
     const response = await fetch(uri);

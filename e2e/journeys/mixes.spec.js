@@ -30,7 +30,7 @@ test('a clip is trimmed and moved by dragging, played too loud and exported', as
   const { startFrame, frameCount } = await fetchClip();
 
   await page.getByRole('button', { name: 'Close panel' }).click();
-  await dragHorizontally(page, { x: x + 5, y: y - 30 }, 60);
+  await dragHorizontally(page, { x: x + 5, y: y - 30 }, 66);
   await expect(page.getByText(/^0:05\.\d$/)).toBeVisible();
   const fader = await page.getByRole('slider', { name: 'Master volume' }).boundingBox();
   await dragHorizontally(page, { x: fader.x + fader.width / 2, y: fader.y + 22 }, fader.width);

@@ -31,9 +31,9 @@ export function useMixes({ sessionId, isVisible }) {
   const listedMixes = query.data ?? [];
   const isListed = (record) =>
     listedMixes.some(({ id, version }) => id === record.id && version >= record.version);
-  const isListStale = query.isFetching || query.isError;
+  // Offline, the cached list may lack a mix that is on the device.
   const records = Object.values(recordsById)
-    .filter((record) => hasUnsentChange(record) || (isListStale && !isListed(record)))
+    .filter((record) => hasUnsentChange(record) || (query.isError && !isListed(record)))
     .filter((record) => record.isDeleted || !sessionId || record.sessionId === sessionId);
   const mixes = [
     ...records.filter((record) => !record.isDeleted).map(summarizeRecord),

@@ -103,6 +103,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
       recorder.close();
       uploadQueue.close();
       offlineFiles.close();
+      mixStore.close();
     },
   };
 }

@@ -29,7 +29,7 @@ export function createGraphRecorder() {
   let pendingChangeCount = 0;
 
   function countGraphChange() {
-    pendingChangeCount = context.state === 'running' ? 0 : pendingChangeCount + 1;
+    pendingChangeCount += 1;
     if (pendingChangeCount > MAX_PENDING_CHANGE_COUNT) {
       throw new Error(`The native library would block at pendingChangeCount=${pendingChangeCount}`);
     }
@@ -134,6 +134,12 @@ export function createGraphRecorder() {
     return createNode('GainNode', { parameterNames: ['gain'], options });
   }
 
-  const recorder = { audio: { context, GainNode }, records, currentFrame: 0 };
+  function advanceClock(frameCount) {
+    recorder.currentFrame += frameCount;
+    pendingChangeCount = 0;
+  }
+
+  const audio = { context, GainNode, waitForRender: async () => advanceClock(0) };
+  const recorder = { audio, records, currentFrame: 0, advanceClock };
   return recorder;
 }

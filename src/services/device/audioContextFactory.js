@@ -6,10 +6,20 @@ import { SAMPLE_RATE } from '../../constants/mixing';
  *
  * @typedef {object} AudioContextFactory Everything is stereo, at SAMPLE_RATE.
  * @property {() => boolean} isAvailable False in Expo Go, which lacks the native module.
- * @property {() => AudioOutput} createOutput
+ * @property {() => AudioOutput & { waitForRender: () => Promise<void> }} createOutput
  * @property {(frameCount: number) => AudioOutput} createOfflineOutput
  * @property {(uri: string) => Promise<AudioBuffer>} decodeFile
  */
+
+const RENDER_POLL_INTERVAL_MS = 5;
+
+/** Resolves once the audio thread has taken the commands sent so far, or has stopped. */
+async function waitForRender(context) {
+  const startTime = context.currentTime;
+  while (context.state === 'running' && context.currentTime === startTime) {
+    await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+  }
+}
 
 function loadLibrary() {
   // Required on first use, because the import throws where the native module is missing.
@@ -25,7 +35,8 @@ export const nativeAudioContextFactory = {
 
   createOutput() {
     const { AudioContext, GainNode } = loadLibrary();
-    return { context: new AudioContext({ sampleRate: SAMPLE_RATE }), GainNode };
+    const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+    return { context, GainNode, waitForRender: () => waitForRender(context) };
   },
 
   createOfflineOutput(frameCount) {

@@ -16,7 +16,9 @@ function createPeakReader({ context }, windowSize, stride) {
     analyser.getFloatTimeDomainData(samples);
     let peak = 0;
     for (let index = 0; index < windowSize; index += stride) {
-      peak = Math.max(peak, Math.abs(samples[index]));
+      if (samples[index] > peak || -samples[index] > peak) {
+        peak = Math.abs(samples[index]);
+      }
     }
     return peak;
   }

@@ -12,7 +12,8 @@ const SAVE_TIMEOUT_MS = 60_000;
  * @param {(mixId: string) => void} options.onConflict
  * @param {(mixId: string) => Promise<void>} options.onAccessLost Its edits can no longer be saved.
  */
-export function createMixSync({ api, records, onConflict, onAccessLost }) {
+export function createMixSync({ account, records, onConflict, onAccessLost }) {
+  const { api, queryClient } = account;
   const { getRecord, updateRecord, writeRecord, removeRecord } = records;
   // A mix that is fetched while the device has unsent edits is adopted after they were saved.
   const newestMixesById = new Map();
@@ -71,6 +72,8 @@ export function createMixSync({ api, records, onConflict, onAccessLost }) {
     try {
       if (getRecord(id)?.isDeleted) {
         await api.delete('/mixes/{id}', getOptions(id));
+        // The record hides the mix until the refetched lists leave it out.
+        await queryClient.invalidateQueries({ queryKey: ['mixes', 'list'] });
         await removeRecord(id);
       } else if (getRecord(id)) {
         await sendContent(id);
@@ -92,12 +95,15 @@ export function createMixSync({ api, records, onConflict, onAccessLost }) {
 
     /** Resolves to the server's version number. */
     async fetchMix(id) {
+      const record = getRecord(id);
       try {
         const mix = await api.get('/mixes/{id}', getOptions(id));
         await receiveMix(mix);
         return mix.version;
       } catch (error) {
-        if (isAccessError(error) && getRecord(id) && !hasUnsentChange(getRecord(id))) {
+        // A 404 may predate a first save that was acknowledged while this request was under way.
+        const isUnchanged = record && record === getRecord(id) && !hasUnsentChange(record);
+        if (isAccessError(error) && isUnchanged) {
           await removeRecord(id);
         }
         throw error;

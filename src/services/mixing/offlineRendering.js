@@ -8,6 +8,8 @@ import { readTrackBuffers } from './trackBuffers';
 const WINDOW_FRAME_COUNT = 15 * SAMPLE_RATE;
 // Filters and compressor envelopes have forgotten their initial state after this long.
 const SETTLING_FRAME_COUNT = 2 * SAMPLE_RATE;
+// The native convolver's output depends slightly on where a block starts, so all windows share a grid.
+const RENDER_QUANTUM_SIZE = 128;
 // A native context blocks after 1,023 graph changes until it renders. A full strip makes about 80.
 const MAX_TRACKS_PER_CONTEXT = 8;
 // The native destination rescales every block whose peak exceeds 1. A power of two loses no bits.
@@ -42,9 +44,10 @@ async function renderPass({ audioContextFactory, sourcesByFileId }, content, { r
 async function renderWindow(options, content, window) {
   const tracks = listAudibleTracks(content);
   // Rendering starts early enough that the window has the tails of everything before it.
+  const historyFrameCount = getMixTailFrameCount({ ...content, tracks }) + SETTLING_FRAME_COUNT;
   const preRollFrameCount = Math.min(
     window.startFrame,
-    getMixTailFrameCount({ ...content, tracks }) + SETTLING_FRAME_COUNT
+    Math.ceil(historyFrameCount / RENDER_QUANTUM_SIZE) * RENDER_QUANTUM_SIZE
   );
   const range = {
     startFrame: window.startFrame - preRollFrameCount,

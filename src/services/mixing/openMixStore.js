@@ -7,14 +7,14 @@ const WRITE_DELAY_MS = 500;
 
 /** Holds the mixes on the device, saves their edits and queues them for the server. */
 export async function openMixStore({ account, showToast }) {
-  const { api, storage, mutationQueue } = account;
+  const { storage, mutationQueue, changeStream } = account;
   const records = await loadMixRecords(storage);
   const { getRecord, listRecords, updateRecord } = records;
   const writeTimersById = new Map();
   const getName = (mixId) => getRecord(mixId).content.name;
 
   const sync = createMixSync({
-    api,
+    account,
     records,
     onConflict: (mixId) =>
       showToast(`“${getName(mixId)}” was also edited elsewhere. That version is kept in Mixes.`),
@@ -57,12 +57,20 @@ export async function openMixStore({ account, showToast }) {
     return mixId;
   }
 
+  /** Keeps the copies for offline use current, and drops those that the user has lost access to. */
+  async function refreshMixes() {
+    for (const { id } of listRecords().filter((record) => !hasUnsentChange(record))) {
+      await Promise.allSettled([sync.fetchMix(id)]);
+    }
+  }
+
   mutationQueue.registerHandler('mix', ({ mixId }) => sync.sendMix(mixId));
   await Promise.all(
     listRecords()
       .filter(hasUnsentChange)
       .map(({ id }) => queueMix(id))
   );
+  refreshMixes();
 
   return {
     /** A zustand store of `{ records, hasWriteFailed }`. `records` holds MixRecords by id. */
@@ -76,8 +84,10 @@ export async function openMixStore({ account, showToast }) {
 
     /** Takes a MixSummary, because the device may have no record of the mix. */
     deleteMix({ id, name }) {
-      updateRecord(id, { isDeleted: true, content: { name, tracks: [] } });
+      updateRecord(id, { isDeleted: true, hasUnsentEdit: false, content: { name, tracks: [] } });
       return queueMix(id);
     },
+
+    close: changeStream.subscribe({ onOpen: ({ isReconnect }) => isReconnect && refreshMixes() }),
   };
 }

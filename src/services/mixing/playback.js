@@ -8,6 +8,9 @@ import { createGain, getCurrentFrame, setParameter, startBuffer } from './nodes'
 import { createSegmentScheduler } from './segmentScheduler';
 import { readTrackBuffers } from './trackBuffers';
 
+// The native library drops commands once 1,023 are waiting for its audio thread.
+const TRACK_BATCH_SIZE = 4;
+
 /**
  * @typedef {object} PlaybackInputs
  * @property {object} content The MixContent.
@@ -21,19 +24,31 @@ function listSegmentInputs({ content, sourcesByFileId, loop }) {
   return [content.tempoBpm, content.beatsPerBar, sourcesByFileId, loop, ...listClips(content)];
 }
 
+/** Resolves to the `graph` and `meters` of a playback. It stops early when the context does. */
+export async function buildLiveGraph(audio, { master, tracks }) {
+  const meters = createMeters(audio);
+  const options = { destination: audio.context.destination, createMeter: meters.createMeter };
+  const graph = buildMixGraph(audio, { master, tracks: [] }, options);
+  for (
+    let count = 0;
+    count < tracks.length && audio.context.state === 'running';
+    count += TRACK_BATCH_SIZE
+  ) {
+    graph.applyContent({ master, tracks: tracks.slice(0, count + TRACK_BATCH_SIZE) });
+    await audio.waitForRender();
+  }
+  return { graph, meters };
+}
+
 /**
- * Plays a mix on a running context. Closing the context ends it.
+ * Plays a mix through the result of buildLiveGraph. Closing the context ends it.
  *
  * @param {PlaybackInputs} initialInputs
  */
-export function startPlayback(audio, initialInputs, { startFrame, hasCountIn }) {
+export function startPlayback(audio, initialInputs, { graph, meters, startFrame, hasCountIn }) {
   const { destination } = audio.context;
   let inputs = initialInputs;
-  const meters = createMeters(audio);
-  const graph = buildMixGraph(audio, inputs.content, {
-    destination,
-    createMeter: meters.createMeter,
-  });
+  graph.applyContent(inputs.content);
   const metronome = createGain(audio);
   setParameter(audio, metronome.gain, Number(inputs.isMetronomeOn));
   metronome.connect(destination);

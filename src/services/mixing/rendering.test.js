@@ -245,7 +245,7 @@ describe('export', () => {
 
   test('a sound and its tails cross a window boundary without a gap or click', async () => {
     const track = { samples: createSine({ seconds: 0.2 }), plugins: ALL_PLUGINS };
-    const startFrame = toFrames(14.9);
+    const startFrame = toFrames(14.88);
 
     const output = await renderTracks({ ...track, clip: { startFrame } });
 

@@ -4,7 +4,7 @@ import { AppError } from '../../utils/errors';
 import { getMixEndFrame } from '../../utils/mixing/mixContent';
 import { clampValue } from '../../utils/mixing/units';
 import { getSoundingFrameCount } from './mixGraph';
-import { startPlayback } from './playback';
+import { buildLiveGraph, startPlayback } from './playback';
 
 const TICK_INTERVAL_MS = 33;
 
@@ -21,7 +21,7 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
     hasClipped: false,
   }));
   const positionStore = createStore(() => ({ frame: 0, levels: {}, countInBeatCount: 0 }));
-  /** @type {{ isOverdub: boolean, audio?: object, playback?: object, timer?: number } | null} */
+  /** `{ isOverdub }`, which gains `audio`, `liveGraph`, `playback` and `timer` while it starts. */
   let activeRun = null;
   let isScrubbing = false;
 
@@ -96,6 +96,9 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
         // The native library applies graph changes only while it runs, and blocks after 1,023.
         await run.audio.context.resume();
       }
+      if (run === activeRun) {
+        run.liveGraph = await buildLiveGraph(run.audio, getInputs().content);
+      }
     } catch (cause) {
       throw new AppError(
         { code: 'audio_output_failed', detail: 'The context did not start' },
@@ -109,6 +112,7 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
     const { frame } = positionStore.getState();
     const isAtEnd = !run.isOverdub && !inputs.loop && frame >= getMixEndFrame(inputs.content);
     run.playback = startPlayback(run.audio, inputs, {
+      ...run.liveGraph,
       startFrame: isAtEnd ? 0 : frame,
       hasCountIn,
     });

@@ -103,6 +103,14 @@ test('cancelling while audio loads never opens an output', async () => {
   expect(transport.store.getState().status).toBe('stopped');
 });
 
+test('starts 32 tracks with plugins without overrunning the native command queue', async () => {
+  const track = { samples: createImpulse(), plugins: { eq: {}, delay: {} } };
+
+  const { transport } = await startPlaying(Array(32).fill(track));
+
+  expect(transport.store.getState().status).toBe('playing');
+});
+
 test('stops and rewinds at the end of the mix', async () => {
   const { transport, advanceSeconds } = await startPlaying([{ samples: createSine() }]);
 
