@@ -33,3 +33,10 @@ export async function openApp(page, user, path = '/') {
 export function openWebPage(page, path) {
   return page.goto(process.env.TEST_API_URL + path);
 }
+
+/** Clicks the buttons with these names in turn. Of several, the last is the one in the top sheet. */
+export async function clickButtons(page, names) {
+  for (const name of names) {
+    await page.getByRole('button', { name, exact: true }).last().click();
+  }
+}

@@ -39,6 +39,13 @@ export function createDevApp(app, { context, mailSink }) {
     response.status(204).end();
   });
 
+  devApp.put('/dev/users/:id/credits', async ({ params, body }, response) => {
+    await context.database.execute(
+      sql`UPDATE users SET ai_credits = ${body.aiCredits} WHERE id = ${params.id}`
+    );
+    response.status(204).end();
+  });
+
   devApp.put('/dev/object-store', ({ body }, response) => {
     context.objectStore.isFailing = body.isFailing;
     response.status(204).end();

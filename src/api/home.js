@@ -1,4 +1,5 @@
 import { getDeviceTimeZone } from '../utils/dates';
+import { PROJECT_STATE_RESOURCES } from './projects';
 import { useApiQuery } from './requests';
 
 export function useHome() {
@@ -6,6 +7,6 @@ export function useHome() {
     queryKey: ['home'],
     path: '/home',
     params: { query: { timeZone: getDeviceTimeZone() } },
-    meta: { resources: ['me', 'wallet', 'sessions', 'files', 'products', 'notifications'] },
+    meta: { resources: ['me', 'notifications', 'follows', 'projects', ...PROJECT_STATE_RESOURCES] },
   });
 }

@@ -80,3 +80,16 @@ export const SCREENPLAY_ELEMENTS = {
     emptyType: 'character',
   },
 };
+
+/** What the assistant rewrites. For a heading, that is the text of its section. */
+export const REFINABLE_TYPES = [
+  'heading',
+  'sceneHeading',
+  'text',
+  'quote',
+  'bullet',
+  'numbered',
+  'checklist',
+  'action',
+  'dialogue',
+];

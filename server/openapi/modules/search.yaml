@@ -42,6 +42,7 @@ schemas:
               description: 'The last change, the start or the launch date.',
             }
           excerpt: { type: string, nullable: true, description: The matching line of a page. }
+          isSessionPlan: { type: boolean }
           sizeBytes: { type: integer }
           priceMinor: { type: integer }
           currency: { type: string }

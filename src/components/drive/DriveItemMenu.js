@@ -7,7 +7,8 @@ import { useUpdateDriveItem } from '../../api/driveItems';
 import { FILE_KINDS } from '../../constants/fileKinds';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSheet } from '../../hooks/useSheet';
-import { canEdit, getExtension, isFolder } from '../../utils/files';
+import { canEdit, getExtension, isFolder, removeExtension } from '../../utils/files';
+import AddToProjectSheet, { ADD_TO_PROJECT_ITEM } from '../projects/AddToProjectSheet';
 import ShareSheet from '../sharing/ShareSheet';
 import MenuSheet from '../ui/MenuSheet';
 import PromptSheet from '../ui/PromptSheet';
@@ -68,6 +69,11 @@ export default function DriveItemMenu({ item, onDeleted, ...sheetProps }) {
         items={[
           isOwned && buildItem('share', UserPlus, 'Share with people'),
           ...(isFolder(item) ? [] : fileItems),
+          !isFolder(item) &&
+            !item.isPending && {
+              ...ADD_TO_PROJECT_ITEM,
+              onPress: () => actionSheet.openWith('project'),
+            },
           canEdit(item) && buildItem('rename', PenLine, 'Rename'),
           canEdit(item) && !isFolder(item) && buildItem('kind', Tag, 'File under…'),
           isOwned && buildItem('move', FolderInput, 'Move'),
@@ -78,6 +84,12 @@ export default function DriveItemMenu({ item, onDeleted, ...sheetProps }) {
         {...getSheetProps('share')}
         resourceType={isFolder(item) ? 'folder' : 'file'}
         resourceId={item.id}
+      />
+      <AddToProjectSheet
+        {...getSheetProps('project')}
+        type="file"
+        itemId={item.id}
+        itemName={removeExtension(item.name)}
       />
       <RenameSheet {...getSheetProps('rename')} item={item} />
       <KindSheet {...getSheetProps('kind')} item={item} />

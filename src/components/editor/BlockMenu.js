@@ -5,7 +5,10 @@ import IndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
 import IndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import { REFINABLE_TYPES } from '../../constants/blockTypes';
+import { AREA_TINTS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import {
   addBlock,
@@ -20,7 +23,7 @@ import MenuSheet from '../ui/MenuSheet';
 import { useEditor } from './EditorContext';
 
 export default function BlockMenu({ blockId, ...sheetProps }) {
-  const { editor, canEdit, openComments } = useEditor();
+  const { editor, canEdit, openComments, openAssistant } = useEditor();
   const { showToast } = useToast();
   const block = findBlock(editor.getState().content.blocks, blockId);
 
@@ -30,6 +33,14 @@ export default function BlockMenu({ blockId, ...sheetProps }) {
   }
 
   const editingItems = [
+    REFINABLE_TYPES.includes(block?.type) &&
+      block.text.trim() !== '' && {
+        label: 'Refine',
+        description: 'Tighten, warm or more visual',
+        icon: Sparkles,
+        tint: AREA_TINTS.assistant,
+        onPress: () => openAssistant(blockId),
+      },
     {
       label: 'Write below',
       icon: Plus,

@@ -9,7 +9,7 @@ export const CommentsContext = createContext(null);
 /**
  * @returns {{ editor: object, pageId: string, look: object, isScreenplay: boolean, canEdit: boolean,
  *   canComment: boolean, openBlockMenu: Function, openCard: Function, openComments: Function,
- *   openGraph: Function }}
+ *   openGraph: Function, openAssistant: (blockId?: string) => void }}
  */
 export function useEditor() {
   return useContext(EditorContext);

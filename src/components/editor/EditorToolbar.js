@@ -9,6 +9,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Repeat from 'lucide-react-native/icons/repeat-2';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -32,7 +33,7 @@ const QUICK_BLOCKS = [
 
 /** The bar above the keyboard. Its tools follow what the cursor is in. */
 export default function EditorToolbar() {
-  const { editor, isScreenplay, openBlockMenu } = useEditor();
+  const { editor, isScreenplay, openBlockMenu, openAssistant } = useEditor();
   const field = useEditorState((state) => state.selection?.field);
   const isTextSelected = useEditorState(({ selection }) => selection?.start < selection?.end);
   const canUndo = useEditorState((state) => state.undoStack.length > 0);
@@ -101,7 +102,14 @@ export default function EditorToolbar() {
             label="Done typing"
             onPress={finishTyping}
           />
-        ) : null}
+        ) : (
+          <ToolButton
+            icon={Sparkles}
+            color={COLORS.success}
+            label="Ask the assistant"
+            onPress={() => openAssistant()}
+          />
+        )}
       </View>
       <AddBlockSheet {...addSheet.props} textChoices={textChoices} recorderSheet={recorderSheet} />
       <BlockChoiceSheet

@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { usePageComments } from '../../api/pageComments';
 import { PAGE_FONT_ASSETS } from '../../constants/pageFonts';
 import { usePageRecord, usePageState, usePageStore } from '../../contexts/PagesContext';
@@ -7,6 +8,7 @@ import { usePageAccess } from '../../hooks/usePageAccess';
 import { useSheet } from '../../hooks/useSheet';
 import { createPageEditor } from '../../services/pages/pageEditor';
 import { resolveFontLook } from '../../utils/pages/typography';
+import AssistantPanel from '../assistant/AssistantPanel';
 import GraphSheet from '../graphs/GraphSheet';
 import CardSheet from '../kanban/CardSheet';
 import CommentsSheet from '../pages/CommentsSheet';
@@ -19,7 +21,7 @@ import { CommentsContext, EditorContext } from './EditorContext';
 import EditorToolbar from './EditorToolbar';
 import SaveStatus from './SaveStatus';
 
-function LoadedEditor({ pageId, cardId, ...listProps }) {
+function LoadedEditor({ pageId, cardId, shouldOpenAssistant, ...listProps }) {
   const pageStore = usePageStore();
   const [editor] = useState(() => createPageEditor(pageStore, pageId));
   useEffect(() => editor.connect(), [editor]);
@@ -48,9 +50,24 @@ function LoadedEditor({ pageId, cardId, ...listProps }) {
     }
   }, [cardId, openCard]);
 
+  const { openWith: openAssistantPanel, ...assistantPanel } = useSheet();
+  const openAssistant = useCallback(
+    (blockId) => {
+      Keyboard.dismiss();
+      editor.clearSelection();
+      openAssistantPanel(blockId);
+    },
+    [editor, openAssistantPanel]
+  );
+  useEffect(() => {
+    if (shouldOpenAssistant) {
+      openAssistant();
+    }
+  }, [shouldOpenAssistant, openAssistant]);
+
   const sheetOpeners = useMemo(
-    () => ({ openBlockMenu, openCard, openComments, openGraph }),
-    [openBlockMenu, openCard, openComments, openGraph]
+    () => ({ openBlockMenu, openCard, openComments, openGraph, openAssistant }),
+    [openBlockMenu, openCard, openComments, openGraph, openAssistant]
   );
   const context = useMemo(
     () => ({ editor, pageId, look, isScreenplay, canEdit, canComment, ...sheetOpeners }),
@@ -68,6 +85,12 @@ function LoadedEditor({ pageId, cardId, ...listProps }) {
       <CardSheet {...cardSheet.props} cardId={cardSheet.value} />
       <GraphSheet {...graphSheet.props} blockId={graphSheet.value} />
       <CommentsSheet {...commentsSheet.props} pageId={pageId} blockId={commentsSheet.value} />
+      <AssistantPanel
+        {...assistantPanel.props}
+        pageId={pageId}
+        blockId={assistantPanel.value}
+        onSelectPage={assistantPanel.open}
+      />
     </EditorContext>
   );
 }
@@ -78,6 +101,7 @@ function LoadedEditor({ pageId, cardId, ...listProps }) {
  *
  * @param {string} [props.cardId] A Kanban card to open.
  * @param {import('react').ReactNode} [props.header] Scrolls with the page, above its title.
+ * @param {boolean} [props.shouldOpenAssistant]
  * @param {boolean} [props.hasTitle]
  */
 export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) {

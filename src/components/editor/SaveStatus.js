@@ -5,6 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../contexts/ConnectivityContext';
@@ -69,13 +70,23 @@ function ConflictNotice({ pageId, version }) {
 }
 
 export default function SaveStatus() {
-  const { pageId, canEdit, canComment } = useEditor();
+  const { pageId, canEdit, canComment, openAssistant } = useEditor();
   const isOnline = useIsOnline();
   const saveState = usePageRecord(pageId, selectSaveState) ?? {};
   const { error, conflictVersion } = saveState;
   return (
     <Stack gap="sm" style={styles.status}>
-      <Chip {...describeStatus({ ...saveState, isOnline, canEdit, canComment })} />
+      <Stack isRow isWrapping gap="sm">
+        <Chip {...describeStatus({ ...saveState, isOnline, canEdit, canComment })} />
+        {canEdit ? null : (
+          <Chip
+            icon={Sparkles}
+            label="Ask the assistant"
+            tint={COLORS.success}
+            onPress={() => openAssistant()}
+          />
+        )}
+      </Stack>
       <ErrorText message={error && getErrorMessage(error)} />
       {conflictVersion ? <ConflictNotice pageId={pageId} version={conflictVersion} /> : null}
     </Stack>

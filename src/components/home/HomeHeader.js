@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
@@ -30,6 +31,7 @@ export default function HomeHeader({ account, unreadCount = 0 }) {
           {account ? getFirstName(account) : 'Home'}
         </AppText>
       </Stack>
+      <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
       <IconButton
         icon={Bell}
         label="Notifications"

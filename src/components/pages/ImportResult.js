@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ActivityIndicator } from 'react-native';
 import { useRestoreVersion } from '../../api/pages';
 import { COLORS } from '../../constants/theme';
@@ -10,9 +11,11 @@ import { getPageTitle } from '../../utils/pages/pageLabels';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
+import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
+import Stack from '../ui/Stack';
 
-function ImportedPage({ result: { page, previousVersion }, onOpenPage }) {
+function ImportedPage({ result: { page, previousVersion }, onOpenPage, onRefinePage }) {
   const undoImport = useRestoreVersion();
   const outcome = previousVersion === null ? 'New page' : 'Page updated';
   const undo = { pageId: page.id, version: previousVersion, baseVersion: page.version };
@@ -24,17 +27,24 @@ function ImportedPage({ result: { page, previousVersion }, onOpenPage }) {
       subtitle={undoImport.isSuccess ? 'Older text restored' : outcome}
       label={`Open ${getPageTitle(page)}`}
       onPress={() => onOpenPage(page.id)}
-      hasChevron={previousVersion === null || undoImport.isSuccess}
       action={
-        previousVersion !== null && !undoImport.isSuccess ? (
-          <Button
-            variant="link"
-            label="Undo"
-            isLoading={undoImport.isPending}
-            requiresConnection
-            onPress={() => undoImport.mutate(undo)}
+        <Stack isRow gap="sm">
+          {previousVersion !== null && !undoImport.isSuccess ? (
+            <Button
+              variant="link"
+              label="Undo"
+              isLoading={undoImport.isPending}
+              requiresConnection
+              onPress={() => undoImport.mutate(undo)}
+            />
+          ) : null}
+          <IconButton
+            icon={Sparkles}
+            color={COLORS.success}
+            label={`Refine ${getPageTitle(page)}`}
+            onPress={() => onRefinePage(page.id)}
           />
-        ) : null
+        </Stack>
       }
     />
   );
@@ -71,9 +81,9 @@ function FailedImport({ name, error, onRetry }) {
 }
 
 /** One file of an import: waiting, imported or failed. */
-export default function ImportResult({ item: { file, result, error }, onRetry, onOpenPage }) {
+export default function ImportResult({ item: { file, result, error }, onRetry, ...pageActions }) {
   if (result) {
-    return <ImportedPage result={result} onOpenPage={onOpenPage} />;
+    return <ImportedPage result={result} {...pageActions} />;
   }
   if (error) {
     return <FailedImport name={file.name} error={error} onRetry={onRetry} />;

@@ -19,7 +19,7 @@ import Sheet from '../ui/Sheet';
 import ImportResult from './ImportResult';
 
 /** Offers the sources of an import, then shows its progress and a result for each file. */
-export default function ImportSheet({ hasPages, onOpenPage, ...sheetProps }) {
+export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...sheetProps }) {
   const { deviceFileStore } = useServices();
   const { showToast, showError } = useToast();
   const importPage = useImportPage();
@@ -27,6 +27,7 @@ export default function ImportSheet({ hasPages, onOpenPage, ...sheetProps }) {
   const drivePicker = useSheet();
   const resultSheet = useSheet();
   const driveFilesRef = useRef([]);
+  const pageIdToRefineRef = useRef(null);
   const [items, setItems] = useState([]);
   const finishedCount = items.filter(({ result, error }) => result || error).length;
   const importedCount = items.filter(({ result }) => result).length;
@@ -56,6 +57,19 @@ export default function ImportSheet({ hasPages, onOpenPage, ...sheetProps }) {
   function openPage(pageId) {
     resultSheet.close();
     onOpenPage(pageId);
+  }
+
+  function refinePage(pageId) {
+    pageIdToRefineRef.current = pageId;
+    resultSheet.close();
+  }
+
+  // The assistant is a sheet too, so it opens only after the results have gone.
+  function handleResultsDismissed() {
+    if (pageIdToRefineRef.current) {
+      onRefinePage(pageIdToRefineRef.current);
+      pageIdToRefineRef.current = null;
+    }
   }
 
   function exportAllPages() {
@@ -92,7 +106,7 @@ export default function ImportSheet({ hasPages, onOpenPage, ...sheetProps }) {
         onSelect={(file) => driveFilesRef.current.push({ name: file.name, fileId: file.id })}
         onDismissed={() => importFiles(driveFilesRef.current.splice(0))}
       />
-      <Sheet {...resultSheet.props} title="Import">
+      <Sheet {...resultSheet.props} title="Import" onDismissed={handleResultsDismissed}>
         <AppText variant="caption" aria-live="polite">
           {importedCount} of {formatCount(items.length, 'file')} imported
         </AppText>
@@ -104,6 +118,7 @@ export default function ImportSheet({ hasPages, onOpenPage, ...sheetProps }) {
               item={item}
               onRetry={(pageId) => importItem(item, pageId)}
               onOpenPage={openPage}
+              onRefinePage={refinePage}
             />
           ))}
         </RowGroup>

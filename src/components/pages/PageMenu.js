@@ -12,6 +12,7 @@ import { usePageRecord, usePageStore } from '../../contexts/PagesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
 import { getPageTitle } from '../../utils/pages/pageLabels';
+import AddToProjectSheet, { ADD_TO_PROJECT_ITEM } from '../projects/AddToProjectSheet';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import MenuSheet from '../ui/MenuSheet';
 import ExportMenu from './ExportMenu';
@@ -28,6 +29,7 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
   const setHidden = useSetPageHidden();
   const saveToDrive = useSavePageToDrive();
   const exportMenu = useSheet();
+  const projectSheet = useSheet();
   const deleteSheet = useSheet();
   const title = page ? getPageTitle(page) : '';
   const canManage = page?.permission === 'owner' && !page.isSessionPlan;
@@ -55,6 +57,7 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
         {...sheetProps}
         title={title}
         items={[
+          { ...ADD_TO_PROJECT_ITEM, onPress: projectSheet.open },
           hasContent && { label: 'Duplicate', icon: Copy, onPress: duplicatePage },
           {
             label: 'Save to drive',
@@ -81,11 +84,12 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
           },
         ]}
       />
+      <AddToProjectSheet {...projectSheet.props} type="page" itemId={pageId} itemName={title} />
       <ExportMenu {...exportMenu.props} page={page} />
       <ConfirmSheet
         {...deleteSheet.props}
         title={`Delete “${title}”?`}
-        message="The page, all its versions and its comments go for good, for everyone it’s shared with."
+        message="The page, its versions, its comments and the assistant’s replies about it go for good, for everyone it’s shared with."
         confirmLabel="Delete page"
         onConfirm={deletePage}
       />

@@ -1,20 +1,13 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { applyOpacity, COLORS, SPACING, TINT_OPACITY } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
 import { getBlockLabel } from '../../utils/pages/blocks';
 import { getIndentWidth } from '../../utils/pages/outline';
 import AppText from '../ui/AppText';
+import ChangedText from './ChangedText';
 
 const TINTS = { added: COLORS.success, removed: COLORS.danger, changed: COLORS.highlight };
 const TEXT_VARIANTS = { title: 'title', heading: 'subheading', sceneHeading: 'bodyStrong' };
 const LABELLED_TYPES = ['table', 'kanban', 'graph', 'audio', 'image', 'divider'];
-
-function getPartStyle(status) {
-  const color = TINTS[status];
-  return [
-    color && { color, backgroundColor: applyOpacity(color, TINT_OPACITY) },
-    status === 'removed' && styles.removed,
-  ];
-}
 
 /** One block of a version, with the words that were added and removed. */
 export default function VersionChange({ change }) {
@@ -31,11 +24,7 @@ export default function VersionChange({ change }) {
       ) : null}
       <AppText variant={TEXT_VARIANTS[type] ?? 'body'} selectable>
         {marker}
-        {parts.map((part, index) => (
-          <Text key={index} style={getPartStyle(part.status)}>
-            {part.text}
-          </Text>
-        ))}
+        <ChangedText parts={parts} />
       </AppText>
     </View>
   );
@@ -43,5 +32,4 @@ export default function VersionChange({ change }) {
 
 const styles = StyleSheet.create({
   block: { paddingLeft: SPACING.md, borderLeftWidth: 3 },
-  removed: { textDecorationLine: 'line-through' },
 });

@@ -11,6 +11,7 @@ import { useCancelProduct, useDeleteProduct, useUpdateProduct } from '../../api/
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
 import { formatMoney } from '../../utils/money';
+import AddToProjectSheet, { ADD_TO_PROJECT_ITEM } from '../projects/AddToProjectSheet';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import IconButton from '../ui/IconButton';
 import MenuSheet from '../ui/MenuSheet';
@@ -27,6 +28,7 @@ export default function LaunchMenu({ product }) {
   const { showToast } = useToast();
   const menu = useSheet();
   const templateSheet = useSheet();
+  const projectSheet = useSheet();
   const cancelSheet = useSheet();
   const deleteSheet = useSheet();
 
@@ -42,6 +44,7 @@ export default function LaunchMenu({ product }) {
     status === 'live' && createStatusItem(DoorClosed, `Close ${subject}`, 'closed'),
     isPublished && status === 'closed' && createStatusItem(DoorOpen, `Reopen ${subject}`, 'live'),
     isPublished && soldCount === 0 && createStatusItem(EyeOff, 'Turn back into a draft', 'draft'),
+    { ...ADD_TO_PROJECT_ITEM, onPress: projectSheet.open },
     type === 'camp' && {
       icon: BookmarkPlus,
       label: 'Save as template',
@@ -71,6 +74,7 @@ export default function LaunchMenu({ product }) {
     <>
       <IconButton icon={Ellipsis} label="Launch options" onPress={menu.open} />
       <MenuSheet {...menu.props} title={title} items={items} />
+      <AddToProjectSheet {...projectSheet.props} type="product" itemId={id} itemName={title} />
       <PromptSheet
         {...templateSheet.props}
         title="Save as template"

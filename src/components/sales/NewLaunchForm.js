@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Rocket from 'lucide-react-native/icons/rocket';
 import { useCreateProduct } from '../../api/products';
+import { useQueueProjectItem } from '../../api/projects';
 import { useApiForm } from '../../hooks/useApiForm';
 import { playHaptic } from '../../services/device/haptics';
 import { convertToLaunchValues, convertToProductFields } from '../../utils/launchForms';
@@ -12,10 +13,17 @@ import Stack from '../ui/Stack';
 import LaunchFields from './LaunchFields';
 
 /** @param {object} props.initialFields A `type`, and optionally a title or a template's fields. */
-export default function NewLaunchForm({ header, initialFields, currencies, templateId }) {
+export default function NewLaunchForm({
+  header,
+  initialFields,
+  currencies,
+  templateId,
+  projectId,
+}) {
   const { type } = initialFields;
   const navigation = useNavigation();
   const createProduct = useCreateProduct();
+  const queueProjectItem = useQueueProjectItem(projectId);
   const initialValues = convertToLaunchValues({ ...initialFields, currency: currencies[0] });
   const form = useApiForm({
     defaultValues: { ...initialValues, status: 'live' },
@@ -30,6 +38,7 @@ export default function NewLaunchForm({ header, initialFields, currencies, templ
         currency,
         templateId,
       });
+      queueProjectItem('product', id);
       playHaptic('success');
       if (status === 'live') {
         navigation.popTo('EventManager', { publishedProductId: id });

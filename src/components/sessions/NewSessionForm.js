@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useQueueProjectItem } from '../../api/projects';
 import { useCreateSession } from '../../api/sessions';
 import { playHaptic } from '../../services/device/haptics';
 import SessionForm from './SessionForm';
@@ -21,14 +22,16 @@ function buildCompletionAction(state, sessionId) {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
 
-export default function NewSessionForm({ template, sourceSessionId, ...formProps }) {
+export default function NewSessionForm({ template, sourceSessionId, projectId, ...formProps }) {
   const navigation = useNavigation();
   const createSession = useCreateSession();
+  const queueProjectItem = useQueueProjectItem(projectId);
   // With a fixed id, a retry after a lost response does not book twice.
   const [id] = useState(randomUUID);
 
   async function submitSession(body) {
     await createSession.mutateAsync({ ...body, id, templateId: template.id, sourceSessionId });
+    queueProjectItem('session', id);
     playHaptic('success');
     navigation.dispatch((state) => buildCompletionAction(state, id));
   }

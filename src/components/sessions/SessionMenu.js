@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useExtendSession, useUpdateSession } from '../../api/sessions';
 import { useSheet } from '../../hooks/useSheet';
 import { formatMinutes } from '../../utils/sessionTimes';
+import AddToProjectSheet, { ADD_TO_PROJECT_ITEM } from '../projects/AddToProjectSheet';
 import MenuSheet from '../ui/MenuSheet';
 import PromptSheet from '../ui/PromptSheet';
 
@@ -29,6 +30,7 @@ export default function SessionMenu({ session, onConfirmAction, ...sheetProps })
   const updateSession = useUpdateSession(session.id);
   const extendSession = useExtendSession(session.id);
   const renameSheet = useSheet();
+  const projectSheet = useSheet();
   const extensionMenu = useSheet();
   const isOwner = session.permission === 'owner';
   const destructiveItems = isOwner ? DESTRUCTIVE_ITEMS_BY_STATUS[session.status] : [LEAVE_ITEM];
@@ -59,6 +61,7 @@ export default function SessionMenu({ session, onConfirmAction, ...sheetProps })
       icon: Copy,
       onPress: () => navigation.navigate('DuplicateSession', { sessionId: session.id }),
     },
+    { ...ADD_TO_PROJECT_ITEM, onPress: projectSheet.open },
     ...destructiveItems.map((item) => ({
       ...item,
       isDestructive: true,
@@ -77,6 +80,12 @@ export default function SessionMenu({ session, onConfirmAction, ...sheetProps })
           label: formatMinutes(minutes),
           onPress: () => extendSession.mutate({ minutes }),
         }))}
+      />
+      <AddToProjectSheet
+        {...projectSheet.props}
+        type="session"
+        itemId={session.id}
+        itemName={session.name}
       />
       <PromptSheet
         {...renameSheet.props}

@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useHome } from '../../api/home';
 import { useLibraryItems } from '../../api/library';
 import AreaTiles from '../../components/home/AreaTiles';
 import BalanceCards from '../../components/home/BalanceCards';
 import HomeHeader from '../../components/home/HomeHeader';
 import NextSessionCard from '../../components/home/NextSessionCard';
+import NextStepHero from '../../components/home/NextStepHero';
 import RejectedChanges from '../../components/home/RejectedChanges';
 import MiniPlayer from '../../components/player/MiniPlayer';
 import QueryView from '../../components/ui/QueryView';
@@ -12,9 +14,14 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import Skeleton from '../../components/ui/Skeleton';
 import { usePushMessages } from '../../hooks/usePushMessages';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const homeQuery = useHome();
-  const home = homeQuery.data;
+  const { data: home, refetch } = homeQuery;
+  // The next step also depends on pages, which change too often to refetch on each save.
+  useEffect(
+    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
+    [navigation, refetch]
+  );
   usePushMessages();
   // Cached in the background, so that a ticket bought on the web shows at a door with no signal.
   useLibraryItems({ enabled: homeQuery.isFetchedAfterMount });
@@ -24,9 +31,12 @@ export default function HomeScreen() {
       hasGlow
       header={<HomeHeader account={home?.account} unreadCount={home?.unreadNotificationCount} />}
     >
-      <ScrollContent onRefresh={homeQuery.refetch}>
+      <ScrollContent onRefresh={refetch}>
         <RejectedChanges />
         {home?.nextSession ? <NextSessionCard session={home.nextSession} /> : null}
+        {home?.nextStep ? (
+          <NextStepHero step={home.nextStep} isSecondary={Boolean(home.nextSession)} />
+        ) : null}
         <AreaTiles home={home} />
         <QueryView
           query={homeQuery}

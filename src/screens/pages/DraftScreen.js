@@ -1,15 +1,14 @@
-import FileDown from 'lucide-react-native/icons/file-down';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { usePageList } from '../../api/pages';
+import DraftActions from '../../components/pages/DraftActions';
 import ImportSheet from '../../components/pages/ImportSheet';
 import PageMenu from '../../components/pages/PageMenu';
 import PageRow from '../../components/pages/PageRow';
-import Button from '../../components/ui/Button';
+import ProjectList from '../../components/projects/ProjectList';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
@@ -18,7 +17,6 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import Segments from '../../components/ui/Segments';
-import Stack from '../../components/ui/Stack';
 import { PAGE_KINDS } from '../../constants/pageKinds';
 import { usePageStore } from '../../contexts/PagesContext';
 import { useSheet } from '../../hooks/useSheet';
@@ -33,6 +31,8 @@ const SEGMENTS = [
     label: 'Shared',
     includesPage: (page) => page.permission !== 'owner' || page.sharedWith.length > 0,
   },
+  // Lists projects, except during a search, which covers all pages.
+  { value: 'projects', label: 'Projects', includesPage: () => true },
 ];
 
 function NoPages({ isSearching, segment, onCreate }) {
@@ -90,18 +90,7 @@ export default function DraftScreen({ navigation, route }) {
           onChangeText={setSearchText}
         />
       ) : (
-        <Stack isRow gap="sm">
-          <Button icon={Plus} label="New page" isCompact isFlexible onPress={newPageMenu.open} />
-          <Button
-            icon={FileDown}
-            label="Import"
-            variant="secondary"
-            isCompact
-            isFlexible
-            requiresConnection
-            onPress={importSheet.open}
-          />
-        </Stack>
+        <DraftActions onCreate={newPageMenu.open} onImport={importSheet.open} />
       )}
       <Segments
         options={SEGMENTS}
@@ -113,21 +102,29 @@ export default function DraftScreen({ navigation, route }) {
 
   return (
     <Screen header={header} controls={controls}>
-      <PagedList
-        query={query}
-        items={(isSearching ? searchPages(searchText) : pages).filter(segment.includesPage)}
-        getSectionTitle={getPageSection}
-        renderItem={(page) => (
-          <PageRow
-            page={page}
-            onPress={() => openPage(page.id)}
-            onOpenMenu={() => pageMenu.openWith(page.id)}
-          />
-        )}
-        emptyState={
-          <NoPages isSearching={isSearching} segment={segment.value} onCreate={newPageMenu.open} />
-        }
-      />
+      {segment.value === 'projects' && !isSearching ? (
+        <ProjectList />
+      ) : (
+        <PagedList
+          query={query}
+          items={(isSearching ? searchPages(searchText) : pages).filter(segment.includesPage)}
+          getSectionTitle={getPageSection}
+          renderItem={(page) => (
+            <PageRow
+              page={page}
+              onPress={() => openPage(page.id)}
+              onOpenMenu={() => pageMenu.openWith(page.id)}
+            />
+          )}
+          emptyState={
+            <NoPages
+              isSearching={isSearching}
+              segment={segment.value}
+              onCreate={newPageMenu.open}
+            />
+          }
+        />
+      )}
       <MenuSheet
         {...newPageMenu.props}
         title="New page"
@@ -136,7 +133,12 @@ export default function DraftScreen({ navigation, route }) {
           onPress: () => openPage(createPage(createStarterContent(kind))),
         }))}
       />
-      <ImportSheet {...importSheet.props} hasPages={pages.length > 0} onOpenPage={openPage} />
+      <ImportSheet
+        {...importSheet.props}
+        hasPages={pages.length > 0}
+        onOpenPage={openPage}
+        onRefinePage={(pageId) => navigation.navigate('Page', { pageId, panel: 'assistant' })}
+      />
       <PageMenu {...pageMenu.props} pageId={pageMenu.value} />
     </Screen>
   );

@@ -71,7 +71,7 @@ function PageActions({ pageId, navigation }) {
 }
 
 export default function PageScreen({ navigation, route }) {
-  const { pageId, cardId } = route.params;
+  const { pageId, cardId, panel } = route.params;
   const { store, flushPage } = usePageStore();
   const hasContent = usePageRecord(pageId, (record) => record.content !== null);
 
@@ -95,7 +95,7 @@ export default function PageScreen({ navigation, route }) {
       hasOfflineNotice={false}
       header={hasContent ? <PageActions pageId={pageId} navigation={navigation} /> : <Header />}
     >
-      <PageEditor pageId={pageId} cardId={cardId} />
+      <PageEditor pageId={pageId} cardId={cardId} shouldOpenAssistant={panel === 'assistant'} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { PRODUCT_TYPES } from '../../constants/productTypes';
 
 /** Its optional parameters `type`, `title` and `templateId` fill in the form. */
 export default function NewLaunchScreen({ navigation, route }) {
-  const { type, title, templateId } = route.params ?? {};
+  const { type, title, templateId, projectId } = route.params ?? {};
   const walletQuery = useWallet();
   const templatesQuery = useCampTemplates();
   const typeLabel = PRODUCT_TYPES[type]?.label;
@@ -37,6 +37,7 @@ export default function NewLaunchScreen({ navigation, route }) {
       initialFields={{ title, ...template?.fields, type }}
       currencies={walletQuery.data.launchCurrencies}
       templateId={template?.id}
+      projectId={projectId}
     />
   );
 }

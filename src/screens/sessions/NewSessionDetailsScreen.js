@@ -20,6 +20,7 @@ export default function NewSessionDetailsScreen({ route: { params } }) {
         <NewSessionForm
           title={TITLE}
           template={template}
+          projectId={params.projectId}
           defaultValues={{ ...buildSessionFormValues(params, template), invitees: [] }}
         />
       )}

@@ -5,7 +5,10 @@ import sql from 'sql-template-tag';
 export function buildPageColumns(excerpt = sql`NULL`) {
   return sql`
     'page' AS type, pages.id, pages.title, '/pages/' || pages.id AS link_path,
-    json_build_object('kind', pages.kind, 'date', pages.updated_at, 'excerpt', ${excerpt}) AS details
+    json_build_object(
+      'kind', pages.kind, 'date', pages.updated_at, 'isSessionPlan', pages.is_session_plan,
+      'excerpt', ${excerpt}
+    ) AS details
   `;
 }
 

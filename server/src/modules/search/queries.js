@@ -27,15 +27,25 @@ function buildWordsCondition(column, [firstWord, ...otherWords]) {
   )`;
 }
 
-const STATEMENT_BUILDERS = {
-  // sort_key starts with "true" when the title matches, which puts that page first.
-  page: ({ userId, words, phrase }) => sql`
-    SELECT ${buildPageColumns(sql`find_excerpt(plain_text, folded_text, ${[phrase, ...words].filter(Boolean)})`)},
-      ${buildWordsCondition('title', words)}::text || to_char(updated_at, 'YYYYMMDDHH24MISSUS') AS sort_key
+/**
+ * A title match comes first, because its sort_key starts with "true". A plan has its session's
+ * name, so a plan whose title matches is left to the session results.
+ */
+function buildPageStatement({ userId, words, phrase }) {
+  const isTitleMatch = buildWordsCondition('title', words);
+  const excerptTerms = [phrase, ...words].filter(Boolean);
+  return sql`
+    SELECT ${buildPageColumns(sql`find_excerpt(plain_text, folded_text, ${excerptTerms})`)},
+      ${isTitleMatch}::text || to_char(updated_at, 'YYYYMMDDHH24MISSUS') AS sort_key
     FROM pages JOIN page_search_texts ON page_id = pages.id
     WHERE page_id = ANY(ARRAY${buildReadablePageIds(userId)})
       AND folded_text LIKE ALL (${buildPatterns(words)})
-  `,
+      AND NOT (is_session_plan AND ${isTitleMatch})
+  `;
+}
+
+const STATEMENT_BUILDERS = {
+  page: buildPageStatement,
   project: ({ userId, words }) => sql`
     SELECT ${PROJECT_COLUMNS}, updated_at AS sort_key FROM projects
     WHERE owner_id = ${userId} AND ${buildWordsCondition('name', words)}

@@ -1,0 +1,106 @@
+import { createProjectOwner, formatEvents, setCreditCount } from '../../test/support/assistant';
+import { createUser } from '../../test/support/serverApi';
+import { clickButtons, openApp, test } from '../support/preview';
+import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+
+async function findProjectPath(user) {
+  return `/projects/${(await user.get('/projects')).items[0].id}`;
+}
+
+function stubRoute(page, path, response) {
+  return page.route(process.env.TEST_API_URL + path, (route) =>
+    route.fulfill({ ...response, headers: { 'Access-Control-Allow-Origin': '*' } })
+  );
+}
+
+async function askQuestion(page) {
+  await page.getByLabel('Ask about this project').fill('Does the second line land?');
+  await clickButtons(page, ['Send']);
+}
+
+async function captureOnText(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
+
+captureScreenStates('assistant', '/assistant');
+captureScreenStates('projects', '/draft?segment=projects');
+captureScreenStates('project', findProjectPath);
+captureScreenStates('search', '/search?query=ferry');
+
+test('search before typing', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/search');
+  await captureOnText(page, 'Recent Pages', 'search-recent');
+});
+
+test('project sheets', async ({ page }) => {
+  const user = await signInDemoUser('mira');
+  await openApp(page, user, await findProjectPath(user));
+  await clickButtons(page, ['Add']);
+  await captureScreen(page, 'project-item-picker');
+  await clickButtons(page, ['Done', 'Project actions', 'Delete']);
+  await captureOnText(page, 'Delete project', 'project-delete');
+});
+
+test('project with nothing in it and a long name', async ({ page }) => {
+  const user = await createUser();
+  const name = 'Songs for the long way round, recorded in a borrowed kitchen';
+  await openApp(page, user, `/projects/${(await user.post('/projects', { name })).id}`);
+  await captureOnText(page, 'Nothing in it yet', 'project-empty');
+});
+
+test('add to project', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/draft');
+  await clickButtons(page, ['Actions for Studio day', 'Add to project']);
+  await captureOnText(page, 'New project', 'project-add-to');
+});
+
+test('assistant sheets', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/assistant');
+  await clickButtons(page, ['Warm']);
+  await captureScreen(page, 'assistant-page-choice');
+  await clickButtons(page, ['Close', 'Project: Last Ferry EP']);
+  await captureScreen(page, 'assistant-project-choice');
+});
+
+test('assistant panel', async ({ page }) => {
+  const { user, pageId } = await createProjectOwner();
+  await openApp(page, user, `/pages/${pageId}?panel=assistant`);
+  await captureOnText(page, '20 credits', 'assistant-panel');
+  await clickButtons(page, ['More visual']);
+  await captureOnText(page, /^Applied/, 'assistant-panel-refined');
+});
+
+test('assistant draft', async ({ page }) => {
+  await openApp(page, await createUser(), '/assistant/draft');
+  await captureOnText(page, '20 credits', 'assistant-draft');
+});
+
+test('assistant at work', async ({ page }) => {
+  await page.route(`${process.env.TEST_API_URL}/assistant/messages`, () => {});
+  await openApp(page, (await createProjectOwner()).user, '/assistant');
+  await askQuestion(page);
+  await captureOnText(page, 'Working on it', 'assistant-running');
+});
+
+test('assistant after a failed request', async ({ page }) => {
+  await stubRoute(page, '/assistant/messages', {
+    body: formatEvents({ error: { code: 'assistant_failed' } }),
+  });
+  await openApp(page, (await createProjectOwner()).user, '/assistant');
+  await askQuestion(page);
+  await captureOnText(page, 'Try again', 'assistant-request-failed');
+});
+
+test('assistant without credits', async ({ page }) => {
+  const { user } = await createProjectOwner();
+  await setCreditCount(user, 0);
+  await openApp(page, user, '/assistant');
+  await captureOnText(page, 'Buy AI credits', 'assistant-no-credits');
+});
+
+test('assistant without a model', async ({ page }) => {
+  await stubRoute(page, '/assistant', { json: { modelName: null, contextLength: 16_000 } });
+  await openApp(page, (await createProjectOwner()).user, '/assistant');
+  await captureOnText(page, 'No AI model is connected', 'assistant-no-model');
+});

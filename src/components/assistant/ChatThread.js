@@ -1,0 +1,96 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useAssistantStatus } from '../../api/assistant';
+import { AREA_TINTS, SPACING } from '../../constants/theme';
+import { useAssistantAvailability } from '../../hooks/useAssistantAvailability';
+import { formatCount } from '../../utils/text';
+import NextStepCard from '../projects/NextStepCard';
+import EmptyState from '../ui/EmptyState';
+import LoadMoreButton from '../ui/LoadMoreButton';
+import QueryView from '../ui/QueryView';
+import RefreshFailure from '../ui/RefreshFailure';
+import ScrollContent from '../ui/ScrollContent';
+import Skeleton from '../ui/Skeleton';
+import ChatMessage from './ChatMessage';
+
+function Introduction({ subject }) {
+  const { data: status } = useAssistantStatus();
+  const budget = status ? `up to ${formatCount(status.contextLength, 'character')} of ` : '';
+  return (
+    <EmptyState
+      isCompact
+      icon={Sparkles}
+      tint={AREA_TINTS.assistant}
+      title="A second pair of ears"
+      message={`Each answer draws on ${budget}${subject}. It never trains on your work.`}
+    />
+  );
+}
+
+/**
+ * A thread's messages, newest at the bottom. It fills a Screen or a Sheet.
+ *
+ * @param {object} props.chat From useAssistantChat.
+ * @param {string} props.subject What the thread is about, such as "this page".
+ * @param {object} [props.nextStep] Shown below the messages until the user sends one.
+ */
+export default function ChatThread({ chat, subject, nextStep, onOpenPage }) {
+  const { query, messages, isRunning } = chat;
+  const isAvailable = useAssistantAvailability() === 'available';
+  const listRef = useRef(null);
+  const stepCard =
+    nextStep && !chat.hasSentRequest ? <NextStepCard step={nextStep} hasStageBar /> : null;
+
+  useEffect(() => {
+    if (isRunning) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [isRunning]);
+
+  if (messages.length === 0) {
+    const renderIntroduction = () =>
+      isAvailable || !stepCard ? <Introduction subject={subject} /> : null;
+    return (
+      <ScrollContent contentStyle={styles.placeholder}>
+        {query.isEnabled ? (
+          <QueryView
+            query={query}
+            isCompact
+            skeleton={<Skeleton cardHeights={[48, 140]} rowCount={0} />}
+          >
+            {renderIntroduction}
+          </QueryView>
+        ) : (
+          renderIntroduction()
+        )}
+        {stepCard}
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <RefreshFailure query={query} style={styles.failure} />
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        keyExtractor={(message) => message.id ?? 'unsent'}
+        renderItem={({ item }) => (
+          <ChatMessage message={item} onRetry={chat.retryRequest} onOpenPage={onOpenPage} />
+        )}
+        ListHeaderComponent={stepCard}
+        ListFooterComponent={<LoadMoreButton query={query} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingBottom: 0 },
+  failure: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+  // The list is inverted, so flex-end puts a short thread at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.gutter },
+});

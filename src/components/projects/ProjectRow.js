@@ -1,0 +1,17 @@
+import { NEXT_STEPS } from '../../constants/projects';
+import Artwork from '../ui/Artwork';
+import Row from '../ui/Row';
+import StageBar from './StageBar';
+
+export default function ProjectRow({ project: { id, name, nextStep }, ...rowProps }) {
+  return (
+    <Row
+      leading={<Artwork id={id} size={52} />}
+      title={name}
+      subtitle={NEXT_STEPS[nextStep.action].title}
+      {...rowProps}
+    >
+      <StageBar nextStage={nextStep.stage} />
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { usePageList } from '../../api/pages';
+import { usePageStore } from '../../contexts/PagesContext';
+import PageRow from '../pages/PageRow';
+import AppText from '../ui/AppText';
+import PagedList from '../ui/PagedList';
+import NoResults from './NoResults';
+
+export default function OfflineSearchResults({ query }) {
+  const navigation = useNavigation();
+  const { searchPages } = usePageStore();
+  const { pages } = usePageList();
+  return (
+    <PagedList
+      query={{ data: query ? searchPages(query) : pages }}
+      header={<AppText variant="caption">Searching the pages on this phone.</AppText>}
+      renderItem={(page) => (
+        <PageRow page={page} onPress={() => navigation.navigate('Page', { pageId: page.id })} />
+      )}
+      emptyState={<NoResults query={query} />}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
