@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createProjectOwner } from '../../../test/support/assistant';
 import { launchApp } from '../../../test/support/devices';
+import { uploadFile } from '../../../test/support/files';
 import { pressButton, pressControl, typeText } from '../../../test/support/interactions';
+import { pickLaunchDay } from '../../../test/support/launchForms';
 import { createPage } from '../../../test/support/pages';
 import { createUser } from '../../../test/support/serverApi';
 
@@ -35,6 +37,22 @@ test('a session made from the next step takes the project’s name and joins it'
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Remove Harbour EP' })).toBeOnTheScreen();
+});
+
+test('a preorder published from the next step joins the project', async () => {
+  const { user, projectPath } = await createProjectOwner();
+  const { id: fileId } = await uploadFile(user, { kind: 'take' });
+  await user.put(`${projectPath}/items/file/${fileId}`);
+  const recipient = { userId: (await createUser()).id, permission: 'view' };
+  await user.post('/shares', { resourceType: 'file', resourceId: fileId, ...recipient });
+  await launchApp(user, projectPath);
+
+  await pressButton('Launch a preorder');
+  await typeText(/^Price/, '9');
+  await pickLaunchDay('Release date');
+  await pressButton('Publish');
+
+  await waitFor(async () => expect((await user.get(projectPath)).nextStep.stage).toBe('getPaid'));
 });
 
 test('a page started from Home’s next step joins the project', async () => {
