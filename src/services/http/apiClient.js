@@ -11,6 +11,12 @@ function createResponseError(status, body) {
   );
 }
 
+function rejectOnAbort(signal) {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 /**
  * The app's one HTTP client. Methods take an OpenAPI path and openapi-fetch's options, plus
  * `timeoutMs`. They resolve to the response data and reject with an AppError.
@@ -37,7 +43,11 @@ export function createApiClient({ apiUrl, fetch, token, onUnauthorized, onReacha
       abortRequest();
     }
     try {
-      return await client.request(method, path, { ...options, signal: abortController.signal });
+      // On Android, Expo's fetch never settles the read of a body that was cut off or aborted.
+      return await Promise.race([
+        rejectOnAbort(abortController.signal),
+        client.request(method, path, { ...options, signal: abortController.signal }),
+      ]);
     } catch (cause) {
       const detail = `${method} ${path} got no response`;
       if (signal?.aborted) {

@@ -35,6 +35,18 @@ test('times out after ten seconds', async () => {
   expect(await errorPromise).toMatchObject({ code: 'request_timeout' });
 });
 
+test('times out when reading the body never settles', async () => {
+  jest.useFakeTimers();
+  const response = Object.assign(new Response(), { text: () => new Promise(() => {}) });
+  const errorPromise = createClient(async () => response)
+    .api.get('/me')
+    .catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await errorPromise).toMatchObject({ code: 'request_timeout' });
+});
+
 test('reports a 401 from the server', async () => {
   const problem = { status: 401, code: 'unauthorized' };
   const { api, onUnauthorized } = createClient(async () => Response.json(problem, { status: 401 }));
