@@ -1,11 +1,23 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme';
 import ScrollContent from './ScrollContent';
-import SheetPanel, { SHEET_ANIMATION_MS } from './SheetPanel';
+import SheetPanel from './SheetPanel';
 import Stack from './Stack';
 import ToastHost from './ToastHost';
+import { SheetContext, useSheetVisibility } from './useSheetVisibility';
+
+/** A native modal would stay on top of a screen that a link or a toast opens. */
+function useCloseOnBlur(isOpen, onClose) {
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(() => onClose());
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => closeSheet()) : undefined),
+    [isOpen, navigation]
+  );
+}
 
 /**
  * A bottom sheet. Its children are mounted only while it shows, so their state starts afresh.
@@ -26,25 +38,10 @@ export default function Sheet({
   children,
   ...panelProps
 }) {
-  const [isVisible, setIsVisible] = useState(isOpen);
-  if (isOpen && !isVisible) {
-    setIsVisible(true);
-  }
-
-  const hideModal = useEffectEvent(() => {
-    setIsVisible(false);
-    // Only iOS dismisses a modal asynchronously and reports it through onDismiss.
-    if (Platform.OS !== 'ios') {
-      onDismissed?.();
-    }
-  });
-  useEffect(() => {
-    if (isOpen || !isVisible) {
-      return undefined;
-    }
-    const timer = setTimeout(hideModal, SHEET_ANIMATION_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, isVisible]);
+  // Only iOS dismisses a modal asynchronously and reports it through onDismiss.
+  const isIos = Platform.OS === 'ios';
+  const { isVisible, context } = useSheetVisibility(isOpen, isIos ? undefined : onDismissed);
+  useCloseOnBlur(isOpen, onClose);
 
   return (
     <Modal
@@ -54,18 +51,20 @@ export default function Sheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}
-      onDismiss={Platform.OS === 'ios' ? onDismissed : undefined}
+      onDismiss={isIos ? onDismissed : undefined}
     >
       {/* An Android modal is a separate window, which the app's own gesture root does not cover. */}
-      <GestureHandlerRootView style={[styles.root, !isOpen && styles.closing]}>
-        <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps}>
-          {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
-          {footer ? (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
-          ) : null}
-        </SheetPanel>
+      <GestureHandlerRootView style={styles.root}>
+        <SheetContext value={context}>
+          <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps}>
+            {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </SheetPanel>
+        </SheetContext>
         {isOpen ? <ToastHost /> : null}
       </GestureHandlerRootView>
     </Modal>
@@ -74,7 +73,6 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  closing: { pointerEvents: 'none' },
   footer: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.xs,

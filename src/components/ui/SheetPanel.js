@@ -9,8 +9,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { SHEET_ANIMATION_MS } from './useSheetVisibility';
 
-export const SHEET_ANIMATION_MS = 200;
 const DISMISS_DISTANCE = 90;
 
 /** The backdrop and sliding panel inside a Sheet's modal. Dragging the title down closes it. */
@@ -42,7 +42,7 @@ export default function SheetPanel({ isOpen, onClose, title, headerAction, isTal
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      style={[styles.container, { paddingTop: insets.top + SPACING.xl }, !isOpen && styles.closing]}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         <Pressable
@@ -78,6 +78,7 @@ export default function SheetPanel({ isOpen, onClose, title, headerAction, isTal
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: COLORS.backdrop },
   panel: {
     width: '100%',
