@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 // Leaves room for the field's error line and the button below it.
 const INPUT_MARGIN = 96;
@@ -13,7 +14,8 @@ export function useFocusedInputScroll() {
   const scrollOffsetRef = useRef(0);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own event precedes the animation and does not cover modals.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
       const viewport = scrollViewRef.current?.getNativeScrollRef();
       if (!input || !viewport?.contains(input)) {

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { changeText, pressBackspaceAtStart, pressReturn } from '../../services/pages/textCommands';
 import { isSameField } from '../../utils/pages/fields';
 import { getTextStyle } from '../../utils/pages/typography';
+import { TEXT_INPUT_PROPS } from '../ui/textInputProps';
 import { useEditor, useEditorState } from './EditorContext';
 import TextRuns from './TextRuns';
 
@@ -37,7 +38,7 @@ function EditableText({ field, richText, look, label, acceptsLineBreaks, ...inpu
       const { start, end } = focusRequest;
       rangeRef.current = { start, end };
       inputRef.current.focus();
-      inputRef.current.setSelection?.(start, end);
+      inputRef.current.setSelection(start, end);
       editor.completeFocusRequest();
     }
   }, [editor, focusRequest]);
@@ -74,9 +75,7 @@ function EditableText({ field, richText, look, label, acceptsLineBreaks, ...inpu
       multiline
       scrollEnabled={false}
       submitBehavior={acceptsLineBreaks ? 'newline' : 'submit'}
-      placeholderTextColor={COLORS.textMuted}
-      cursorColor={COLORS.primaryText}
-      keyboardAppearance="dark"
+      {...TEXT_INPUT_PROPS}
       onChangeText={handleChangeText}
       onSelectionChange={handleSelectionChange}
       onKeyPress={handleKeyPress}

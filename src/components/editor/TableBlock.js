@@ -44,14 +44,20 @@ export default function TableBlock({ block: { id: blockId, columns, rows }, look
   );
   const visibleRows = rows.slice(0, Math.max(expandedCount, selectedRowNumber));
   const rowProps = { blockId, columns, look };
+  // iOS keeps the cursor above the keyboard by scrolling the nearest enabled scroll view that has
+  // no sideways overflow. That has to be the page, so a table that fits must not scroll.
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const minGridWidth = columns.length * MIN_COLUMN_WIDTH;
 
   return (
     <>
       <ScrollView
         horizontal
+        scrollEnabled={minGridWidth > viewportWidth}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         keyboardShouldPersistTaps="handled"
         style={styles.frame}
-        contentContainerStyle={[styles.grid, { width: columns.length * MIN_COLUMN_WIDTH }]}
+        contentContainerStyle={[styles.grid, { width: minGridWidth }]}
       >
         <TableRow {...rowProps} />
         {visibleRows.map((row, index) => (

@@ -1,10 +1,13 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { COLORS, FONTS } from '../../constants/theme';
 import FieldFrame from './FieldFrame';
+import { TEXT_INPUT_PROPS } from './textInputProps';
+import { SHEET_ANIMATION_MS, SheetContext } from './useSheetVisibility';
 
 /** Takes TextInput's props. `action` is a control at the end of the box. */
 export default function TextField({
+  ref,
   label,
   accessibilityLabel = label,
   icon,
@@ -13,11 +16,26 @@ export default function TextField({
   action,
   style,
   inputStyle,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // Android shows no keyboard for an input that is focused before its modal's window is.
+  const isInSheet = useContext(SheetContext) !== null;
+  const isFocusDelayed = autoFocus && isInSheet && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current.focus(), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
+
   return (
     <FieldFrame
       label={label}
@@ -29,10 +47,10 @@ export default function TextField({
       style={style}
     >
       <TextInput
+        ref={inputRef}
         aria-label={accessibilityLabel}
-        placeholderTextColor={COLORS.textMuted}
-        cursorColor={COLORS.primaryText}
-        keyboardAppearance="dark"
+        autoFocus={autoFocus && !isFocusDelayed}
+        {...TEXT_INPUT_PROPS}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
