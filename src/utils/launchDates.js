@@ -1,14 +1,24 @@
 import { PRODUCT_TYPES } from '../constants/productTypes';
-import { parseDate } from './dates';
+import { getDeviceTimeZone, parseDate } from './dates';
 
 /** Returns "Berlin time" for Europe/Berlin. */
 export function formatTimeZone(timeZone) {
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
 }
 
-// A launch is shown in its own time zone, wherever the phone is.
-function formatInLaunchZone({ date, timeZone }, options) {
-  return new Intl.DateTimeFormat('en-GB', { ...options, timeZone }).format(parseDate(date));
+/** A launch is shown in its own time zone, unless the phone's zone database lacks that name. */
+function getDisplayTimeZone({ timeZone }) {
+  try {
+    new Intl.DateTimeFormat('en-GB', { timeZone });
+    return timeZone;
+  } catch {
+    return getDeviceTimeZone();
+  }
+}
+
+function formatInLaunchZone(product, options) {
+  const timeZone = getDisplayTimeZone(product);
+  return new Intl.DateTimeFormat('en-GB', { ...options, timeZone }).format(parseDate(product.date));
 }
 
 function formatLaunchDay(product, options) {
@@ -30,5 +40,5 @@ export function formatLongLaunchDay(product) {
 /** Returns "20:00, Berlin time". */
 export function formatLaunchTime(product) {
   const time = formatInLaunchZone(product, { hour: '2-digit', minute: '2-digit' });
-  return `${time}, ${formatTimeZone(product.timeZone)}`;
+  return `${time}, ${formatTimeZone(getDisplayTimeZone(product))}`;
 }
