@@ -14,6 +14,10 @@ const DEFAULT_ASPECT_RATIO = 16 / 9;
 // A portrait video gets side bars, so that it does not fill the screen.
 const MIN_ASPECT_RATIO = 1;
 
+function seekVideo(videoPlayer, positionMs) {
+  videoPlayer.seekBy(positionMs / 1000 - videoPlayer.currentTime);
+}
+
 function ActiveVideo({ request, onPositionChange, onError }) {
   const { player } = useMedia();
   const isFocused = useIsFocused();
@@ -26,8 +30,11 @@ function ActiveVideo({ request, onPositionChange, onError }) {
   );
   useEventListener(videoPlayer, 'playingChange', ({ isPlaying }) => isPlaying && player.pause());
   useEventListener(videoPlayer, 'statusChange', ({ status }) => status === 'error' && onError());
+  // iOS loads the source asynchronously, and drops a seek that comes before it.
+  useEventListener(videoPlayer, 'sourceLoad', () => seekVideo(videoPlayer, request.positionMs));
+
   useEffect(() => {
-    videoPlayer.seekBy(request.positionMs / 1000 - videoPlayer.currentTime);
+    seekVideo(videoPlayer, request.positionMs);
     videoPlayer.play();
   }, [videoPlayer, request]);
   useEffect(() => {
