@@ -37,7 +37,8 @@ export default function Scrubber({ track, height }) {
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        // iOS maps role="slider" to no trait.
+        accessibilityRole="adjustable"
         aria-label={`Position in ${track.title}`}
         aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -17,7 +17,9 @@ export default function SliderRow({ label, value, valueText, isLabelHidden, ...s
         </AppText>
       )}
       <Slider
-        aria-label={label}
+        // The native slider does not translate aria-* props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         minimumTrackTintColor={COLORS.accent}
         maximumTrackTintColor={COLORS.track}
         thumbTintColor={COLORS.white}

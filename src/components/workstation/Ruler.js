@@ -46,7 +46,8 @@ export default function Ruler() {
     <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        // iOS maps role="slider" to no trait.
+        accessibilityRole="adjustable"
         aria-label="Playhead"
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
