@@ -12,7 +12,7 @@ import { secureTokenStore } from './tokenStore';
 export function createDeviceServices({ apiUrl }) {
   return {
     apiUrl: new URL(apiUrl).origin,
-    appUrlPrefix: Linking.createURL(''),
+    appUrlPrefix: Linking.createURL('/'),
     deviceName: Device.modelName ?? undefined,
     fetch: (request) => fetch(request),
     keyValueStore: AsyncStorage,
