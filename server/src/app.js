@@ -31,6 +31,12 @@ function createSecurityHeaders() {
   });
 }
 
+/** A phone's HTTP cache would keep private responses after sign-out. Media routes set their own. */
+function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
 /** @param {import('./createContext.js').Context & { changeListener: object }} context */
 export async function createApp(context) {
   const { settings, logger } = context;
@@ -41,7 +47,7 @@ export async function createApp(context) {
   app.use(createRequestLogger(logger), createSecurityHeaders());
   // The validator answers 404 for every path that it does not know, so web pages come first.
   app.use(await createWebPages(context));
-  app.use(createAuthentication(context));
+  app.use(disableCaching, createAuthentication(context));
   app.post('/files', createUploadHandler(context));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }), sanitizeRequest);
   app.use(createValidator(settings));

@@ -40,3 +40,11 @@ test.each(['nonsense', Buffer.from('["x","y"]').toString('base64url')])(
     expect(response.status).toBe(400);
   }
 );
+
+test('forbids caching an API response', async () => {
+  const user = await server.createUser();
+
+  const response = await user.get('/me');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});

@@ -17,7 +17,7 @@ function readIds({ userId, params }) {
 
 export default function registerSessionRoutes(router, context) {
   router.get('/time', (_request, response) => {
-    response.set('Cache-Control', 'no-store').json({ serverTime: context.clock.getCurrentTime() });
+    response.json({ serverTime: context.clock.getCurrentTime() });
   });
 
   router.get('/sessions', async ({ userId, query }, response) => {
