@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, Text, TextInput } from 'react-native';
+import { Keyboard, Platform, Text, TextInput } from 'react-native';
 
 /**
  * The RichTextInput service. It takes TextInput's props, the plain `text`, and the same text as
@@ -10,15 +10,23 @@ export default function NativeRichTextInput({ ref, text, children, onChangeText,
   const inputRef = useRef(null);
   const selectionFrameRef = useRef(null);
 
+  // Android runs view commands before the view updates of the same frame.
   useImperativeHandle(
     ref,
     () => ({
-      focus: () => inputRef.current?.focus(),
+      focus() {
+        const applyFocus = () => inputRef.current?.focus();
+        // An input that is not attached yet takes over an open keyboard, but cannot open one.
+        if (Platform.OS === 'android' && !Keyboard.isVisible()) {
+          requestAnimationFrame(applyFocus);
+        } else {
+          applyFocus();
+        }
+      },
       setSelection(start, end) {
         const applySelection = () => inputRef.current?.setSelection?.(start, end);
         applySelection();
-        // Android runs a view command before the text update of the same frame, which then moves
-        // the cursor.
+        // A text update that follows the command moves the cursor.
         if (Platform.OS === 'android') {
           cancelAnimationFrame(selectionFrameRef.current);
           selectionFrameRef.current = requestAnimationFrame(applySelection);

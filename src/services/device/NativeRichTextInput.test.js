@@ -17,6 +17,15 @@ beforeEach(() => {
   TextInput.prototype.setSelection = jest.fn();
 });
 
+test('waits a frame before it opens the keyboard on Android', () => {
+  renderInput().focus();
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+
+  advanceFrame();
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+});
+
 test('applies a selection again in the next frame on Android', () => {
   renderInput().setSelection(2, 2);
 
