@@ -7,6 +7,7 @@ import { dropBlock, focusPageEnd, stepBlock } from '../../services/pages/blockCo
 import { readField, TITLE_FIELD } from '../../utils/pages/fields';
 import { findDropPosition, getIndentWidth } from '../../utils/pages/outline';
 import { getTitleLook } from '../../utils/pages/typography';
+import { CAN_DRAG_FROM_INPUT } from '../ui/Draggable';
 import ReorderableList from '../ui/ReorderableList';
 import BlockRow from './BlockRow';
 import { useEditor, useEditorState } from './EditorContext';
@@ -93,7 +94,7 @@ export default function BlockList({ header, hasTitle }) {
         rows[move.fromIndex] && INDENT_WIDTH + getIndentWidth(findDropPosition(rows, move).depth)
       }
       isDisabled={!canEdit}
-      lockedItemId={focusedBlockId}
+      lockedItemId={CAN_DRAG_FROM_INPUT ? focusedBlockId : undefined}
       renderScrollComponent={CursorAwareScrollView}
       ListHeaderComponent={listHeader}
       ListFooterComponent={PageEnd}

@@ -15,6 +15,7 @@ import GraphBlock from '../graphs/GraphBlock';
 import KanbanBlock from '../kanban/KanbanBlock';
 import AudioFilePlayer from '../player/AudioFilePlayer';
 import Chip from '../ui/Chip';
+import { CAN_DRAG_FROM_INPUT } from '../ui/Draggable';
 import Touchable from '../ui/Touchable';
 import { useEditor, useEditorState, useOpenCommentCount } from './EditorContext';
 import TableBlock from './TableBlock';
@@ -71,6 +72,8 @@ export default function BlockRow({ row, accessibilityProps }) {
   const look = getBlockLook(pageLook, block);
   const { lineHeight } = getTextStyle(look);
   const isFolded = row.hiddenLineCount > 0;
+  const needsDragHandle = canEdit && !CAN_DRAG_FROM_INPUT && !row.isFoldable;
+  const hasMenuButton = hasText(block) ? needsDragHandle : canComment;
   const toggleFold = () => editor.setFolded(block.id, !isFolded);
 
   return (
@@ -84,7 +87,7 @@ export default function BlockRow({ row, accessibilityProps }) {
             onPress={toggleFold}
           />
         ) : null}
-        {canComment && !hasText(block) ? (
+        {hasMenuButton ? (
           <GutterButton
             icon={canEdit ? GripVertical : MessageCircle}
             label={`${getBlockLabel(block)} actions`}

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 // Shorter than the long press that starts a native text selection (400 ms on Android).
 const DEFAULT_LONG_PRESS_MS = 320;
+
+/** An Android input claims each touch as it begins, which cancels the gestures around it. */
+export const CAN_DRAG_FROM_INPUT = Platform.OS !== 'android';
 
 /**
  * An item that a long press lifts. A nested one needs a shorter `longPressMs` than its ancestor.
@@ -17,6 +20,7 @@ export default function Draggable({
   isDisabled,
   isLifted,
   longPressMs = DEFAULT_LONG_PRESS_MS,
+  hitSlop = 0,
   ...viewProps
 }) {
   // Window coordinates, because auto-scrolling moves this view under the pointer.
@@ -24,6 +28,7 @@ export default function Draggable({
   const gesture = Gesture.Pan()
     .withTestId(`drag-${itemId}`)
     .enabled(!isDisabled)
+    .hitSlop(hitSlop)
     .activateAfterLongPress(longPressMs)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       origin.set({ x: absoluteX, y: absoluteY });

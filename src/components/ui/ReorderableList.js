@@ -15,6 +15,7 @@ import Draggable from './Draggable';
 import DragOverlay from './DragOverlay';
 
 const MAX_PREVIEW_ITEM_COUNT = 6;
+const DRAG_HIT_SLOP = { left: SPACING.gutter };
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -47,6 +48,7 @@ function ReorderableItem({ item, renderItem }) {
     <Draggable
       itemId={item.id}
       controller={controller}
+      hitSlop={DRAG_HIT_SLOP}
       isDisabled={isDisabled || item.id === lockedItemId}
       isLifted={liftedItems?.includes(item)}
     >
