@@ -74,6 +74,8 @@ export default function ChatThread({ chat, subject, nextStep, onOpenPage }) {
       <FlatList
         ref={listRef}
         inverted
+        // Android clips by default, which stops text in the list from being selectable.
+        removeClippedSubviews={false}
         data={messages}
         keyExtractor={(message) => message.id ?? 'unsent'}
         renderItem={({ item }) => (
