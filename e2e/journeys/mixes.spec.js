@@ -43,3 +43,14 @@ test('a clip is trimmed and moved by dragging, played too loud and exported', as
   const bytes = await readFile(await (await downloadPromise).path());
   expect(bytes).toHaveLength(44 + (startFrame + frameCount) * 4);
 });
+
+test('dragging a clip that is not selected scrolls the timeline', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, (await createMix(user)).path);
+  const clip = page.getByRole('button', { name: 'Piano clip' });
+  const { x, y } = await clip.boundingBox();
+
+  await dragHorizontally(page, { x: x + 8, y: y + 30 }, -80);
+
+  await expect.poll(async () => (await clip.boundingBox()).x).toBeLessThan(x - 40);
+});

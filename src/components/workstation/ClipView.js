@@ -65,24 +65,31 @@ export default function ClipView({ clip, trackName, color, isSelected, onPress }
     },
   ];
 
+  const body = (
+    <Pressable
+      role="button"
+      aria-label={`${trackName} clip at ${formatPosition(clip.startFrame)}`}
+      onPress={onPress}
+      style={getClipStyle}
+    >
+      {source ? <ClipWaveform clip={shownClip} peaks={source.peaks} color={color} /> : null}
+    </Pressable>
+  );
+
+  // A drag that starts on any other clip scrolls the timeline.
+  if (!isSelected) {
+    return <View style={[styles.frame, { left, width }]}>{body}</View>;
+  }
   return (
     <>
       <FrameDragArea
         {...getDragProps(CLIP_ADJUSTMENTS.position)}
-        isEnabled={isSelected}
-        style={[styles.frame, { left, width }, isSelected && styles.selectedFrame]}
+        style={[styles.frame, styles.selectedFrame, { left, width }]}
       >
-        <Pressable
-          role="button"
-          aria-label={`${trackName} clip at ${formatPosition(clip.startFrame)}`}
-          onPress={onPress}
-          style={getClipStyle}
-        >
-          {source ? <ClipWaveform clip={shownClip} peaks={source.peaks} color={color} /> : null}
-        </Pressable>
+        {body}
       </FrameDragArea>
-      {isSelected ? renderHandle(CLIP_ADJUSTMENTS.start, TOUCH_TARGET_SIZE - HANDLE_OVERLAP) : null}
-      {isSelected ? renderHandle(CLIP_ADJUSTMENTS.end, HANDLE_OVERLAP) : null}
+      {renderHandle(CLIP_ADJUSTMENTS.start, TOUCH_TARGET_SIZE - HANDLE_OVERLAP)}
+      {renderHandle(CLIP_ADJUSTMENTS.end, HANDLE_OVERLAP)}
     </>
   );
 }

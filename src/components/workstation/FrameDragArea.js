@@ -13,14 +13,7 @@ import { useMixContent, usePreference } from './WorkstationContext';
  * @param {(frame: number) => void} props.onCommit
  * @param {object} [props.parentGesture] Another gesture, besides scrolling, that yields to it.
  */
-export default function FrameDragArea({
-  frame,
-  isEnabled = true,
-  parentGesture,
-  onPreview,
-  onCommit,
-  ...viewProps
-}) {
+export default function FrameDragArea({ frame, parentGesture, onPreview, onCommit, ...viewProps }) {
   const { pointsPerFrame, scrollGesture } = useContext(ViewportContext);
   const tempoBpm = useMixContent((content) => content.tempoBpm);
   const [isSnapOn] = usePreference('isSnapOn');
@@ -32,7 +25,6 @@ export default function FrameDragArea({
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
-    .enabled(isEnabled)
     .maxPointers(1)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])

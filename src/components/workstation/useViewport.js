@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState } from 'react';
+import { createContext, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedReaction, useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -36,7 +36,7 @@ function useScrollGesture({ scrollX, maxScrollX }) {
 
 /** The zoom and horizontal scroll of the timeline. `viewport` is the value of ViewportContext. */
 export function useViewport(laneWidth) {
-  const { editor } = useWorkstation();
+  const { editor, transport } = useWorkstation();
   const [visibleFrameCount, setVisibleFrameCount] = useState(
     () => 1.05 * Math.max(MIN_INITIAL_FRAME_COUNT, getMixEndFrame(editor.store.getState().content))
   );
@@ -62,6 +62,18 @@ export function useViewport(laneWidth) {
         scrollX.set(Math.min(frame * pointsPerFrame, maxScrollX));
       }
     }
+  );
+
+  useEffect(
+    () =>
+      transport.store.subscribe(({ status }) => {
+        const playheadX = playheadFrame.get() * pointsPerFrame;
+        const isHidden = playheadX < scrollX.get() || playheadX > scrollX.get() + laneWidth;
+        if (status === 'loading' && isHidden) {
+          scrollX.set(Math.min(playheadX, maxScrollX));
+        }
+      }),
+    [transport, playheadFrame, pointsPerFrame, scrollX, laneWidth, maxScrollX]
   );
 
   /** Zooms so that `anchorFrame` is `anchorX` points from the left edge of the lanes. */
