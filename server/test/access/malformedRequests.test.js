@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../support/testServer.js';
-import { ACCESS_ROWS, fetchStatus, OPERATIONS } from './operations.js';
+import { fetchStatus, OPERATIONS, preparePermittedRequest } from './operations.js';
 
 // Raise FUZZ_RUN_COUNT or change FUZZ_SEED for a deeper search than `npm test` has time for.
 const { FUZZ_SEED = 20_310_301, FUZZ_RUN_COUNT = 16 } = process.env;
@@ -59,12 +59,11 @@ function generateMutation(value) {
 }
 
 test.each(OPERATIONS)('$operationId answers no malformed request with 500', async (operation) => {
-  const row = ACCESS_ROWS[operation.operationId];
   const owner = await server.createUser();
-  const { users, params, query, body } = (await row.prepareRequest?.({ server, owner })) ?? {};
-  const permittedRole = Object.keys(row.expected).find((role) => row.expected[role] < 300);
-  const usersByRole = { owner, anonymous: server.anonymous, ...users };
-  const user = usersByRole[permittedRole] ?? (await server.createUser());
+  const {
+    user,
+    request: { params, query, body },
+  } = await preparePermittedRequest(operation, { server, owner });
   const validRequest = {
     ...(params && { params }),
     ...(query && { query }),
