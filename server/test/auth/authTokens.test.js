@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { authenticateToken } from '../../src/modules/auth/authTokens.js';
 import { openChangeStream } from '../support/eventStreams.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -51,4 +52,19 @@ test('keeps a token that is in use', async () => {
   const response = await user.get('/me');
 
   expect(response.status).toBe(200);
+});
+
+test('identifies each of several concurrent tokens as its own user', async () => {
+  const users = await Promise.all([server.createUser(), server.createUser()]);
+  const tokens = [users[0].token, 'unknown', users[1].token];
+
+  const identities = await Promise.all(
+    tokens.map((token) => authenticateToken(server.context, token))
+  );
+
+  expect(identities.map((identity) => identity?.userId)).toEqual([
+    users[0].id,
+    undefined,
+    users[1].id,
+  ]);
 });

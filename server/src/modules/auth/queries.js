@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { batchCalls } from '../../database/batches.js';
 import { queryList } from '../../http/pagination.js';
 
 export async function upsertCode(executor, { email, codeHash, expiresAt }) {
@@ -34,10 +35,16 @@ export async function insertAuthToken(executor, { userId, tokenHash, deviceName,
   `);
 }
 
-export function selectAuthToken(executor, tokenHash) {
-  return executor.queryRow(sql`
-    SELECT id, user_id, last_used_at FROM auth_tokens WHERE token_hash = ${tokenHash}
-  `);
+const selectAuthTokenBatch = batchCalls((database, tokenHashes) =>
+  database.queryRows(sql`
+    SELECT id, user_id, token_hash, last_used_at FROM auth_tokens
+    WHERE token_hash = ANY(${tokenHashes})
+  `)
+);
+
+export async function selectAuthToken(database, tokenHash) {
+  const authTokens = await selectAuthTokenBatch(database, tokenHash);
+  return authTokens.find((authToken) => authToken.tokenHash === tokenHash);
 }
 
 export function selectAuthTokens(executor, { userId, authTokenId, cursor, limit }) {

@@ -1,8 +1,15 @@
 import sql from 'sql-template-tag';
+import { batchCalls } from '../../database/batches.js';
 
 export const CHANGE_CHANNEL = 'resource_changes';
 // A NOTIFY payload holds 8,000 bytes, and each id takes 39.
 const MAX_USER_IDS_PER_NOTIFICATION = 150;
+
+const sendNotification = batchCalls((database, payloads) =>
+  database.execute(sql`
+    SELECT pg_notify(${CHANGE_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload
+  `)
+);
 
 /**
  * Tells the devices of `userIds` that a resource changed, once the transaction has committed.
@@ -14,9 +21,8 @@ export function publishChange(executor, { userIds, resource, id }) {
   const uniqueUserIds = [...new Set(userIds)];
   executor.runAfterCommit(async (database) => {
     for (let index = 0; index < uniqueUserIds.length; index += MAX_USER_IDS_PER_NOTIFICATION) {
-      const batch = uniqueUserIds.slice(index, index + MAX_USER_IDS_PER_NOTIFICATION);
-      const payload = JSON.stringify({ userIds: batch, resource, id });
-      await database.execute(sql`SELECT pg_notify(${CHANGE_CHANNEL}, ${payload})`);
+      const recipientIds = uniqueUserIds.slice(index, index + MAX_USER_IDS_PER_NOTIFICATION);
+      await sendNotification(database, JSON.stringify({ userIds: recipientIds, resource, id }));
     }
   });
 }
