@@ -13,7 +13,13 @@ export function buildAssignments(valuesByColumn) {
   );
 }
 
+/** Like buildContainsCondition, for a column that stores the result of fold_text. */
+export function buildFoldedContainsCondition(foldedColumn, query) {
+  // As a subquery, the pattern is computed once instead of for every row.
+  return sql`${raw(foldedColumn)} LIKE (SELECT build_contains_pattern(${query.trim()}))`;
+}
+
 /** Builds a condition that `column` contains `query`, ignoring case and accents. */
 export function buildContainsCondition(column, query) {
-  return sql`fold_text(${raw(column)}) LIKE build_contains_pattern(${query.trim()})`;
+  return buildFoldedContainsCondition(`fold_text(${column})`, query);
 }
