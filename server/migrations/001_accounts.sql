@@ -62,7 +62,7 @@ CREATE TABLE auth_tokens (
   created_at timestamptz NOT NULL DEFAULT now(),
   last_used_at timestamptz NOT NULL
 );
-CREATE INDEX ON auth_tokens (user_id);
+CREATE INDEX ON auth_tokens (user_id, created_at, id);
 
 CREATE TABLE passkeys (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -96,4 +96,5 @@ CREATE TABLE user_blocks (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (blocker_id, blocked_id)
 );
+CREATE INDEX ON user_blocks (blocker_id, created_at, blocked_id);
 CREATE INDEX ON user_blocks (blocked_id);

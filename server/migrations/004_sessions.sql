@@ -14,6 +14,7 @@ CREATE TABLE sessions (
   -- No foreign key: templates are data files of the sessionTemplates module.
   template_id uuid NOT NULL,
   name text NOT NULL,
+  folded_name text GENERATED ALWAYS AS (fold_text(name)) STORED,
   plan_page_id uuid UNIQUE REFERENCES pages ON DELETE SET NULL,
   room_id uuid REFERENCES rooms ON DELETE SET NULL,
   status text NOT NULL DEFAULT 'draft'
@@ -59,8 +60,11 @@ CREATE INDEX ON session_members (user_id);
 CREATE TABLE session_pages (
   session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
   page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
+  -- The session's owner, when the page is someone else's. Null for the owner's own page.
+  host_id uuid REFERENCES users ON DELETE CASCADE,
   PRIMARY KEY (session_id, page_id)
 );
+CREATE INDEX ON session_pages (host_id) WHERE host_id IS NOT NULL;
 CREATE INDEX ON session_pages (page_id);
 
 -- Everyone with access to a session, one row each. Page, file and mix access build on this view.

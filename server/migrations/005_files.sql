@@ -30,7 +30,7 @@ CREATE TABLE folders (
   name text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX ON folders (owner_id, parent_id, fold_text(name), id);
+CREATE INDEX ON folders (owner_id, fold_text(name), id);
 CREATE INDEX ON folders (parent_id, fold_text(name), id);
 CREATE INDEX ON folders USING gin (path_ids);
 CREATE TRIGGER delete_shares AFTER DELETE ON folders
@@ -46,6 +46,7 @@ CREATE TABLE files (
   folder_id uuid REFERENCES folders ON DELETE SET NULL,
   session_id uuid REFERENCES sessions ON DELETE SET NULL,
   name text NOT NULL,
+  folded_name text GENERATED ALWAYS AS (fold_text(name)) STORED,
   kind text NOT NULL CHECK (kind IN ('take', 'stem', 'roll', 'draft', 'other')),
   -- The number, bytes and size of the current version.
   version integer NOT NULL DEFAULT 1,
@@ -65,7 +66,6 @@ CREATE INDEX ON files (folder_id, (name COLLATE natural_order), id);
 CREATE INDEX ON files (folder_id, current_size_bytes, id);
 CREATE INDEX ON files (session_id, updated_at, id);
 CREATE INDEX ON files (stored_object_id);
-CREATE INDEX files_search_index ON files USING gin (fold_text(name) gin_trgm_ops);
 CREATE TRIGGER delete_shares AFTER DELETE ON files
   FOR EACH ROW EXECUTE FUNCTION delete_resource_shares('file');
 
@@ -83,6 +83,7 @@ CREATE TABLE file_versions (
   UNIQUE (file_id, version),
   UNIQUE (uploader_id, upload_id)
 );
+CREATE INDEX ON file_versions (file_id, version, id);
 CREATE INDEX ON file_versions (stored_object_id);
 
 -- An upload in progress. It holds space, and names the bytes to delete should its process die.

@@ -166,6 +166,7 @@ CREATE TABLE applications (
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (product_id, user_id)
 );
+CREATE INDEX ON applications (product_id, created_at, id);
 CREATE INDEX ON applications (product_id, status, created_at, id);
 CREATE INDEX ON applications (user_id, created_at, id);
 CREATE INDEX ON applications (product_id, payment_due_at) WHERE payment_due_at IS NOT NULL;

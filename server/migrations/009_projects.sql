@@ -2,6 +2,7 @@ CREATE TABLE projects (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL,
+  folded_name text GENERATED ALWAYS AS (fold_text(name)) STORED,
   created_at timestamptz NOT NULL DEFAULT now(),
   -- The last rename, added item or assistant message.
   updated_at timestamptz NOT NULL DEFAULT now()

@@ -6,7 +6,7 @@ import {
   buildSharedIds,
 } from './folders.js';
 import { buildPagePermission, buildReadablePageIds, PAGE_READER_IDS } from './pages.js';
-import { assertPermission, buildSharePermission } from './permissions.js';
+import { assertPermission, buildReadableRows, buildSharePermission } from './permissions.js';
 
 // The pages in which the row of `files` in scope was placed by its owner.
 const FROM_EMBEDDING_PAGES = sql`
@@ -42,19 +42,22 @@ export function buildFilePermission(userId) {
   )`;
 }
 
-/** Builds a SELECT of the ids of every file that the user can read. An id may repeat. */
-export function buildReadableFileIds(userId) {
-  return sql`
-    SELECT id FROM files WHERE owner_id = ${userId}
-    UNION ALL ${buildSharedIds('file', userId)}
-    UNION ALL SELECT id FROM files WHERE folder_id IN (${buildReadableFolderIds(userId)})
+/** Builds a FROM item named `files` with the rows that the user can read. */
+export function buildReadableFiles(userId) {
+  const isOtherUsersFile = sql`files.owner_id <> ${userId}`;
+  const sharedIds = sql`
+    ${buildSharedIds('file', userId)}
+    UNION ALL
+    SELECT id FROM files
+    WHERE folder_id IN (${buildReadableFolderIds(userId)}) AND ${isOtherUsersFile}
     UNION ALL
     SELECT files.id FROM session_participants JOIN files USING (session_id)
-    WHERE user_id = ${userId} AND can_see_files
+    WHERE user_id = ${userId} AND can_see_files AND ${isOtherUsersFile}
     UNION ALL
     SELECT file_id FROM page_files JOIN files ON files.id = file_id AND owner_id = placed_by
-    WHERE page_id IN ${buildReadablePageIds(userId)}
+    WHERE page_id IN ${buildReadablePageIds(userId)} AND ${isOtherUsersFile}
   `;
+  return buildReadableRows('files', { userId, sharedIds });
 }
 
 /** Builds a condition that the user takes part in the row of `sessions` in scope. */

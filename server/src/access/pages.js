@@ -1,13 +1,18 @@
 import sql from 'sql-template-tag';
-import { assertPermission, buildSharePermission } from './permissions.js';
+import { assertPermission, buildReadableRows, buildSharePermission } from './permissions.js';
 
 // Every (page_id, user_id, permission) that a session gives, whether or not the page is hidden.
+// An owner's own plans and pages need no grant, so a list does not visit each of their sessions.
 const SESSION_GRANTS = sql`(
   SELECT plan_page_id AS page_id, user_id,
     CASE WHEN can_edit_plan THEN 'edit' ELSE 'view' END::permission AS permission
   FROM sessions JOIN session_participants ON session_id = sessions.id
+  WHERE NOT is_owner
   UNION ALL
   SELECT page_id, user_id, 'view' FROM session_pages JOIN session_participants USING (session_id)
+  WHERE NOT is_owner
+  UNION ALL
+  SELECT page_id, host_id, 'view' FROM session_pages WHERE host_id IS NOT NULL
 ) AS session_grants`;
 
 /** Builds the user's permission, or null, on the `pages` row of the enclosing statement. */
@@ -22,7 +27,7 @@ export function buildPagePermission(userId) {
 }
 
 /** Builds a parenthesized SELECT of the ids of other people's pages that the user can read. */
-export function buildSharedPageIds(userId) {
+function buildSharedPageIds(userId) {
   return sql`(
     SELECT resource_id AS id FROM shares WHERE resource_type = 'page' AND user_id = ${userId}
     UNION
@@ -34,6 +39,11 @@ export function buildSharedPageIds(userId) {
 /** Builds a parenthesized SELECT of the ids of all pages that the user can read, plans included. */
 export function buildReadablePageIds(userId) {
   return sql`(SELECT id FROM pages WHERE owner_id = ${userId} UNION ALL ${buildSharedPageIds(userId)})`;
+}
+
+/** Builds a FROM item named `pages` with the rows that the user can read. */
+export function buildReadablePages(userId) {
+  return buildReadableRows('pages', { userId, sharedIds: buildSharedPageIds(userId) });
 }
 
 /** The ids of everyone who can read the `pages` row of the enclosing statement, as an array. */

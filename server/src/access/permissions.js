@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { ForbiddenError, NotFoundError } from '../http/errors.js';
 
 // The same order as the `permission` type in PostgreSQL.
@@ -26,4 +26,22 @@ export function buildSharePermission({ resourceType, resourceId, userId }) {
     SELECT permission FROM shares
     WHERE resource_type = ${resourceType} AND resource_id = ${resourceId} AND user_id = ${userId}
   )`;
+}
+
+/**
+ * Builds a FROM item named `tableName` with the user's own rows and those in `sharedIds`. With the
+ * filter outside the union, the user's own rows are read through the indexes on owner_id, in order.
+ *
+ * @param {object} options.sharedIds A SELECT of the ids of other users' rows.
+ */
+export function buildReadableRows(tableName, { userId, sharedIds }) {
+  const table = raw(tableName);
+  return sql`(
+    SELECT * FROM (
+      SELECT owner_id AS reader_id, * FROM ${table}
+      UNION ALL
+      SELECT ${userId}::uuid, * FROM ${table} WHERE id = ANY(ARRAY(${sharedIds}))
+    ) AS candidates
+    WHERE reader_id = ${userId}
+  ) AS ${table}`;
 }

@@ -1,27 +1,18 @@
 import sql from 'sql-template-tag';
 import { assertPagePermission } from './pages.js';
-import { assertPermission } from './permissions.js';
+import { assertPermission, buildReadableRows } from './permissions.js';
 
 /** Builds a parenthesized SELECT of the ids of every session that the user can read. */
 export function buildReadableSessionIds(userId) {
   return sql`(SELECT session_id AS id FROM session_participants WHERE user_id = ${userId})`;
 }
 
-/**
- * Builds a FROM item named `sessions` with the rows that the user can read. With the filter outside
- * the union, conditions on the user's own sessions use the indexes that start with owner_id.
- */
+/** Builds a FROM item named `sessions` with the rows that the user can read. */
 export function buildReadableSessions(userId) {
-  return sql`(
-    SELECT * FROM (
-      SELECT owner_id AS reader_id, * FROM sessions
-      UNION ALL
-      SELECT ${userId}::uuid, * FROM sessions WHERE id = ANY(ARRAY(
-        SELECT session_id FROM session_participants WHERE user_id = ${userId} AND NOT is_owner
-      ))
-    ) AS candidates
-    WHERE reader_id = ${userId}
-  ) AS sessions`;
+  const sharedIds = sql`
+    SELECT session_id FROM session_participants WHERE user_id = ${userId} AND NOT is_owner
+  `;
+  return buildReadableRows('sessions', { userId, sharedIds });
 }
 
 /** Builds the user's permission, or null, on the `sessions` row in scope. `edit` is for the plan. */

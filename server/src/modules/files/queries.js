@@ -3,10 +3,10 @@ import {
   buildDrivePermission,
   buildFilePermission,
   buildParticipantCondition,
-  buildReadableFileIds,
+  buildReadableFiles,
 } from '../../access/files.js';
 import { buildReadableFolderIds, buildSharedIds } from '../../access/folders.js';
-import { buildAssignments, buildContainsCondition } from '../../database/fragments.js';
+import { buildAssignments, buildFoldedContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
 import { buildUploadedFileId, VERSION_COLUMNS } from './versionQueries.js';
 
@@ -16,7 +16,7 @@ const SORT_OPTIONS = {
   size: { sortColumn: 'size_bytes' },
 };
 
-function buildFileSelect(userId) {
+function buildFileSelect(userId, source = sql`files`) {
   return sql`
     SELECT files.id, files.owner_id, folder_id, files.session_id, files.name, kind,
       current_size_bytes AS size_bytes, storage_key, files.created_at, updated_at,
@@ -27,28 +27,33 @@ function buildFileSelect(userId) {
         SELECT name FROM sessions
         WHERE sessions.id = files.session_id AND ${buildParticipantCondition(userId)}
       ) AS session_name
-    FROM files
+    FROM ${source}
     JOIN file_versions ON file_id = files.id AND file_versions.version = files.version
     JOIN stored_objects ON stored_objects.id = files.stored_object_id
     JOIN users ON users.id = files.owner_id
   `;
 }
 
-function buildScopeCondition({ userId, scope, folderId, sessionId }) {
+/** Returns the `condition`, and any `source`, that limit a list to files that the user can read. */
+function buildScope({ userId, scope, folderId, sessionId }) {
   if (folderId) {
-    return sql`folder_id = ${folderId}`;
+    return { condition: sql`folder_id = ${folderId}` };
   }
   if (sessionId) {
-    return sql`files.session_id = ${sessionId} AND ${buildFilePermission(userId)} IS NOT NULL`;
+    const isReadable = sql`${buildFilePermission(userId)} IS NOT NULL`;
+    return { condition: sql`files.session_id = ${sessionId} AND ${isReadable}` };
   }
-  return {
+  if (scope === 'readable') {
+    return { source: buildReadableFiles(userId), condition: sql`TRUE` };
+  }
+  const conditionsByScope = {
     owned: sql`files.owner_id = ${userId}`,
     // A file in a folder that is no longer shared with its owner still uses the owner's quota.
     root: sql`files.owner_id = ${userId}
       AND (folder_id IS NULL OR folder_id NOT IN (${buildReadableFolderIds(userId)}))`,
     shared: sql`files.id IN (${buildSharedIds('file', userId)})`,
-    readable: sql`files.id IN (${buildReadableFileIds(userId)})`,
-  }[scope];
+  };
+  return { condition: conditionsByScope[scope] };
 }
 
 export function selectFile(executor, { userId, fileId }) {
@@ -57,14 +62,15 @@ export function selectFile(executor, { userId, fileId }) {
 
 export function selectFiles(executor, options) {
   const { userId, kind, mediaType, uploadId, query, sort, cursor, limit } = options;
+  const { source, condition } = buildScope(options);
   const conditions = [
-    buildScopeCondition(options),
+    condition,
     kind && sql`kind = ${kind}`,
     mediaType && sql`media_type = ${mediaType}`,
     uploadId && sql`files.id = (${buildUploadedFileId({ userId, uploadId })})`,
-    query && buildContainsCondition('files.name', query),
+    query && buildFoldedContainsCondition('files.folded_name', query),
   ].filter(Boolean);
-  const statement = sql`${buildFileSelect(userId)} WHERE ${join(conditions, ' AND ')}`;
+  const statement = sql`${buildFileSelect(userId, source)} WHERE ${join(conditions, ' AND ')}`;
   return queryList(executor, statement, { ...SORT_OPTIONS[sort], cursor, limit });
 }
 

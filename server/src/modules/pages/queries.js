@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildPagePermission, buildSharedPageIds, PAGE_READER_IDS } from '../../access/pages.js';
+import { buildPagePermission, buildReadablePages, PAGE_READER_IDS } from '../../access/pages.js';
 import { queryList } from '../../http/pagination.js';
 
 // Past this size the folds of deleted blocks have piled up, and the state starts afresh.
@@ -33,15 +33,9 @@ function buildSummaryColumns(userId) {
 }
 
 export function selectPages(executor, { userId, includePlans = false, cursor, limit }) {
-  // With the filter outside the union, the user's own pages are read in index order up to the limit.
   const statement = sql`
-    SELECT ${buildSummaryColumns(userId)}
-    FROM (
-      SELECT owner_id AS reader_id, * FROM pages
-      UNION ALL
-      SELECT ${userId}::uuid, * FROM pages WHERE id = ANY(ARRAY${buildSharedPageIds(userId)})
-    ) AS pages
-    WHERE reader_id = ${userId} AND (${includePlans} OR NOT is_session_plan)
+    SELECT ${buildSummaryColumns(userId)} FROM ${buildReadablePages(userId)}
+    WHERE ${includePlans} OR NOT is_session_plan
   `;
   return queryList(executor, statement, { sortColumn: 'updated_at', cursor, limit });
 }

@@ -13,6 +13,8 @@ import {
 
 // The fragments below select what the owner of the `projects` row in scope can still read in it.
 const OWNER_ID = sql`projects.owner_id`;
+// IS TRUE keeps the planner from scanning all of the owner's rows instead of the project's few.
+const IS_OWN_ROW = sql`(owner_id = ${OWNER_ID}) IS TRUE`;
 
 function buildItemIds(type) {
   return sql`ARRAY(
@@ -32,7 +34,7 @@ const FROM_FILES = sql`
 `;
 const FROM_PRODUCTS = sql`
   FROM products
-  WHERE id = ANY(${buildItemIds('product')}) AND ${buildManagedProductCondition(OWNER_ID)}
+  WHERE id = ANY(${buildItemIds('product')}) AND ${buildManagedProductCondition(OWNER_ID)} IS TRUE
 `;
 // A take counts from its upload, before processing has found its media type.
 const FROM_RECORDINGS = sql`
@@ -48,12 +50,12 @@ const PROJECT_STATE = sql`json_build_object(
     SELECT id ${FROM_SESSIONS} AND is_scheduled ORDER BY status = 'done', start_at LIMIT 1
   ),
   'draftSessionId', (
-    SELECT id ${FROM_SESSIONS} AND status = 'draft' AND owner_id = ${OWNER_ID}
+    SELECT id ${FROM_SESSIONS} AND status = 'draft' AND ${IS_OWN_ROW}
     ORDER BY created_at DESC LIMIT 1
   ),
   'hasRecording', EXISTS (SELECT ${FROM_RECORDINGS}),
   'shareableFileId', (
-    SELECT files.id ${FROM_RECORDINGS} AND owner_id = ${OWNER_ID}
+    SELECT files.id ${FROM_RECORDINGS} AND ${IS_OWN_ROW}
     ORDER BY kind = 'stem', updated_at DESC LIMIT 1
   ),
   'hasSharedRecording', EXISTS (

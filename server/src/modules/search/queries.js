@@ -1,9 +1,9 @@
 import sql, { raw } from 'sql-template-tag';
-import { buildReadableFileIds } from '../../access/files.js';
-import { buildReadablePageIds } from '../../access/pages.js';
+import { buildReadableFiles } from '../../access/files.js';
+import { buildReadablePageIds, buildReadablePages } from '../../access/pages.js';
 import { buildSearchableProductCondition } from '../../access/projects.js';
 import { buildReadableSessions } from '../../access/sessions.js';
-import { buildContainsCondition } from '../../database/fragments.js';
+import { buildFoldedContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
 import {
   buildPageColumns,
@@ -19,11 +19,14 @@ function buildPatterns(words) {
   return sql`ARRAY(SELECT build_contains_pattern(word) FROM unnest(${words}::text[]) AS word)`;
 }
 
-/** LIKE ALL cannot use a trigram index, so the first word also gets a condition of its own. */
-function buildWordsCondition(column, [firstWord, ...otherWords]) {
+function buildWordsCondition(foldedColumn, words) {
+  if (words.length === 0) {
+    return sql`TRUE`;
+  }
+  // LIKE ALL cannot use a trigram index, so the first word also gets a condition of its own.
   return sql`(
-    ${buildContainsCondition(column, firstWord)}
-    AND (${otherWords.length === 0} OR fold_text(${raw(column)}) LIKE ALL (${buildPatterns(otherWords)}))
+    ${buildFoldedContainsCondition(foldedColumn, words[0])}
+    AND (${words.length === 1} OR ${raw(foldedColumn)} LIKE ALL (${buildPatterns(words.slice(1))}))
   )`;
 }
 
@@ -32,8 +35,14 @@ function buildWordsCondition(column, [firstWord, ...otherWords]) {
  * name, so a plan whose title matches is left to the session results.
  */
 function buildPageStatement({ userId, words, phrase }) {
-  const isTitleMatch = buildWordsCondition('title', words);
-  const excerptTerms = [phrase, ...words].filter(Boolean);
+  if (words.length === 0) {
+    return sql`
+      SELECT ${buildPageColumns()}, updated_at AS sort_key
+      FROM ${buildReadablePages(userId)} WHERE NOT is_session_plan
+    `;
+  }
+  const isTitleMatch = buildWordsCondition('fold_text(title)', words);
+  const excerptTerms = [phrase, ...words];
   return sql`
     SELECT ${buildPageColumns(sql`find_excerpt(plain_text, folded_text, ${excerptTerms})`)},
       ${isTitleMatch}::text || to_char(updated_at, 'YYYYMMDDHH24MISSUS') AS sort_key
@@ -44,26 +53,33 @@ function buildPageStatement({ userId, words, phrase }) {
   `;
 }
 
+function buildProductStatement({ userId, words, isOwnLaunchesOnly }) {
+  const isOwnLaunch = sql`owner_id = ${userId}`;
+  const sortKey = isOwnLaunchesOnly
+    ? sql`date`
+    : sql`(${isOwnLaunch})::text || to_char(date, 'YYYYMMDDHH24MI')`;
+  return sql`
+    SELECT ${buildProductColumns(userId)}, ${sortKey} AS sort_key FROM products
+    WHERE ${buildSearchableProductCondition(userId)}
+      AND ${buildWordsCondition('fold_text(title)', words)}
+      AND ${isOwnLaunchesOnly ? isOwnLaunch : sql`TRUE`}
+  `;
+}
+
 const STATEMENT_BUILDERS = {
   page: buildPageStatement,
+  product: buildProductStatement,
   project: ({ userId, words }) => sql`
     SELECT ${PROJECT_COLUMNS}, updated_at AS sort_key FROM projects
-    WHERE owner_id = ${userId} AND ${buildWordsCondition('name', words)}
+    WHERE owner_id = ${userId} AND ${buildWordsCondition('folded_name', words)}
   `,
   file: ({ userId, words }) => sql`
-    SELECT ${FILE_COLUMNS}, updated_at AS sort_key FROM files
-    WHERE id IN (${buildReadableFileIds(userId)}) AND ${buildWordsCondition('name', words)}
+    SELECT ${FILE_COLUMNS}, updated_at AS sort_key
+    FROM ${buildReadableFiles(userId)} WHERE ${buildWordsCondition('folded_name', words)}
   `,
   session: ({ userId, words }) => sql`
     SELECT ${SESSION_COLUMNS}, coalesce(start_at, created_at) AS sort_key
-    FROM ${buildReadableSessions(userId)} WHERE ${buildWordsCondition('name', words)}
-  `,
-  product: ({ userId, words, isOwnLaunchesOnly = false }) => sql`
-    SELECT ${buildProductColumns(userId)},
-      (owner_id = ${userId})::text || to_char(date, 'YYYYMMDDHH24MI') AS sort_key
-    FROM products
-    WHERE ${buildSearchableProductCondition(userId)} AND ${buildWordsCondition('title', words)}
-      AND ${isOwnLaunchesOnly ? sql`owner_id = ${userId}` : sql`TRUE`}
+    FROM ${buildReadableSessions(userId)} WHERE ${buildWordsCondition('folded_name', words)}
   `,
 };
 

@@ -21,10 +21,10 @@ async function searchType(context, { query, ...options }) {
     const { items, nextCursor } = await searchUsers(context, { ...options, query });
     return { items: items.map(convertToUserItem), nextCursor };
   }
-  if (options.type === 'page') {
+  const words = query.match(/\S+/g) ?? [];
+  if (options.type === 'page' && words.length > 0) {
     await queries.refreshPageTexts(context.database, options.userId);
   }
-  const words = query.trim().split(/\s+/);
   return queries.selectMatchingItems(context.database, {
     ...options,
     phrase: words.join(' '),

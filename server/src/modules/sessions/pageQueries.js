@@ -13,8 +13,9 @@ export function selectAttachedPages(executor, { userId, sessionId, cursor, limit
 
 export async function insertAttachment(executor, { sessionId, pageId }) {
   await executor.execute(sql`
-    INSERT INTO session_pages (session_id, page_id)
-    SELECT ${sessionId}, id FROM pages WHERE id = ${pageId} FOR KEY SHARE
+    INSERT INTO session_pages (session_id, page_id, host_id)
+    SELECT sessions.id, pages.id, nullif(sessions.owner_id, pages.owner_id) FROM sessions, pages
+    WHERE sessions.id = ${sessionId} AND pages.id = ${pageId} FOR KEY SHARE
     ON CONFLICT DO NOTHING
   `);
 }
