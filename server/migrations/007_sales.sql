@@ -1,7 +1,9 @@
 -- Created by a seller's first launch, which fixes the currency.
 CREATE TABLE wallets (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  currency text NOT NULL
+  currency text NOT NULL,
+  -- The sum of the wallet's entries, kept by a trigger.
+  balance_minor bigint NOT NULL DEFAULT 0
 );
 
 CREATE TABLE products (
@@ -153,6 +155,15 @@ BEGIN
 END $$;
 CREATE TRIGGER reject_change BEFORE UPDATE OR DELETE ON wallet_entries
   FOR EACH ROW EXECUTE FUNCTION reject_wallet_entry_change();
+
+CREATE FUNCTION update_wallet_balance() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE wallets SET balance_minor = balance_minor + NEW.amount_minor WHERE user_id = NEW.user_id;
+  RETURN NULL;
+END $$;
+-- Deferred to the commit, so that the wallet's row is the last lock that a sale takes.
+CREATE CONSTRAINT TRIGGER update_balance AFTER INSERT ON wallet_entries
+  DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION update_wallet_balance();
 
 CREATE TABLE applications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -17,7 +17,10 @@ function countWeekSessions({ database, clock }, { userId, timeZone }) {
 }
 
 async function summarizeWallet(context, options) {
-  const { balanceMinor, currency, liveLaunchCount, dailySales } = await getWallet(context, options);
+  const { balanceMinor, currency, liveLaunchCount, dailySales } = await getWallet(context, {
+    ...options,
+    dayCount: 1,
+  });
   return {
     balanceMinor,
     currency,

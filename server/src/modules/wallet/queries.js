@@ -11,19 +11,11 @@ export async function upsertWallet(transaction, { userId, currency }) {
   return wallet.currency;
 }
 
-export async function selectCurrency(executor, userId) {
-  const wallet = await executor.queryRow(
-    sql`SELECT currency FROM wallets WHERE user_id = ${userId}`
+/** `balanceMinor` includes an entry only once its transaction has committed. */
+export function selectWallet(executor, userId) {
+  return executor.queryRow(
+    sql`SELECT currency, balance_minor FROM wallets WHERE user_id = ${userId}`
   );
-  return wallet?.currency;
-}
-
-export async function sumWalletEntries(executor, userId) {
-  const { balanceMinor } = await executor.queryRow(sql`
-    SELECT coalesce(sum(amount_minor), 0) AS balance_minor
-    FROM wallet_entries WHERE user_id = ${userId}
-  `);
-  return balanceMinor;
 }
 
 /** `dayIndex` counts from 0 in `dayStarts`. A day without a sale has no row. */

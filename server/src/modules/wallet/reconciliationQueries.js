@@ -41,6 +41,11 @@ export function selectDiscrepancies(executor) {
       SELECT 'entry without an order or a payout', id, 0, amount_minor
       FROM wallet_entries WHERE order_id IS NULL AND transfer_id IS NULL
       UNION ALL
+      SELECT 'balance of wallet', user_id,
+        (SELECT coalesce(sum(amount_minor), 0) FROM wallet_entries WHERE user_id = wallets.user_id),
+        balance_minor
+      FROM wallets
+      UNION ALL
       SELECT 'sold count of product', id,
         (
           SELECT coalesce(sum(quantity), 0) FROM orders

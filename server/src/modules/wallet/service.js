@@ -37,20 +37,20 @@ export async function addWalletEntry(executor, entry) {
 }
 
 export async function getBalance(executor, userId) {
-  const currency = await queries.selectCurrency(executor, userId);
+  const wallet = await queries.selectWallet(executor, userId);
   return {
-    balanceMinor: await queries.sumWalletEntries(executor, userId),
-    currency: currency ?? DEFAULT_CURRENCY,
-    isCurrencyFixed: currency !== undefined,
+    balanceMinor: wallet?.balanceMinor ?? 0,
+    currency: wallet?.currency ?? DEFAULT_CURRENCY,
+    isCurrencyFixed: wallet !== undefined,
   };
 }
 
-/** Returns the sales of the last days in `timeZone`, ending with today's. */
-async function listDailySales({ database, clock }, { userId, timeZone }) {
+/** Returns the sales of the last `dayCount` days in `timeZone`, ending with today's. */
+async function listDailySales({ database, clock }, { userId, timeZone, dayCount }) {
   assertTimeZone(timeZone);
   const zonedTime = new TZDate(clock.getCurrentTime(), timeZone);
-  const days = Array.from({ length: CHART_DAY_COUNT }, (_, index) =>
-    startOfDay(subDays(zonedTime, CHART_DAY_COUNT - 1 - index))
+  const days = Array.from({ length: dayCount }, (_, index) =>
+    startOfDay(subDays(zonedTime, dayCount - 1 - index))
   );
   const dayStarts = days.map((day) => new Date(day.getTime()));
   const rows = await queries.selectSalesByDay(database, { userId, dayStarts });
@@ -60,14 +60,14 @@ async function listDailySales({ database, clock }, { userId, timeZone }) {
   });
 }
 
-export async function getWallet(context, { userId, timeZone = 'UTC' }) {
+export async function getWallet(context, { userId, timeZone = 'UTC', dayCount = CHART_DAY_COUNT }) {
   const { isCurrencyFixed, ...balance } = await getBalance(context.database, userId);
   return {
     ...balance,
     launchCurrencies: isCurrencyFixed ? [balance.currency] : listSupportedCurrencies(context),
     canAcceptPayments: Boolean(context.paymentProvider),
     liveLaunchCount: await countLiveProducts(context, userId),
-    dailySales: await listDailySales(context, { userId, timeZone }),
+    dailySales: await listDailySales(context, { userId, timeZone, dayCount }),
   };
 }
 
