@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createCollaborator,
   createPage,
@@ -98,4 +98,20 @@ test('saves to the drive as one draft file, with a new version each time', async
 
   expect(file).toMatchObject({ name: 'Паром 1 2.md', kind: 'draft', version: 2 });
   expect((await owner.get(`/folders/${file.folderId}`)).body.name).toBe('Drafts');
+});
+
+describe('a file large enough for the worker thread', () => {
+  const text = 'A line\n\n'.repeat(3000);
+
+  test('is imported whole', async () => {
+    const { body } = await importFile(await server.createUser(), text).expect(200);
+
+    expect(body.page.blocks).toHaveLength(3000);
+  });
+
+  test('is refused with the same problem as a small one', async () => {
+    const { body } = await importFile(await server.createUser(), `${text}\0`);
+
+    expect(body).toMatchObject({ status: 422, code: 'unreadable_file', reason: 'binary' });
+  });
 });

@@ -2,10 +2,10 @@ import { renderFountainPage } from '../../formats/fountain.js';
 import { renderMarkdownPage } from '../../formats/markdown/pages.js';
 import { getTitleKey } from '../../formats/pageContent.js';
 import { reuseBlockIds } from '../../formats/reuseIds.js';
-import { parseTextFile } from '../../formats/textFiles.js';
 import { ConflictError, HttpError, NotFoundError } from '../../http/errors.js';
 import { createPage, getPage, savePage } from '../pages/service.js';
 import { lockUser } from '../users/service.js';
+import { parseImportedFile } from './parsing.js';
 import * as queries from './queries.js';
 
 export const MAX_IMPORT_BYTES = 1024 * 1024;
@@ -48,8 +48,8 @@ async function replaceContent(transaction, { content, ...save }) {
 }
 
 /** Creates a page from a file, or updates the one with its title. `pageId` picks among several. */
-export function importPage({ database, clock }, { userId, bytes, fileName, pageId }) {
-  const content = parseTextFile({ bytes, fileName });
+export async function importPage({ database, clock }, { userId, bytes, fileName, pageId }) {
+  const content = await parseImportedFile({ bytes, fileName });
   const save = { userId, content, origin: 'import', savedAt: clock.getCurrentTime() };
 
   return database.runTransaction(async (transaction) => {
