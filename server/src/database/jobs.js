@@ -10,6 +10,7 @@ const WORKER_CONCURRENCY = 4;
  * @property {string} name
  * @property {(context: object, payload: object) => Promise<unknown>} run
  * @property {string} [schedule] A cron expression in UTC.
+ * @property {boolean} [isLongRunning] Such jobs have their own workers, so they never delay mail.
  */
 
 /** Adds a job in the executor's transaction. A `jobKey` replaces the waiting job with that key. */
@@ -47,7 +48,7 @@ function createWorkerOptions(context, jobs) {
   };
 }
 
-export function startJobRunner(context, jobs) {
+function startWorkers(context, jobs) {
   const cronItems = jobs
     .filter((job) => job.schedule)
     .map((job) => ({ task: job.name, match: job.schedule, options: { maxAttempts: 1 } }));
@@ -56,6 +57,13 @@ export function startJobRunner(context, jobs) {
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+export async function startJobRunner(context, jobs) {
+  const shortJobs = jobs.filter((job) => !job.isLongRunning);
+  const longJobs = jobs.filter((job) => job.isLongRunning);
+  const runners = [await startWorkers(context, shortJobs), await startWorkers(context, longJobs)];
+  return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };
 }
 
 /** Runs every job that is due, then resolves. */

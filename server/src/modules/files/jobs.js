@@ -8,4 +8,4 @@ async function processMedia(context, { storedObjectId }) {
   await publishFileChanges(database, await selectFileIdsByObject(database, storedObjectId));
 }
 
-export default [{ name: 'processMedia', run: processMedia }];
+export default [{ name: 'processMedia', run: processMedia, isLongRunning: true }];
