@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { publishChange } from '../../src/modules/events/service.js';
 import { openChangeStream } from '../support/eventStreams.js';
+import { createSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -43,4 +44,20 @@ test('sends no change for a transaction that was rolled back', async () => {
   ]);
 
   expect(await drainChanges(user, stream)).not.toContainEqual({ resource: 'pages' });
+});
+
+test.each([
+  ['an invitation', (session) => [`${session.path}/members`, { role: 'Guest' }]],
+  [
+    'a share',
+    ({ id }) => ['/shares', { resourceType: 'session', resourceId: id, permission: 'view' }],
+  ],
+])('tells a device to list its pages again after %s to a session', async (_name, buildRequest) => {
+  const [owner, guest] = await Promise.all([server.createUser(), server.createUser()]);
+  const [path, body] = buildRequest(await createSession(owner));
+  const stream = await openChangeStream(server, guest);
+
+  await owner.post(path, { ...body, userId: guest.id }).expect(201);
+
+  await expect.poll(() => stream.changes).toContainEqual({ resource: 'pages' });
 });

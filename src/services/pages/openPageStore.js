@@ -104,8 +104,8 @@ export async function openPageStore({ account, onPageCopied }) {
     onChange({ resource, id }) {
       if (resource === 'pages' && id) {
         fetcher.refreshPage(id);
-      } else if (['pages', 'sessions'].includes(resource)) {
-        // Joining or leaving a session changes which pages the user can read.
+      } else if (resource === 'pages') {
+        // The set of readable pages has changed, such as on joining or leaving a session.
         refreshInBackground();
       }
     },

@@ -125,8 +125,10 @@ export async function loadPageRecords(storage) {
     const record = getRecord(pageId);
     const write = record ? writeEvictingCopies(record) : storage.remove(KEY_PREFIX + pageId);
     const [{ status }] = await Promise.allSettled([write]);
-    if (record && getRecord(pageId)?.content === record.content) {
-      updateRecord(pageId, { writeState: status === 'rejected' ? 'failed' : undefined });
+    const writeState = status === 'rejected' ? 'failed' : undefined;
+    const isContentCurrent = record && getRecord(pageId)?.content === record.content;
+    if (isContentCurrent && getRecord(pageId).writeState !== writeState) {
+      updateRecord(pageId, { writeState });
     }
   }
 

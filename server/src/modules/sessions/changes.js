@@ -4,7 +4,10 @@ import { lockUser } from '../users/service.js';
 import { incrementRevision } from './queries.js';
 import { getSession } from './reading.js';
 
-/** Announces that the pages and files that `userIds` can read through a session have changed. */
+/**
+ * Announces that the pages and files that `userIds` can read through a session have changed.
+ * Without `pageId`, each device lists its pages again.
+ */
 export function publishAccessChange(executor, { userIds, pageId }) {
   publishChange(executor, { userIds, resource: 'pages', id: pageId });
   publishChange(executor, { userIds, resource: 'files' });

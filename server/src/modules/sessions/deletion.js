@@ -14,7 +14,7 @@ async function eraseSession(transaction, session) {
   const userIds = await listParticipantIds(transaction, session.id);
   await erasePage(transaction, session.planPageId);
   await queries.deleteSession(transaction, session.id);
-  publishAccessChange(transaction, { userIds, pageId: session.planPageId });
+  publishAccessChange(transaction, { userIds });
   return userIds;
 }
 

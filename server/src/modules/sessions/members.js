@@ -51,7 +51,7 @@ export async function addMembers(transaction, settings, { session, members }) {
     });
   }
   const userIds = members.map((member) => member.userId);
-  publishAccessChange(transaction, { userIds, pageId: session.planPageId });
+  publishAccessChange(transaction, { userIds });
 }
 
 export async function inviteMember(context, { userId, sessionId, invitee }) {
@@ -70,7 +70,7 @@ export function updateMember({ database }, { userId, sessionId, memberId, ...req
     const changes = request.role ? applyRolePreset(request) : request;
     const member = { ...getMember(session, memberId), ...changes };
     await queries.updateMember(transaction, { ...member, sessionId });
-    publishAccessChange(transaction, { userIds: [member.userId], pageId: session.planPageId });
+    publishAccessChange(transaction, { userIds: [member.userId] });
     return member;
   });
 }
@@ -79,7 +79,7 @@ async function revokeGrants(transaction, { session, userId }) {
   await queries.deleteMemberGrants(transaction, { sessionId: session.id, userId });
   // The others lose the pages that this user had attached.
   const userIds = [userId, session.ownerId, ...session.members.map((member) => member.userId)];
-  publishAccessChange(transaction, { userIds, pageId: session.planPageId });
+  publishAccessChange(transaction, { userIds });
 }
 
 export function removeMember({ database, settings }, { userId, sessionId, memberId }) {

@@ -10,6 +10,10 @@ function publishShareChange(executor, { ownerId, share }) {
   const userIds = [ownerId, share.userId];
   publishChange(executor, { userIds, resource: 'shares', id: share.id });
   publishChange(executor, { userIds, resource: `${share.resourceType}s`, id: share.resourceId });
+  if (share.resourceType === 'session') {
+    // A session also grants its plan and its attached pages.
+    publishChange(executor, { userIds: [share.userId], resource: 'pages' });
+  }
 }
 
 async function announceShare(transaction, settings, { ownerId, share, resourceName }) {
