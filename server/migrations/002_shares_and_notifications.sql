@@ -10,7 +10,7 @@ CREATE TABLE shares (
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (resource_type, resource_id, user_id)
 );
-CREATE INDEX ON shares (user_id, resource_type);
+CREATE INDEX ON shares (user_id, resource_type, resource_id);
 
 -- resource_id cannot have a foreign key, so each shareable table calls this after a delete.
 CREATE FUNCTION delete_resource_shares() RETURNS trigger LANGUAGE plpgsql AS $$

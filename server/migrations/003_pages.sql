@@ -91,7 +91,7 @@ CREATE TABLE page_views (
   fold_state jsonb NOT NULL,
   PRIMARY KEY (page_id, user_id)
 );
-CREATE INDEX ON page_views (user_id);
+CREATE INDEX ON page_views (user_id, page_id);
 
 CREATE TABLE page_comments (
   id uuid PRIMARY KEY,

@@ -55,7 +55,7 @@ CREATE TABLE session_members (
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (session_id, user_id)
 );
-CREATE INDEX ON session_members (user_id);
+CREATE INDEX ON session_members (user_id, session_id);
 
 CREATE TABLE session_pages (
   session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,

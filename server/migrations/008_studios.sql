@@ -80,7 +80,7 @@ CREATE TABLE post_listens (
   PRIMARY KEY (post_id, user_id)
 );
 CREATE INDEX ON post_listens (post_id, created_at, user_id);
-CREATE INDEX ON post_listens (user_id);
+CREATE INDEX ON post_listens (user_id, post_id);
 
 CREATE TABLE post_comments (
   id uuid PRIMARY KEY,

@@ -36,6 +36,8 @@ CREATE TABLE page_search_texts (
   -- The lines of pages.plain_text, then the title.
   folded_text text NOT NULL
 );
+-- A search reads every text of an account, so texts of up to 8 KB stay in the row, uncompressed.
+ALTER TABLE page_search_texts SET (toast_tuple_target = 8160);
 
 CREATE INDEX products_search_index ON products USING gin (fold_text(title) gin_trgm_ops);
 

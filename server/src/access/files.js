@@ -49,10 +49,11 @@ export function buildReadableFiles(userId) {
     ${buildSharedIds('file', userId)}
     UNION ALL
     SELECT id FROM files
-    WHERE folder_id IN (${buildReadableFolderIds(userId)}) AND ${isOtherUsersFile}
+    WHERE folder_id = ANY(ARRAY(${buildReadableFolderIds(userId)})) AND ${isOtherUsersFile}
     UNION ALL
-    SELECT files.id FROM session_participants JOIN files USING (session_id)
-    WHERE user_id = ${userId} AND can_see_files AND ${isOtherUsersFile}
+    SELECT id FROM files WHERE ${isOtherUsersFile} AND session_id = ANY(ARRAY(
+      SELECT session_id FROM session_participants WHERE user_id = ${userId} AND can_see_files
+    ))
     UNION ALL
     SELECT file_id FROM page_files JOIN files ON files.id = file_id AND owner_id = placed_by
     WHERE page_id IN ${buildReadablePageIds(userId)} AND ${isOtherUsersFile}

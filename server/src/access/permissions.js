@@ -31,6 +31,7 @@ export function buildSharePermission({ resourceType, resourceId, userId }) {
 /**
  * Builds a FROM item named `tableName` with the user's own rows and those in `sharedIds`. With the
  * filter outside the union, the user's own rows are read through the indexes on owner_id, in order.
+ * OFFSET 0 keeps outer conditions out of the second branch, so that it reads by id alone.
  *
  * @param {object} options.sharedIds A SELECT of the ids of other users' rows.
  */
@@ -40,7 +41,7 @@ export function buildReadableRows(tableName, { userId, sharedIds }) {
     SELECT * FROM (
       SELECT owner_id AS reader_id, * FROM ${table}
       UNION ALL
-      SELECT ${userId}::uuid, * FROM ${table} WHERE id = ANY(ARRAY(${sharedIds}))
+      (SELECT ${userId}::uuid, * FROM ${table} WHERE id = ANY(ARRAY(${sharedIds})) OFFSET 0)
     ) AS candidates
     WHERE reader_id = ${userId}
   ) AS ${table}`;
