@@ -3,7 +3,7 @@ import { requirePaymentProvider } from '../../adapters/paymentProvider.js';
 import { ConflictError } from '../../http/errors.js';
 import { findTransfer, queueTransfer } from '../transfers/service.js';
 import { lockUser } from '../users/service.js';
-import { addWalletEntry, getBalance } from '../wallet/service.js';
+import { addWalletEntry, getBalance, sumWalletEntries } from '../wallet/service.js';
 import { selectPayoutAccount } from './queries.js';
 
 async function createPayout(transaction, { id, userId, amountMinor, currentTime }) {
@@ -12,7 +12,8 @@ async function createPayout(transaction, { id, userId, amountMinor, currentTime 
     const detail = `userId=${userId} has no verified payout account`;
     throw new ConflictError('payout_account_unverified', detail);
   }
-  const { balanceMinor, currency } = await getBalance(transaction, userId);
+  const { currency } = await getBalance(transaction, userId);
+  const balanceMinor = await sumWalletEntries(transaction, userId);
   if (amountMinor > balanceMinor) {
     const detail = `amountMinor=${amountMinor} exceeds balanceMinor=${balanceMinor}`;
     throw new ConflictError('insufficient_balance', detail);

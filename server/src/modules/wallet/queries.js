@@ -18,6 +18,15 @@ export function selectWallet(executor, userId) {
   );
 }
 
+/** Unlike the stored balance, the sum includes the entries of the executor's own transaction. */
+export async function sumWalletEntries(executor, userId) {
+  const { balanceMinor } = await executor.queryRow(sql`
+    SELECT coalesce(sum(amount_minor), 0) AS balance_minor
+    FROM wallet_entries WHERE user_id = ${userId}
+  `);
+  return balanceMinor;
+}
+
 /** `dayIndex` counts from 0 in `dayStarts`. A day without a sale has no row. */
 export function selectSalesByDay(executor, { userId, dayStarts }) {
   return executor.queryRows(sql`

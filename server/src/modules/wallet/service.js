@@ -9,6 +9,8 @@ import { publishChange } from '../events/service.js';
 import { countLiveProducts } from '../products/catalogue.js';
 import * as queries from './queries.js';
 
+export { sumWalletEntries } from './queries.js';
+
 const DEFAULT_CURRENCY = 'EUR';
 const CHART_DAY_COUNT = 14;
 
