@@ -3,16 +3,17 @@ import { createZipArchive } from '../../formats/zipArchive.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { getAvatarStream } from '../avatars/service.js';
 import { getVersionFileName } from '../files/versions.js';
-import { readVersionContent } from '../pages/versionStorage.js';
+import { generateVersionContents, readVersionContent } from '../pages/versionStorage.js';
 import { openStoredObject } from '../storedObjects/service.js';
 import * as queries from './exportQueries.js';
 
 const EXPORT_LIMIT = { name: 'account_exports', maxCount: 10, windowSeconds: 86_400 };
 
 async function* generateHistoryLines(database, pageId) {
-  for (const { version, createdAt } of await queries.selectPageVersions(database, pageId)) {
-    const content = await readVersionContent(database, { pageId, version });
-    yield `${JSON.stringify({ version, createdAt, ...content })}\n`;
+  const versions = await queries.selectPageVersions(database, pageId);
+  const contents = generateVersionContents(database, { pageId, lastVersion: versions.length });
+  for await (const content of contents) {
+    yield `${JSON.stringify({ ...versions.shift(), ...content })}\n`;
   }
 }
 

@@ -19,19 +19,39 @@ export function encodeVersion({ version, json, previousJson }) {
     : Buffer.from(createDelta(new TextEncoder().encode(previousJson), bytes));
 }
 
-/** Returns the content of a version. Version 0 is the empty page. */
-export async function readVersionContent(executor, { pageId, version }) {
-  if (version === 0) {
-    return createContent({});
-  }
+/** Returns the JSON bytes of each version from the last snapshot up to `version`. */
+async function readVersionChain(executor, { pageId, version }) {
   const minVersion = getSnapshotVersion(version);
   const rows = await selectVersionData(executor, { pageId, minVersion, maxVersion: version });
   if (rows.at(-1)?.version !== version) {
     throw new NotFoundError(`pageId=${pageId} has no version=${version}`);
   }
-  const [snapshot, ...deltas] = rows.map(
-    ({ data }, index) => new Uint8Array(index === 0 ? inflateSync(data) : data)
-  );
-  const bytes = deltas.reduce((source, delta) => applyDelta(source, delta), snapshot);
+  const [snapshot, ...deltas] = rows;
+  const chain = [new Uint8Array(inflateSync(snapshot.data))];
+  for (const { data } of deltas) {
+    chain.push(applyDelta(chain.at(-1), new Uint8Array(data)));
+  }
+  return chain;
+}
+
+function parseContent(bytes) {
   return JSON.parse(new TextDecoder().decode(bytes));
+}
+
+/** Returns the content of a version. Version 0 is the empty page. */
+export async function readVersionContent(executor, { pageId, version }) {
+  if (version === 0) {
+    return createContent({});
+  }
+  return parseContent((await readVersionChain(executor, { pageId, version })).at(-1));
+}
+
+/** Yields the content of versions 1 to `lastVersion`, with one query for each snapshot. */
+export async function* generateVersionContents(executor, { pageId, lastVersion }) {
+  for (let firstVersion = 1; firstVersion <= lastVersion; firstVersion += SNAPSHOT_INTERVAL) {
+    const version = Math.min(firstVersion + SNAPSHOT_INTERVAL - 1, lastVersion);
+    for (const bytes of await readVersionChain(executor, { pageId, version })) {
+      yield parseContent(bytes);
+    }
+  }
 }
