@@ -14,6 +14,7 @@ export async function createDeployment(variables) {
 
   return {
     mailSink,
+    variables: environment.variables,
     async startProcess(overrides) {
       const allVariables = {
         ...environment.variables,

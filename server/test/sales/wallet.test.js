@@ -10,9 +10,11 @@ import {
   buyProduct,
   countStatuses,
   createLaunch,
+  createOrder,
   createSale,
   getBalanceMinor,
   listLibraryItems,
+  payOrder,
 } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -159,6 +161,21 @@ describe('payouts', () => {
     const response = await seller.get('/wallet/entries?type=payout');
     expect(response.body.items).toMatchObject([{ transferStatus: 'settled' }]);
   });
+});
+
+test('credits a payment that could not be confirmed while the provider was down', async () => {
+  const { seller, buyer, product } = await createLaunch(server);
+  const order = await createOrder(buyer, product);
+  server.silenceLogs();
+  vi.spyOn(server.context.paymentProvider, 'getPayment').mockRejectedValueOnce(
+    new Error('ECONNREFUSED')
+  );
+  await buyer.post(`/orders/${order.id}/confirm`, payOrder(server, order));
+
+  await server.runScheduledJob('pollRecentOrders');
+  await server.runQueuedJobs();
+
+  expect(await getBalanceMinor(seller)).toBe(order.amountMinor);
 });
 
 describe('reconciliation', () => {

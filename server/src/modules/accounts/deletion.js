@@ -1,4 +1,5 @@
 import { ConflictError } from '../../http/errors.js';
+import { eraseProjectsAndThreads } from '../assistant/service.js';
 import { consumeEmailCode } from '../auth/emailCodes.js';
 import { replaceAvatar } from '../avatars/service.js';
 import { publishChange } from '../events/service.js';
@@ -68,6 +69,7 @@ async function settleSales(context, userId) {
 
 async function eraseContent(context, userId) {
   const transaction = context.database;
+  await eraseProjectsAndThreads(transaction, userId);
   await eraseUserMixes(transaction, userId);
   await eraseUserSessions(transaction, context, userId);
   await eraseStudioAndCircle(transaction, userId);

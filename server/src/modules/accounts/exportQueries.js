@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { HAS_UNREADABLE_SOURCE } from '../../access/projects.js';
 
 /** Returns the statement behind each JSON file of an export. None selects a secret or its hash. */
 export function buildRecordStatements(userId) {
@@ -47,6 +48,14 @@ export function buildRecordStatements(userId) {
     'post-comments': sql`SELECT * FROM post_comments WHERE author_id = ${userId}`,
     listens: sql`SELECT * FROM post_listens WHERE user_id = ${userId}`,
     messages: sql`SELECT * FROM messages WHERE ${userId} IN (from_id, to_id) ORDER BY created_at`,
+    projects: sql`SELECT * FROM projects WHERE owner_id = ${userId}`,
+    'project-items': sql`
+      SELECT project_items.* FROM project_items JOIN projects ON projects.id = project_id
+      WHERE owner_id = ${userId}
+    `,
+    assistant: sql`
+      SELECT * FROM assistant_messages WHERE user_id = ${userId} AND NOT ${HAS_UNREADABLE_SOURCE}
+    `,
     'blocked-people': sql`SELECT * FROM user_blocks WHERE blocker_id = ${userId}`,
     reports: sql`SELECT * FROM reports WHERE reporter_id = ${userId}`,
   };
