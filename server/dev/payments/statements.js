@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 import { formatDecimalAmount } from '../../src/formats/money.js';
 import { convertToMessageId } from '../../src/formats/sepa/identifiers.js';
 

@@ -1,5 +1,7 @@
+import { ENTITY_ACTION, EntityDecoder } from '@nodable/entities';
 import { isMatch } from 'date-fns/isMatch';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser } from 'fast-xml-parser';
+import { SyntaxValidator } from 'fast-xml-validator';
 import { UnprocessableError } from '../../http/errors.js';
 import { parseDecimalAmount, sumAmounts } from '../money.js';
 import { decodeText } from '../textFiles.js';
@@ -29,13 +31,22 @@ const parser = new XMLParser({
   removeNSPrefix: true,
   parseTagValue: false,
   alwaysCreateTextNode: true,
-  // Also enables numeric character references, such as &#252;.
-  htmlEntities: true,
+  // Decodes numeric character references, such as &#252;, and no entity that the file declares.
+  entityDecoder: new EntityDecoder({ onInputEntity: () => ENTITY_ACTION.BLOCK }),
   isArray: (name) => LIST_ELEMENTS.includes(name),
 });
 
 function createStatementError(detail) {
   return new UnprocessableError('invalid_statement', detail);
+}
+
+/** The parser alone accepts a truncated file. */
+function assertWellFormed(xml) {
+  try {
+    SyntaxValidator.validate(xml);
+  } catch ({ line, message }) {
+    throw createStatementError(`The file is not well-formed XML at line=${line}: ${message}`);
+  }
 }
 
 function readText(element) {
@@ -157,12 +168,7 @@ function readStatement({ Acct, Bal = [], Ntry = [] }) {
  */
 export function parseStatements(bytes) {
   const xml = decodeText(bytes).trim();
-  // The parser alone accepts a truncated file.
-  const { err: syntaxError } = XMLValidator.validate(xml);
-  if (syntaxError) {
-    const { line, msg } = syntaxError;
-    throw createStatementError(`The file is not well-formed XML at line=${line}: ${msg}`);
-  }
+  assertWellFormed(xml);
   const statements = parser.parse(xml).Document?.BkToCstmrStmt?.Stmt;
   if (!statements) {
     throw createStatementError('The file is not camt.053: it has no Document/BkToCstmrStmt/Stmt');

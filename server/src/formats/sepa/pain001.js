@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 import { formatDecimalAmount, sumAmounts } from '../money.js';
 import { convertToMessageId, MAX_PARTY_NAME_LENGTH, SEPA_CURRENCY } from './identifiers.js';
 
