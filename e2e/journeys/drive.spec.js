@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createUser } from '../../test/support/serverApi';
 import { openApp, openWebPage, test } from '../support/preview';
-import { findAccessibilityViolations } from '../support/publicPages';
+import { findAccessibilityViolations, waitForStreamingCopy } from '../support/publicPages';
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
@@ -9,7 +9,8 @@ test('a recorded take is played, sent for review and approved by a guest', async
   page,
   context,
 }) => {
-  await openApp(page, await createUser(), '/make');
+  const user = await createUser();
+  await openApp(page, user, '/make');
   await clickButton(page, 'Record a take');
   await expect(page.getByRole('timer')).toHaveText(/0:0[2-9]/);
   await clickButton(page, 'Stop recording');
@@ -20,6 +21,7 @@ test('a recorded take is played, sent for review and approved by a guest', async
   await clickButton(page, 'Review links');
   await clickButton(page, 'Create link');
   const linkText = await page.getByText('/web/reviews/').textContent();
+  await waitForStreamingCopy(user);
 
   const guestPage = await context.newPage();
   await openWebPage(guestPage, linkText.slice(linkText.indexOf('/')));

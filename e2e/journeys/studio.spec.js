@@ -3,7 +3,7 @@ import { uploadFile } from '../../test/support/files';
 import { createLaunch } from '../../test/support/sales';
 import { createStudioTeam } from '../../test/support/studio';
 import { openApp, openWebPage, test } from '../support/preview';
-import { findAccessibilityViolations } from '../support/publicPages';
+import { findAccessibilityViolations, waitForStreamingCopy } from '../support/publicPages';
 import { signUpOnWeb } from '../support/webSignIn';
 
 async function publishStudio(title) {
@@ -28,6 +28,7 @@ test('a visitor plays the soundtrack, follows by email code and joins the Inner 
   page,
 }) => {
   const owner = await publishStudio('Winter tour');
+  await waitForStreamingCopy(owner);
   await openWebPage(page, `/@${owner.handle}`);
 
   await page.getByRole('button', { name: 'Play Winter tour' }).click();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { createUserClient } from '../apiClients.js';
-import { createPostStream } from '../postStreams.js';
+import { createPostStream } from '../streamingCopies.js';
 import { synthesizeAudio } from '../synthesizeAudio.js';
 import { uploadFile } from '../uploads.js';
 

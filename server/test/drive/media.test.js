@@ -31,6 +31,18 @@ async function uploadAndProcess(content) {
   return (await user.get(`/files/${id}/details`).expect(200)).body;
 }
 
+async function createReviewPath(content) {
+  const user = await server.createUser();
+  const { id } = await uploadFile(user, { content });
+  const { body: link } = await user.post(`/files/${id}/review-links`, {}).expect(201);
+  return new URL(link.url).pathname;
+}
+
+function disableFfmpeg() {
+  const spy = vi.spyOn(server.context.mediaProcessor, 'isAvailable').mockResolvedValue(false);
+  onTestFinished(() => spy.mockRestore());
+}
+
 const fetchMedia = (mediaPath) => server.anonymous.get(mediaPath).expect(200);
 
 describe.skipIf(IS_FFMPEG_MISSING && !process.env.CI)('with FFmpeg', () => {
@@ -76,6 +88,21 @@ describe.skipIf(IS_FFMPEG_MISSING && !process.env.CI)('with FFmpeg', () => {
     expect(file).toMatchObject({ peaks: null, streamPath: file.downloadPath });
   });
 
+  test('streams through a review link only once there is a copy', async () => {
+    const streamPath = `${await createReviewPath(synthesizeAudio())}/stream`;
+
+    const earlyResponse = await server.anonymous.get(streamPath);
+    await server.runQueuedJobs();
+
+    expect([earlyResponse.status, (await fetchMedia(streamPath)).type]).toEqual([404, 'audio/mp4']);
+  });
+
+  test('says on a review page that there is no copy yet', async () => {
+    const { text } = await server.anonymous.get(await createReviewPath(synthesizeAudio()));
+
+    expect(text).toContain('isn’t ready to play yet');
+  });
+
   test('refuses a playlist that names another file', async () => {
     const playlistPath = createTemporaryPath('txt');
     writeFileSync(
@@ -108,9 +135,16 @@ describe('without FFmpeg', () => {
     expect(logger.warn).toHaveBeenCalledOnce();
   });
 
+  test('streams the original through a review link', async () => {
+    disableFfmpeg();
+
+    const reviewPath = await createReviewPath(synthesizeAudio());
+
+    expect((await fetchMedia(`${reviewPath}/stream`)).type).toBe('audio/wav');
+  });
+
   test('reads the duration from the header and streams the original', async () => {
-    const spy = vi.spyOn(server.context.mediaProcessor, 'isAvailable').mockResolvedValue(false);
-    onTestFinished(() => spy.mockRestore());
+    disableFfmpeg();
 
     const file = await uploadAndProcess(synthesizeAudio({ durationSeconds: 1 }));
 

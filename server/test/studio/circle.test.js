@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { insertFollowers } from '../../dev/followers.js';
-import { createPostStream } from '../../dev/postStreams.js';
+import { createPostStream } from '../../dev/streamingCopies.js';
 import { uploadFile } from '../../dev/uploads.js';
 import { listPostedFileIds } from '../../src/modules/posts/service.js';
 import {

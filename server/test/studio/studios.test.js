@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { createFileStream } from '../../dev/streamingCopies.js';
 import { synthesizeAudio } from '../../dev/synthesizeAudio.js';
 import { uploadFile } from '../../dev/uploads.js';
 import { createGeotaggedPhoto } from '../support/avatars.js';
@@ -160,9 +161,19 @@ describe('files', () => {
     expect((await saveBlocks(designer, owner, [BANNER, block], 1)).status).toBe(200);
   });
 
-  test('serves a file to visitors only while it is on the live page', async () => {
+  test('does not serve the original while there is no streaming copy', async () => {
     const owner = await server.createUser();
     const { mediaPath } = await placeTrack(owner);
+
+    await publishVersion(owner, 1);
+
+    expect((await server.anonymous.get(mediaPath)).status).toBe(404);
+  });
+
+  test('serves a file to visitors only while it is on the live page', async () => {
+    const owner = await server.createUser();
+    const { file, mediaPath } = await placeTrack(owner);
+    await createFileStream(server, file);
     const getStatus = async () => (await server.anonymous.get(mediaPath)).status;
 
     const draftStatus = await getStatus();
@@ -176,15 +187,15 @@ describe('files', () => {
 
   test('keeps the live page as it is when a designer uploads a new version of their file', async () => {
     const { owner, designer } = await createTeam();
-    const { file } = await placeTrack(designer, owner);
+    const { file, mediaPath } = await placeTrack(designer, owner);
+    await createFileStream(server, file);
     await publishVersion(owner, 1);
+    const { headers } = await server.anonymous.get(mediaPath).expect(200);
 
     await uploadTrack(designer, { fileId: file.id, content: synthesizeAudio() });
 
-    const [, mediaPath] = (await getPublicHtml(owner)).match(/<audio [^>]*src="([^"]+)"/);
-    expect((await server.anonymous.get(mediaPath)).headers['content-length']).toBe(
-      String(file.sizeBytes)
-    );
+    const [, livePath] = (await getPublicHtml(owner)).match(/<audio [^>]*src="([^"]+)"/);
+    expect((await server.anonymous.get(livePath)).headers.etag).toBe(headers.etag);
   });
 
   test('saves a draft whose file has been deleted', async () => {

@@ -35,7 +35,7 @@ export function selectPosts(executor, { userId, currentTime, scope, cursor, limi
 
 export function selectPostFile(executor, postId) {
   return executor.queryRow(sql`
-    SELECT stored_object_id, variants FROM ${POSTS_WITH_MEDIA} WHERE posts.id = ${postId}
+    SELECT stored_object_id, media_type, variants FROM ${POSTS_WITH_MEDIA} WHERE posts.id = ${postId}
   `);
 }
 

@@ -5,6 +5,7 @@ import { createSignedPath } from '../../http/signedPaths.js';
 import { publishChange } from '../events/service.js';
 import { listFollowerIds } from '../follows/service.js';
 import { notifyUsers } from '../notifications/service.js';
+import { canSendVariant } from '../storedObjects/service.js';
 import { getUserSummary } from '../users/service.js';
 import * as queries from './queries.js';
 
@@ -13,16 +14,9 @@ export {
   selectPostedFileIds as listPostedFileIds,
 } from './queries.js';
 
-/** A post is stream-only. The original stands in for its copy only on a server without FFmpeg. */
-async function isVariantReady({ mediaProcessor }, { variants, variant }) {
-  return (
-    Boolean(variants[variant]) || (variant === 'stream' && !(await mediaProcessor.isAvailable()))
-  );
-}
-
 async function addPostPaths(context, userId, { variants, ...post }) {
   const signPath = async (variant) =>
-    (await isVariantReady(context, { variants, variant }))
+    (await canSendVariant(context, { ...post, variants }, variant))
       ? createSignedPath(context, { path: `/posts/${post.id}/media/${variant}`, userId })
       : null;
   return { ...post, streamPath: await signPath('stream'), previewPath: await signPath('preview') };
@@ -97,15 +91,15 @@ export async function deletePost(context, { userId, postId }) {
 export async function openPostMedia(context, { userId, postId, variant }) {
   const { database } = context;
   const { authorId } = await assertPostPermission(context, { userId, postId, permission: 'view' });
-  const { storedObjectId, variants } = await queries.selectPostFile(database, postId);
-  if (!(await isVariantReady(context, { variants, variant }))) {
+  const file = await queries.selectPostFile(database, postId);
+  if (!(await canSendVariant(context, file, variant))) {
     throw new NotFoundError(`postId=${postId} has no variant=${variant}`);
   }
   const isListen = variant === 'stream' && userId !== authorId;
   if (isListen && (await queries.insertListen(database, { postId, userId }))) {
     publishChange(database, { userIds: [authorId], resource: 'posts' });
   }
-  return { storedObjectId, variant };
+  return { storedObjectId: file.storedObjectId, variant };
 }
 
 export async function listListeners(context, options) {

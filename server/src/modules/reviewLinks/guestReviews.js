@@ -4,6 +4,7 @@ import { ConflictError } from '../../http/errors.js';
 import { consumeIpRateLimit } from '../../http/rateLimits.js';
 import { announceFeedback, listReviewComments, saveComment } from '../fileComments/service.js';
 import { getVersion } from '../files/versions.js';
+import { canSendVariant } from '../storedObjects/service.js';
 import { getUserSummary } from '../users/service.js';
 import * as queries from './queries.js';
 
@@ -20,7 +21,8 @@ export async function getReview(context, { token }) {
     getVersion(database, { fileId: link.file.id }),
     listReviewComments(database, link.id),
   ]);
-  return { ...link, owner, version, comments };
+  const canStream = await canSendVariant(context, version, 'stream');
+  return { ...link, owner, version, comments, canStream };
 }
 
 export async function getReviewContent(context, { token, isDownload }) {

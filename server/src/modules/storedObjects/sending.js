@@ -5,18 +5,28 @@ import { getVariantKey } from './variants.js';
 
 const UNSATISFIABLE_RANGE = -1;
 
-async function getRepresentation(executor, { storedObjectId, variant = 'original' }) {
-  const object = await queries.selectStoredObject(executor, storedObjectId);
-  if (object?.variants[variant]) {
-    const storageKey = getVariantKey(object.storageKey, variant);
-    return { ...object, ...object.variants[variant], storageKey, variant };
+/**
+ * The original holds its metadata, such as a location, so it stands in for a derived copy in one
+ * case only: the `stream` of audio or video on a server without FFmpeg.
+ */
+export async function canSendVariant({ mediaProcessor }, { mediaType, variants }, variant) {
+  if (variant === 'original' || variants[variant]) {
+    return true;
   }
-  // The original of a picture holds its location, so it never stands in for a derived copy.
-  const isPlayable = ['audio', 'video'].includes(object?.mediaType);
-  if (object && (variant === 'original' || (variant === 'stream' && isPlayable))) {
+  const isPlayable = ['audio', 'video'].includes(mediaType);
+  return variant === 'stream' && isPlayable && !(await mediaProcessor.isAvailable());
+}
+
+async function getRepresentation(context, { storedObjectId, variant = 'original' }) {
+  const object = await queries.selectStoredObject(context.database, storedObjectId);
+  if (!object || !(await canSendVariant(context, object, variant))) {
+    throw new NotFoundError(`storedObjectId=${storedObjectId} has no variant=${variant}`);
+  }
+  if (!object.variants[variant]) {
     return { ...object, variant: 'original' };
   }
-  throw new NotFoundError(`storedObjectId=${storedObjectId} has no variant=${variant}`);
+  const storageKey = getVariantKey(object.storageKey, variant);
+  return { ...object, ...object.variants[variant], storageKey, variant };
 }
 
 /** Returns the one requested byte range, or undefined when the whole object is to be sent. */
@@ -33,9 +43,9 @@ function readRange(request, response, { sizeBytes, entityTag }) {
 }
 
 /** Returns a readable stream of the original bytes. The caller has checked access. */
-export async function openStoredObject({ database, objectStore }, storedObjectId) {
-  const { storageKey } = await getRepresentation(database, { storedObjectId });
-  return objectStore.getObjectStream(storageKey);
+export async function openStoredObject(context, storedObjectId) {
+  const { storageKey } = await getRepresentation(context, { storedObjectId });
+  return context.objectStore.getObjectStream(storageKey);
 }
 
 /**
@@ -43,17 +53,16 @@ export async function openStoredObject({ database, objectStore }, storedObjectId
  *
  * @param {object} options
  * @param {'original' | 'stream' | 'preview'} [options.variant] `stream` is the streaming copy of
- *   audio or video, or the original while there is none. `preview` is a video's poster or a
- *   resized picture without metadata.
+ *   audio or video. `preview` is a video's poster or a resized picture. Neither has metadata.
  * @param {string} [options.fileName] The name under which a download is saved.
  * @param {boolean} [options.isDownload] Sends even audio, video and pictures as an attachment.
  */
-export async function sendStoredObject({ database, objectStore }, request, response, options) {
-  const { fileName, isDownload, cacheControl = 'private, no-cache' } = options;
-  const object = await getRepresentation(database, options);
+export async function sendStoredObject(context, request, response, options) {
+  const { fileName, isDownload } = options;
+  const object = await getRepresentation(context, options);
   const { sizeBytes } = object;
   const entityTag = `"${object.id}-${object.variant}"`;
-  const cacheHeaders = { ETag: entityTag, 'Cache-Control': `${cacheControl}, no-transform` };
+  const cacheHeaders = { ETag: entityTag, 'Cache-Control': 'private, no-cache, no-transform' };
   if (request.get('If-None-Match') === entityTag) {
     response.status(304).set(cacheHeaders).end();
     return;
@@ -61,7 +70,9 @@ export async function sendStoredObject({ database, objectStore }, request, respo
 
   const range = readRange(request, response, { sizeBytes, entityTag });
   const body =
-    request.method === 'HEAD' ? [] : await objectStore.getObjectStream(object.storageKey, range);
+    request.method === 'HEAD'
+      ? []
+      : await context.objectStore.getObjectStream(object.storageKey, range);
   if (isDownload || object.mediaType === 'other') {
     response.attachment(fileName?.replace(/[/\\]/g, '-'));
   }

@@ -4,7 +4,12 @@ import { deleteObjectBytes } from './variants.js';
 
 export { processStoredObject } from './processing.js';
 export { insertStoredObject as createStoredObject } from './queries.js';
-export { openStoredObject, sendPublishedMedia, sendStoredObject } from './sending.js';
+export {
+  canSendVariant,
+  openStoredObject,
+  sendPublishedMedia,
+  sendStoredObject,
+} from './sending.js';
 export { writeObjectBytes } from './writing.js';
 export { deleteObjectBytes };
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPostStream } from '../../../dev/postStreams.js';
+import { createPostStream } from '../../../dev/streamingCopies.js';
 import {
   createFollower,
   createInnerCircleMember,

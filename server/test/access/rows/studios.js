@@ -1,3 +1,4 @@
+import { createFileStream } from '../../../dev/streamingCopies.js';
 import { createDesigner, uploadTrack } from '../../support/circle.js';
 import { createEmailAddress } from '../../support/emailCodes.js';
 
@@ -10,13 +11,14 @@ function defineStudioRow(expected, buildRequest) {
     async prepareRequest({ server, owner }) {
       const designer = await createDesigner(server, owner);
       const params = { ownerId: owner.id, userId: designer.id };
-      return { users: { designer }, params, ...(await buildRequest?.(owner)) };
+      return { users: { designer }, params, ...(await buildRequest?.({ server, owner })) };
     },
   };
 }
 
-async function prepareDraftMedia(owner) {
+async function prepareDraftMedia({ server, owner }) {
   const { id: fileId, versionId } = await uploadTrack(owner);
+  await createFileStream(server, { id: fileId });
   const blocks = [{ id: 's1', type: 'soundtrack', fileId }];
   await owner.put(`/studios/${owner.id}/draft`, { blocks, baseVersion: 0 }).expect(200);
   return { params: { ownerId: owner.id, versionId } };
