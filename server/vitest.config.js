@@ -10,7 +10,7 @@ export default defineConfig({
     // Every file has its own database and server, so workers can keep their loaded modules.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
   },

@@ -55,8 +55,10 @@ export async function openAccount({ services, connectivity, credentials, onUnaut
     const hasNetworkReturned = state.hasNetwork && !previousState.hasNetwork;
     // The stream's reconnect loop is what notices that the server is back.
     const hasRequestFailed = !state.isServerReachable && previousState.isServerReachable;
-    if (hasNetworkReturned || hasRequestFailed) {
+    if (hasNetworkReturned) {
       changeStream.openConnection();
+    } else if (hasRequestFailed) {
+      changeStream.dropConnection();
     }
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

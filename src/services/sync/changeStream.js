@@ -3,6 +3,8 @@ import { readEventStream } from '../http/readEventStream';
 
 // The server sends a heartbeat every 25 s, so this much silence means a dead connection.
 const STALL_TIMEOUT_MS = 60_000;
+// Only a connection that lasted this long resets the back-off.
+const STABLE_DURATION_MS = 15_000;
 
 /**
  * @typedef {object} ChangeListener
@@ -32,7 +34,6 @@ export function createChangeStream(api) {
         parseAs: 'stream',
         signal: abortController.signal,
       });
-      failureCount = 0;
       restartStallTimer();
       listeners.forEach((listener) => listener.onOpen?.({ isReconnect }));
       await readEventStream(body, {
@@ -50,22 +51,28 @@ export function createChangeStream(api) {
     activeController = null;
   }
 
-  /** Opens a connection at once, replacing any current one. */
-  function openConnection() {
-    closeConnection();
+  function startAttempt() {
+    const startTime = Date.now();
     const abortController = new AbortController();
     activeController = abortController;
     const scheduleReconnect = () => {
       if (activeController === abortController) {
-        failureCount += 1;
-        reconnectTimer = setTimeout(openConnection, getBackoffDelayMs(failureCount));
+        failureCount = Date.now() - startTime > STABLE_DURATION_MS ? 1 : failureCount + 1;
+        reconnectTimer = setTimeout(startAttempt, getBackoffDelayMs(failureCount));
       }
     };
     readChanges(abortController).then(scheduleReconnect, scheduleReconnect);
   }
 
   return {
-    openConnection,
+    /** Opens a connection at once, replacing any current one. */
+    openConnection() {
+      closeConnection();
+      failureCount = 0;
+      startAttempt();
+    },
+    /** Drops a connection that may be dead. The next one follows the back-off. */
+    dropConnection: () => activeController?.abort(),
     closeConnection,
     /** @param {ChangeListener} listener */
     subscribe(listener) {
