@@ -12,7 +12,7 @@ async function findPath(user, resource, name) {
   return `/${resource}/${items[0].id}`;
 }
 
-const findMixPath = (user) => findPath(user, 'files', 'Night Bus mix.wav');
+const findMixPath = (user) => findPath(user, 'files', 'Last Ferry mix.wav');
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 captureScreenStates('record', '/make');
@@ -20,7 +20,7 @@ captureScreenStates('drive', '/make?segment=drive');
 captureScreenStates('drive-search', '/drive/search');
 captureScreenStates('drive-shared', '/drive/shared');
 captureScreenStates('storage', '/storage');
-captureScreenStates('folder', (user) => findPath(user, 'folders', 'Night Bus EP'));
+captureScreenStates('folder', (user) => findPath(user, 'folders', 'Last Ferry EP'));
 captureScreenStates('file', findMixPath);
 captureScreenStates('file-versions', async (user) => `${await findMixPath(user)}/versions`);
 

@@ -87,6 +87,33 @@ INT. KITCHEN - NIGHT
 An empty chair. The radio is still on.
 `;
 
+const RATE_CARD = `
+| Room | Half day | Full day |
+| --- | --- | --- |
+| Room A | €180 | €320 |
+| Room B | €110 | €200 |
+
+An engineer is included. Tape is charged by the reel.
+`;
+
+const CLOSING_CHECKLIST = `
+- [x] Back up today’s sessions
+- [ ] Ribbon microphones back in the locker
+- [ ] Zero the desk in Room A
+`;
+
+const SHORT_FILM = `
+EXT. SALT FLATS - DAWN
+
+A van, doors open. INES (60) rakes salt into a low white wall.
+
+DRIVER
+The road ends here?
+
+INES
+Only until the tide goes out.
+`;
+
 const writeReleasePlan = ({ jonas, lea, aiko }) => `
 <!-- roomtone:kanban -->
 ## Doing
@@ -157,6 +184,15 @@ export default async function seedPages(users, { context }) {
     editors: [jonas, aiko, lea],
     ageHours: 2,
   });
+
+  await addPage(jonas, { title: 'Room rates', kind: 'blank', text: RATE_CARD, ageHours: 200 });
+  await addPage(jonas, {
+    title: 'Closing up',
+    kind: 'checklist',
+    text: CLOSING_CHECKLIST,
+    ageHours: 15,
+  });
+  await addPage(lea, { title: 'Salt Roads', kind: 'screenplay', text: SHORT_FILM, ageHours: 50 });
 
   const script = await addPage(mira, {
     title: 'Video, opening scene',

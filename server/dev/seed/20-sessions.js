@@ -24,14 +24,14 @@ const JONAS_BOOKINGS = [
   [1, 9, 'Piano recording', 'Aiko’s preludes', 'Room A', { aiko: 'Artist' }],
   [1, 11, 'Commercial voice-over', 'Bakery radio spot', 'Room B'],
   [2, 10, 'Song mix', 'Last Ferry mix', 'Room B', { mira: 'Artist' }],
-  [2, 13, 'ADR', 'ADR for Lea’s short', 'Room A', { lea: 'Director' }],
+  [2, 13, 'ADR', 'ADR for Salt Roads', 'Room A', { lea: 'Director' }],
   [3, 9, 'Dry hire', 'Dry hire: Studio Nord', 'Room A'],
   [4, 9, 'Audiobook narration', 'Audiobook, chapters 4 to 7', 'Room B'],
   [4, 15, 'String section', 'Quartet for the EP', 'Room A', { aiko: 'Arranger' }],
   [5, 10, 'Studio maintenance', 'Patchbay and backups', 'Room A'],
 ];
 const LEA_BOOKINGS = [
-  [8, 9, 'Music video shoot', 'Last Ferry video', 'Tram depot', { mira: 'Artist' }],
+  [8, 9, 'Music video shoot', 'Last Ferry video', 'Ferry pier', { mira: 'Artist' }],
 ];
 // Invitations to anything later stay unanswered.
 const LAST_ACCEPTED_DAY_OFFSET = 4;
@@ -83,10 +83,6 @@ export default async function seedSessions(users, { context }) {
   });
   await mira.post(`/sessions/${liveSession.id}/start`).expect(200);
   const pages = (await mira.get('/pages').expect(200)).body.items;
-  const lyrics = pages.find(
-    (page) => page.kind === 'lyrics' && page.ownerId === mira.id && !page.hidden
-  );
-  if (lyrics) {
-    await mira.put(`/sessions/${liveSession.id}/pages/${lyrics.id}`).expect(204);
-  }
+  const lyrics = pages.find((page) => page.title === 'Last Ferry');
+  await mira.put(`/sessions/${liveSession.id}/pages/${lyrics.id}`).expect(204);
 }

@@ -17,7 +17,7 @@ const COVER_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="
   </linearGradient>
   <path d="M0 0h12v12H0z" fill="url(#sky)"/>
   <circle cx="8.4" cy="4" r="1.5" fill="#FFD45E"/>
-  <path d="M0 12V8h1.5V6.5H3V9h1V7h2v2.5h1.5V8H9v1h1V7.5h2V12z" fill="#251A78"/>
+  <path d="M0 9h2.6L2 8h1v-.7h1v-.8h.6v.8H6V8h1.2l-.8 1H12v3H0z" fill="#251A78"/>
 </svg>`;
 
 function uploadAudio(user, { audio, ...fields }) {
@@ -35,8 +35,7 @@ function shareResource(owner, recipient, share) {
 
 async function seedTakes({ mira }, { context }) {
   const session = await context.database.queryRow(sql`
-    SELECT id FROM sessions WHERE owner_id = ${mira.id}
-    ORDER BY abs(extract(epoch FROM start_at - now())) LIMIT 1
+    SELECT id FROM sessions WHERE owner_id = ${mira.id} AND status = 'live'
   `);
   await uploadAudio(mira, {
     name: 'Chorus idea.wav',
@@ -48,7 +47,7 @@ async function seedTakes({ mira }, { context }) {
       name: `Take ${takeNumber}.wav`,
       kind: 'take',
       markersMs: '10400',
-      ...(session && { sessionId: session.id }),
+      sessionId: session.id,
       audio: {
         instruments: ['melody'],
         durationSeconds: 16 + takeNumber * 3,
@@ -62,7 +61,7 @@ async function seedReviewedMix({ mira, jonas, aiko }, server, folderId) {
   let mix;
   for (const [variation, gain] of [0.5, 0.6, 0.7].entries()) {
     mix = await uploadAudio(mira, {
-      name: 'Night Bus mix.wav',
+      name: 'Last Ferry mix.wav',
       folderId,
       ...(mix && { fileId: mix.id }),
       audio: { durationSeconds: 42, gain, variation },
@@ -92,14 +91,24 @@ async function seedReviewedMix({ mira, jonas, aiko }, server, folderId) {
   }
 }
 
+async function seedClientFolder(jonas) {
+  const folderId = await createFolder(jonas, { name: 'Harbour Club' });
+  await uploadAudio(jonas, {
+    name: 'Day one, rough mix.wav',
+    folderId,
+    audio: { durationSeconds: 12, variation: 4 },
+  });
+}
+
 export default async function seedDrive(users, server) {
   const { mira, jonas, aiko, lea } = users;
-  const folderId = await createFolder(mira, { name: 'Night Bus EP' });
+  const folderId = await createFolder(mira, { name: 'Last Ferry EP' });
   const folder = { resourceType: 'folder', resourceId: folderId };
   await shareResource(mira, jonas, { ...folder, permission: 'edit' });
   await shareResource(mira, aiko, { ...folder, permission: 'comment' });
   await seedReviewedMix(users, server, folderId);
   await seedTakes(users, server);
+  await seedClientFolder(jonas);
 
   const stemFolderId = await createFolder(mira, { name: 'Stems', parentId: folderId });
   for (const [name, instrument] of Object.entries(STEM_INSTRUMENTS)) {
@@ -114,7 +123,7 @@ export default async function seedDrive(users, server) {
   await uploadFile(mira, { name: 'Cover art.jpg', folderId, content: cover });
 
   const cue = await uploadAudio(lea, {
-    name: 'Rooftop scene cue.wav',
+    name: 'Salt Roads, opening cue.wav',
     audio: { instruments: ['piano'], durationSeconds: 12 },
   });
   await shareResource(lea, mira, {

@@ -25,7 +25,7 @@ export default async function seedMixes({ mira }) {
   const tracks = await Promise.all(
     TRACKS.map((track, colorIndex) => buildStemTrack(mira, { ...track, colorIndex }))
   );
-  const { path, body } = buildMixCreation({ name: 'Night Bus', tempoBpm: TEMPO_BPM, tracks });
+  const { path, body } = buildMixCreation({ name: 'Last Ferry', tempoBpm: TEMPO_BPM, tracks });
   const { body: takes } = await mira.get('/files?kind=take').expect(200);
   const sessionId = takes.items.find((take) => take.sessionId)?.sessionId;
   await mira.put(path, { ...body, sessionId }).expect(200);

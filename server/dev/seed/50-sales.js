@@ -40,7 +40,6 @@ async function launchPreorder(context, seller, { fields, trackTitle }) {
   const content = synthesizeAudio({ durationSeconds: 8, sampleRate: 22_050 });
   const { id: fileId } = await uploadFile(seller, {
     name: `${trackTitle}.wav`,
-    kind: 'stem',
     content,
   });
   const blocks = [{ id: 'preview', type: 'audio', title: trackTitle, fileId }];
@@ -100,7 +99,7 @@ export default async function seedSales({ mira, jonas, lea, aiko, noor }, server
 
   const record = await launchPreorder(context, mira, {
     fields: LAUNCHES.record,
-    trackTitle: 'Last Tram',
+    trackTitle: 'Last Ferry',
   });
   await buyProduct(context, { buyer: noor, product: record });
   await buyProduct(context, { buyer: noor, product: show, quantity: 2 });

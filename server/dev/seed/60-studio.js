@@ -32,7 +32,7 @@ async function publishStudio(owner, draft, editor = owner) {
 async function seedDesignedStudio({ mira, lea }) {
   const banner = { type: 'banner', text: 'Songs for the ride home' };
   const blocks = [
-    await createSoundtrackBlock(mira, { title: 'Platform Nine', variation: 3 }),
+    await createSoundtrackBlock(mira, { title: 'Kitchen Radio', variation: 3 }),
     { type: 'products', title: 'Out now and next' },
     { type: 'circle', text: 'Demos go to my Circle before anyone else hears them.' },
     {
@@ -46,7 +46,7 @@ async function seedDesignedStudio({ mira, lea }) {
   await mira.put(`/studios/${mira.id}/designers/${lea.id}`).expect(204);
   await saveDraft(mira, mira, { blocks });
   await publishStudio(mira, { blocks: [banner, ...blocks], baseVersion: 1 }, lea);
-  const newBanner = { ...banner, text: 'The Last Tram EP is on its way' };
+  const newBanner = { ...banner, text: 'The Last Ferry EP is on its way' };
   await saveDraft(lea, mira, { blocks: [newBanner, ...blocks], baseVersion: 2 });
 }
 
@@ -85,6 +85,14 @@ async function seedFollows({ mira, jonas, lea, aiko, noor, tomas }) {
   for (const member of [jonas, aiko, noor]) {
     await mira.put(`/inner-circle/${member.id}`).expect(204);
   }
+  for (const [follower, followee] of [
+    [aiko, jonas],
+    [tomas, jonas],
+    [lea, jonas],
+    [noor, lea],
+  ]) {
+    await follower.post('/follows', { followeeId: followee.id }).expect(201);
+  }
   await aiko.put(`/inner-circle/${mira.id}`).expect(204);
 }
 
@@ -99,7 +107,7 @@ async function seedPosts({ mira, aiko, noor }, server) {
     note: 'One microphone, lid open, before breakfast.',
   });
   const post = await createPost(mira, {
-    track: { title: 'Low Tide, demo', variation: 5 },
+    track: { title: 'Slack Water, demo', variation: 5 },
     note: 'Finished this last night. Is the second chorus too much?',
     opensAt: addDays(new Date(), 6),
   });
@@ -113,11 +121,14 @@ async function seedPosts({ mira, aiko, noor }, server) {
   }
 }
 
-async function seedMessages({ mira, jonas, noor }, server) {
+async function seedMessages({ mira, jonas, lea, noor }, server) {
   const promoter = await createUserClient(server, { handle: 'ravi', displayName: 'Ravi Menon' });
   const sendMessage = (sender, recipient, body) =>
     sender.post('/messages', { toId: recipient.id, body }).expect(201);
 
+  await sendMessage(lea, mira, 'The harbour office says we can film on the pier.');
+  await sendMessage(mira, lea, 'Wonderful. I’ll bring the yellow coat.');
+  await mira.post(`/conversations/${lea.id}/read`).expect(204);
   await sendMessage(jonas, mira, 'The new mix is in the EP folder.');
   await sendMessage(mira, jonas, 'Listening now. The vocal sits so much better.');
   await sendMessage(mira, jonas, 'Could we try a longer tail on the last chord?');

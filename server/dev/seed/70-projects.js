@@ -17,7 +17,19 @@ async function createProject(user, { name, pageTitles = [], ...queriesByType }) 
     .body;
 }
 
-export default async function seedProjects({ mira }, { context }) {
+export default async function seedProjects({ mira, jonas, lea }, { context }) {
+  await createProject(jonas, {
+    name: 'Harbour Club album',
+    session: 'Harbour Club',
+    file: 'rough mix',
+  });
+  await createProject(lea, {
+    name: 'Salt Roads',
+    pageTitles: ['Salt Roads'],
+    session: 'Salt Roads',
+    file: 'Salt Roads',
+    product: 'Salt Roads',
+  });
   await createProject(mira, { name: 'Release show', product: 'Release show' });
   await createProject(mira, { name: 'Kitchen Radio', pageTitles: ['Kitchen Radio'] });
   const project = await createProject(mira, {

@@ -47,11 +47,11 @@ export const LAUNCHES = {
   },
   record: {
     type: 'preorder',
-    title: 'Last Tram EP',
+    title: 'Last Ferry EP',
     priceMinor: 800,
     dayOffset: 14,
     hour: 9,
-    description: 'Written between the last tram and the first one. Lossless files on release day.',
+    description: 'Five songs written between two harbours. Lossless files on release day.',
   },
   mixing: {
     type: 'service',
