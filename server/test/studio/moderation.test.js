@@ -11,6 +11,7 @@ import {
 import { listItems } from '../support/files.js';
 import { createLaunch, createUsers } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createWebVisitor } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -78,6 +79,40 @@ describe('blocking', () => {
     await blocker.delete(`/blocked-users/${blockedUser.id}`).expect(204);
 
     expect((await sendMessage(blockedUser, blocker)).status).toBe('needsApproval');
+  });
+});
+
+describe('reports from the web', () => {
+  test('lists a reported studio page for the operator', async () => {
+    const [owner, visitor] = await createUsers(server, 2);
+
+    await createWebVisitor(server, visitor)
+      .postForm(`/web/report/${owner.handle}`, { reason: 'spam' })
+      .expect(200);
+
+    expect(await runCommand('list-reports')).toContain(`"page":"@${owner.handle}"`);
+  });
+
+  test('lists a reported launch page for the operator', async () => {
+    const { seller, product } = await createLaunch(server);
+    const [visitor] = await createUsers(server, 1);
+    const page = `${seller.handle}/${product.slug}`;
+
+    await createWebVisitor(server, visitor)
+      .postForm(`/web/report/${page}`, { reason: 'copyright' })
+      .expect(200);
+
+    expect(await runCommand('list-reports')).toContain(`"page":"@${page}"`);
+  });
+
+  test('keeps the note of a report that has no reason', async () => {
+    const [owner, visitor] = await createUsers(server, 2);
+
+    const response = await createWebVisitor(server, visitor)
+      .postForm(`/web/report/${owner.handle}`, { note: 'That is my song' })
+      .expect(422);
+
+    expect(response.text).toContain('That is my song');
   });
 });
 

@@ -2,11 +2,10 @@ import { setApplicationStatus, submitApplication } from '../../modules/applicati
 import { getLaunchPage } from '../../modules/launchPages/service.js';
 import { buildLaunchPath } from '../../modules/products/links.js';
 import { requireSignIn } from '../authCookie.js';
-import { getFormError, readField } from '../forms.js';
+import { getFormError, MAX_MESSAGE_LENGTH, readField } from '../forms.js';
 import { describeOffer } from '../launches/offers.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
 
-const MAX_MESSAGE_LENGTH = 5000;
 const ERROR_MESSAGES = {
   applications_closed: 'Applications have closed. They open again if a seat is freed.',
   already_applied: 'You’ve already applied to this Camp.',

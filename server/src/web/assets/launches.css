@@ -54,6 +54,9 @@
 .launch-block > img {
   border-radius: 20px;
 }
+.purchase-title {
+  font-size: clamp(20px, 6vw, 28px);
+}
 .launch-links {
   display: flex;
   gap: 24px;

@@ -32,7 +32,15 @@
   max-width: 820px;
 }
 
+.studio .launch-links {
+  justify-content: center;
+}
+
 .studio h1 {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   font-size: 16px;
 }
 
@@ -85,7 +93,7 @@
 }
 
 .banner h2 {
-  font-size: clamp(32px, 7vw, 56px);
+  font-size: clamp(24px, 8vw, 56px);
   line-height: 1.1;
 }
 
