@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createFollower, sendMessage } from '../support/circle.js';
 import { listItems } from '../support/files.js';
@@ -14,6 +15,45 @@ async function createRequest() {
   const [sender, recipient] = await createUsers(server, 2);
   return { sender, recipient, message: await sendMessage(sender, recipient) };
 }
+
+function markAsWebOnly(user) {
+  return server.context.database.execute(sql`
+    UPDATE users SET has_completed_profile = false WHERE id = ${user.id}
+  `);
+}
+
+async function listMessageMails(user) {
+  const mails = await server.listMails(user.email);
+  return mails.filter(({ subject }) => subject.endsWith('sent you a message'));
+}
+
+test("mails a seller's message to a buyer who has only used the web", async () => {
+  const { seller, buyer } = await createSale(server, { type: 'service' });
+  await markAsWebOnly(buyer);
+
+  await sendMessage(seller, buyer, { body: 'Does Tuesday suit you?' });
+
+  expect(await listMessageMails(buyer)).toMatchObject([
+    { text: expect.stringContaining('Does Tuesday suit you?') },
+  ]);
+});
+
+test('mails no message that needs approval', async () => {
+  const [sender, recipient] = await createUsers(server, 2);
+  await markAsWebOnly(recipient);
+
+  await sendMessage(sender, recipient);
+
+  expect(await listMessageMails(recipient)).toEqual([]);
+});
+
+test('mails no message to a user of the app', async () => {
+  const recipient = await server.createUser();
+
+  await sendMessage(await createFollower(server, recipient), recipient);
+
+  expect(await listMessageMails(recipient)).toEqual([]);
+});
 
 test("files a non-follower's message under requests", async () => {
   const { recipient } = await createRequest();

@@ -48,14 +48,15 @@ export async function upsertInboxConversation(executor, { userId, otherUserId, i
 }
 
 /** A message that needs approval leaves an existing conversation in its mailbox. */
-export async function upsertRecipientConversation(executor, { fromId, toId, status }) {
-  await executor.execute(sql`
+export function upsertRecipientConversation(executor, { fromId, toId, status }) {
+  return executor.queryRow(sql`
     INSERT INTO conversations (user_id, other_user_id, mailbox, unread_count)
     VALUES (${toId}, ${fromId}, ${status === 'delivered' ? 'inbox' : 'requests'}, 1)
     ON CONFLICT (user_id, other_user_id) DO UPDATE SET
       mailbox = CASE WHEN excluded.mailbox = 'inbox' THEN 'inbox' ELSE conversations.mailbox END,
       unread_count = conversations.unread_count + 1,
       updated_at = now()
+    RETURNING unread_count
   `);
 }
 

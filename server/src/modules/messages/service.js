@@ -3,13 +3,17 @@ import { isPairBlocked, lockUnblockedPair } from '../../access/users.js';
 import { lockUserPair } from '../../database/locks.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
-import { resolveInvitee } from '../users/service.js';
+import { buildAppLink, queueMail } from '../mail/service.js';
+import { getAccount, getUserSummary, resolveInvitee } from '../users/service.js';
 import * as queries from './queries.js';
 
 export {
   deleteUserMessages as eraseMessages,
   selectMessageCounts as getMessageCounts,
 } from './queries.js';
+
+// For each conversation, counted while its messages are unread.
+const MAX_MAILED_MESSAGE_COUNT = 5;
 
 function publishConversationChange(executor, userIds) {
   publishChange(executor, { userIds, resource: 'conversations' });
@@ -40,6 +44,21 @@ async function getReplayedMessage(executor, fields) {
   return message;
 }
 
+/** A recipient who has signed in only on the web, such as a service's buyer, has no inbox. */
+async function mailWebOnlyRecipient(transaction, settings, { fromId, toId, body }) {
+  const recipient = await getAccount(transaction, toId);
+  if (recipient?.hasCompletedProfile) {
+    return;
+  }
+  const sender = await getUserSummary(transaction, fromId);
+  const link = buildAppLink(settings, `/conversations/${fromId}`);
+  await queueMail(transaction, {
+    userId: toId,
+    subject: `${sender.displayName} sent you a message`,
+    text: `${body}\n\nTo reply, sign in to the Roomtone app with this address:\n${link}`,
+  });
+}
+
 /** A replay with the same `id` returns the stored message. */
 export async function sendMessage(context, { userId, id = randomUUID(), toId, body }) {
   const recipient = await resolveInvitee(context, { inviterId: userId, userId: toId });
@@ -52,7 +71,10 @@ export async function sendMessage(context, { userId, id = randomUUID(), toId, bo
       return getReplayedMessage(transaction, fields);
     }
     await queries.upsertInboxConversation(transaction, { ...pair, isApproved: false });
-    await queries.upsertRecipientConversation(transaction, message);
+    const { unreadCount } = await queries.upsertRecipientConversation(transaction, message);
+    if (message.status === 'delivered' && unreadCount <= MAX_MAILED_MESSAGE_COUNT) {
+      await mailWebOnlyRecipient(transaction, context.settings, message);
+    }
     publishConversationChange(transaction, [userId, recipient.id]);
     return message;
   });
