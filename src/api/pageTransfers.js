@@ -57,10 +57,10 @@ export function useSharePageFile() {
 }
 
 export function useSharePagePdf() {
-  const { deviceFileStore } = useServices();
+  const { apiUrl, deviceFileStore } = useServices();
   const { getRecord } = usePageStore();
-  return useApiMutation(async (_api, pageId) =>
-    deviceFileStore.shareFile(await createPdfFile(getRecord(pageId).content))
+  return useApiMutation(async (api, pageId) =>
+    deviceFileStore.shareFile(await createPdfFile({ api, apiUrl }, getRecord(pageId).content))
   );
 }
 

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { createValueScale } from '../../utils/pages/graphGeometry';
 import { formatGraphValue } from '../../utils/pages/graphValues';
 import AppText from '../ui/AppText';
 
@@ -12,9 +13,7 @@ const DOT_SIZE = 9;
 /** A bar or line chart. It scrolls sideways when its points do not fit. */
 export default function AxisChart({ points, chartType }) {
   const values = points.map((point) => point.value);
-  const maxValue = Math.max(0, ...values);
-  const range = maxValue - Math.min(0, ...values) || 1;
-  const getY = (value) => LABEL_HEIGHT + ((maxValue - value) / range) * PLOT_HEIGHT;
+  const getY = createValueScale(points, { top: LABEL_HEIGHT, height: PLOT_HEIGHT });
   const getX = (index) => `${((index + 0.5) / points.length) * 100}%`;
 
   function getMarkStyle(value) {

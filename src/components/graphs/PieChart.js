@@ -1,25 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
-import { COLORS, RADII, VARIANTS } from '../../constants/theme';
+import { COLORS, RADII } from '../../constants/theme';
+import { buildSlices, PIE_RADIUS } from '../../utils/pages/graphGeometry';
 import { formatGraphValue } from '../../utils/pages/graphValues';
 import AppText from '../ui/AppText';
 import Stack from '../ui/Stack';
 
-const SLICE_COLORS = [...VARIANTS.map((variant) => variant.tint), COLORS.success, COLORS.danger];
-// With this radius the circumference is 100, so a dash length is a percentage.
-const RING = { cx: 21, cy: 21, r: 50 / Math.PI, fill: 'none', strokeWidth: 10 };
-
-/** A negative value has no slice, and appears only in the legend. */
-function buildSlices(points) {
-  const total = points.reduce((sum, { value }) => sum + Math.max(value, 0), 0) || 1;
-  let endPercent = 0;
-  return points.map((point, index) => {
-    const percent = (Math.max(point.value, 0) / total) * 100;
-    endPercent += percent;
-    const color = SLICE_COLORS[index % SLICE_COLORS.length];
-    return { ...point, percent, startAngle: (endPercent - percent) * 3.6 - 90, color };
-  });
-}
+const RING = { cx: 21, cy: 21, r: PIE_RADIUS, fill: 'none', strokeWidth: 10 };
 
 export default function PieChart({ points }) {
   const slices = buildSlices(points);

@@ -1,6 +1,7 @@
 import { printToFileAsync } from 'expo-print';
 import JSZip from 'jszip';
 import { Platform } from 'react-native';
+import { flattenBlocks } from '../../utils/pages/blockTree';
 import { buildPrintOptions } from '../../utils/pages/pageHtml';
 import { getPageFileName } from '../../utils/pages/pageLabels';
 
@@ -9,7 +10,20 @@ const TEXT_FORMATS = {
   fountain: { path: '/pages/{id}/fountain', extension: 'fountain', mimeType: 'text/plain' },
 };
 
-// Each function returns the argument of DeviceFileStore's shareFile.
+/** Leaves out a picture that cannot be fetched, which the PDF then prints as a label. */
+async function fetchImageUrls({ api, apiUrl }, blocks) {
+  const results = await Promise.allSettled(
+    flattenBlocks(blocks)
+      .filter(({ block }) => block.type === 'image')
+      .map(({ block }) =>
+        api.get('/files/{id}/details', { params: { path: { id: block.fileId } } })
+      )
+  );
+  const files = results.map((result) => result.value).filter((file) => file?.previewPath);
+  return Object.fromEntries(files.map((file) => [file.id, apiUrl + file.previewPath]));
+}
+
+// Each exported function returns the argument of DeviceFileStore's shareFile.
 
 export async function fetchTextFile(api, page, format) {
   const { path, extension, mimeType } = TEXT_FORMATS[format];
@@ -17,9 +31,13 @@ export async function fetchTextFile(api, page, format) {
   return { name: `${getPageFileName(page)}.${extension}`, mimeType, bytes: new Uint8Array(buffer) };
 }
 
-export async function createPdfFile(content) {
+export async function createPdfFile({ api, apiUrl }, content) {
+  const imageUrlsByFileId = await fetchImageUrls({ api, apiUrl }, content.blocks);
   // Only iOS applies the `margins` option. Android takes the margins from the stylesheet.
-  const options = buildPrintOptions(content, { hasNativeMargins: Platform.OS === 'ios' });
+  const options = buildPrintOptions(content, {
+    hasNativeMargins: Platform.OS === 'ios',
+    imageUrlsByFileId,
+  });
   const { uri } = await printToFileAsync(options);
   return { name: `${getPageFileName(content)}.pdf`, mimeType: 'application/pdf', uri };
 }

@@ -41,3 +41,28 @@ test('prints a screenplay on US Letter with a margin of an inch and a half', () 
 
   expect(options).toMatchObject({ width: 612, height: 792, margins: { left: 108 } });
 });
+
+test.each([
+  ['bar', /<rect/g],
+  ['line', /<circle cx/g],
+  ['pie', /stroke-dasharray="50 100"/g],
+])('prints a mark for each point of a %s graph', (chartType, markPattern) => {
+  const points = ['May', 'June'].map((label) => ({ id: label, label, value: 5 }));
+  const blocks = [{ id: 'a', type: 'graph', chartType, points }];
+
+  const { html } = buildPrintOptions({ title: 'Sales', kind: 'blank', blocks });
+
+  expect(html.match(markPattern)).toHaveLength(2);
+});
+
+test('prints a picture from its URL', () => {
+  const blocks = [{ id: 'a', type: 'image', fileId: 'cover' }];
+  const imageUrlsByFileId = { cover: 'https://example.com/cover' };
+
+  const { html } = buildPrintOptions(
+    { title: 'Sleeve', kind: 'blank', blocks },
+    { imageUrlsByFileId }
+  );
+
+  expect(html).toContain('<img src="https://example.com/cover"');
+});

@@ -3,6 +3,8 @@ import { PAGE_FONTS } from '../../constants/pageFonts';
 import { getBlockLabel, hasText } from './blocks';
 import { flattenBlocks } from './blockTree';
 import { EMPTY_CELL } from './fields';
+import { renderGraph } from './graphHtml';
+import { escapeHtml, renderTable } from './html';
 import { listColumnCards } from './kanban';
 import { getHeadingLevel, listItemNumbers } from './outline';
 import { isSafeLink, splitIntoRuns } from './richText';
@@ -33,16 +35,15 @@ const BASE_STYLES = `
   table { width: 100%; margin-bottom: 1em; border-collapse: collapse; table-layout: fixed; }
   td { padding: 4pt 6pt; border: 0.5pt solid gray; vertical-align: top; }
   .table tr:first-child, .kanban tr:first-child { font-weight: bold; }
-  .bar { border-top: 8pt solid gray; }
+  img { max-width: 100%; max-height: 6in; margin-bottom: 1em; }
+  svg { width: 100%; }
+  .graph { break-inside: avoid; }
+  .graph td { padding: 2pt 0; border: 0; font-size: 9pt; text-align: center; }
 `;
 const SCREENPLAY_STYLES = `
   body { font-size: 12pt; line-height: 1; }
   .title { padding-top: 3in; font-size: 12pt; text-align: center; break-after: page; }
 `;
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function wrapInMark(html, { type, href }) {
   const tag = TAGS_BY_MARK_TYPE[type];
@@ -55,26 +56,15 @@ function renderRichText(richText) {
     .join('');
 }
 
-function renderTable(rows) {
-  const renderRow = (cells) => `<tr>${cells.map((html) => `<td>${html}</td>`).join('')}</tr>`;
-  return `<table>${rows.map(renderRow).join('')}</table>`;
-}
-
 function renderCard({ title, dueDate, labels = [], notes }) {
   const details = [dueDate, ...labels, notes].filter(Boolean).join(' · ');
   return `<p>${escapeHtml(title)}\n<small>${escapeHtml(details)}</small></p>`;
 }
 
-function renderGraph({ points }) {
-  const maxValue = points.reduce((max, { value }) => Math.max(max, Math.abs(value)), 0) || 1;
-  const renderBar = (value) =>
-    `<div class="bar" style="width: ${(Math.abs(value) / maxValue) * 100}%"></div>`;
-  return renderTable(
-    points.map(({ label, value }) => [escapeHtml(label), value, renderBar(value)])
-  );
-}
-
-function renderBlock(block, number) {
+function renderBlock(block, { number, imageUrl }) {
+  if (imageUrl) {
+    return `<img src="${escapeHtml(imageUrl)}" alt="[${getBlockLabel(block)}]">`;
+  }
   const { type, columns, rows, cards } = block;
   const titles = columns?.map((column) => escapeHtml(column.title));
   switch (type) {
@@ -115,7 +105,7 @@ function renderElementStyle([type, element]) {
 }
 
 /** Returns the options with which expo-print turns a page into a PDF. */
-export function buildPrintOptions(content, { hasNativeMargins } = {}) {
+export function buildPrintOptions(content, { hasNativeMargins, imageUrlsByFileId = {} } = {}) {
   const isScreenplay = content.kind === 'screenplay';
   const paper = isScreenplay ? SCREENPLAY_PAPER : DEFAULT_PAPER;
   const { top, right, bottom, left } = paper.margins;
@@ -133,10 +123,13 @@ export function buildPrintOptions(content, { hasNativeMargins } = {}) {
     ...Object.entries(SCREENPLAY_ELEMENTS).map(renderElementStyle),
     isScreenplay ? SCREENPLAY_STYLES : '',
   ];
-  const body = entries.map(
-    ({ block, depth }, index) =>
-      `<div class="${block.type}" style="margin-left: ${depth * 1.5}em">${renderBlock(block, numbers[index])}</div>`
-  );
+  const body = entries.map(({ block, depth }, index) => {
+    const blockHtml = renderBlock(block, {
+      number: numbers[index],
+      imageUrl: imageUrlsByFileId[block.fileId],
+    });
+    return `<div class="${block.type}" style="margin-left: ${depth * 1.5}em">${blockHtml}</div>`;
+  });
   const title = renderRichText({ text: content.title, marks: content.titleMarks });
   const html = `<!DOCTYPE html>
     <html><head><meta charset="utf-8"><style>${styles.join('\n')}</style></head>
