@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
+import { useOpenConversation } from '../../hooks/useOpenConversation';
 import PersonMenu from './PersonMenu';
 
 /** The PersonMenu of a row in a list of members. */
 export default function MemberMenu({ member, ...sheetProps }) {
   const navigation = useNavigation();
+  const openConversation = useOpenConversation();
   if (!member) {
     return null;
   }
@@ -19,7 +21,7 @@ export default function MemberMenu({ member, ...sheetProps }) {
     {
       icon: MessageCircle,
       label: 'Message',
-      onPress: () => navigation.push('Conversation', { userId: user.id }),
+      onPress: () => openConversation(user),
     },
   ];
   return <PersonMenu {...sheetProps} user={user} relationship={relationship} items={items} />;

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useCircleMembers } from '../../api/circle';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useOpenConversation } from '../../hooks/useOpenConversation';
 import PersonRow from '../people/PersonRow';
 import EmptyState from '../ui/EmptyState';
 import PagedList from '../ui/PagedList';
@@ -22,7 +22,7 @@ function RecipientList({ onSelect }) {
           onChangeText={setSearchText}
         />
       }
-      renderItem={({ user }) => <PersonRow user={user} onPress={() => onSelect(user.id)} />}
+      renderItem={({ user }) => <PersonRow user={user} onPress={() => onSelect(user)} />}
       emptyState={
         <EmptyState isCompact icon={Search} title={query ? 'No matches' : 'Search for anyone'} />
       }
@@ -31,16 +31,16 @@ function RecipientList({ onSelect }) {
 }
 
 export default function RecipientSheet(sheetProps) {
-  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
 
-  function openConversation(userId) {
+  function selectRecipient(user) {
     sheetProps.onClose();
-    navigation.navigate('Conversation', { userId });
+    openConversation(user);
   }
 
   return (
     <Sheet title="New message" isTall isScrollable={false} {...sheetProps}>
-      <RecipientList onSelect={openConversation} />
+      <RecipientList onSelect={selectRecipient} />
     </Sheet>
   );
 }

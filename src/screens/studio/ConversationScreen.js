@@ -35,7 +35,12 @@ function LoadedConversation({ conversation, fetchTime }) {
           title={user.displayName}
           subtitle={`@${user.handle}${relationship.isFollower ? ' · follows you' : ''}`}
         >
-          <IconButton icon={Ellipsis} label="Conversation options" onPress={menu.open} />
+          <IconButton
+            icon={Ellipsis}
+            label="Conversation options"
+            isDisabled={conversation.isPlaceholder}
+            onPress={menu.open}
+          />
         </Header>
       }
       footer={<ConversationFooter conversation={conversation} />}
@@ -57,17 +62,27 @@ function LoadedConversation({ conversation, fetchTime }) {
   );
 }
 
+/** Stands in until the conversation has loaded, which a first message offline cannot wait for. */
+function buildPlaceholder({ userId, handle, displayName }) {
+  return handle && displayName
+    ? {
+        user: { id: userId, handle, displayName },
+        relationship: {},
+        canSend: true,
+        hasDirectDelivery: true,
+        isPlaceholder: true,
+      }
+    : undefined;
+}
+
 export default function ConversationScreen({ route }) {
   const { userId } = route.params;
-  const query = useConversation(userId);
+  const { data, error, refetch, dataUpdatedAt } = useConversation(userId);
+  const query = { data: data ?? buildPlaceholder(route.params), error, refetch };
   return (
     <QueryScreen query={query} title="Messages">
       {(conversation) => (
-        <LoadedConversation
-          key={userId}
-          conversation={conversation}
-          fetchTime={query.dataUpdatedAt}
-        />
+        <LoadedConversation key={userId} conversation={conversation} fetchTime={dataUpdatedAt} />
       )}
     </QueryScreen>
   );

@@ -141,6 +141,23 @@ describe('messages', () => {
     expect(await screen.findByText('Waiting for approval')).toBeVisible();
   });
 
+  test('sends a first message that was written offline', async () => {
+    const recipient = await createUser();
+    const device = await launchApp(await createFollower(recipient), `/studios/${recipient.handle}`);
+    await screen.findByText('Message');
+    await device.setIsOnline(false);
+    await pressButton(`Message ${recipient.displayName}`);
+    await typeText('Message', 'On the train');
+    await pressButton('Send');
+    await screen.findByText('Waiting to send');
+
+    await device.setIsOnline(true);
+
+    await waitFor(async () =>
+      expect((await recipient.get('/conversations?mailbox=inbox')).items).toHaveLength(1)
+    );
+  });
+
   test('clears the unread count of a conversation that is opened', async () => {
     const recipient = await createUser();
     const sender = await createFollower(recipient);
