@@ -18,6 +18,8 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { addBlock, indentBlock, turnSelectionInto } from '../../services/pages/blockCommands';
 import { focusNextCell } from '../../services/pages/tableCommands';
+import IconButton from '../ui/IconButton';
+import Stack from '../ui/Stack';
 import AddBlockSheet from './AddBlockSheet';
 import BlockChoiceSheet from './BlockChoiceSheet';
 import { useEditor, useEditorState } from './EditorContext';
@@ -32,7 +34,7 @@ const QUICK_BLOCKS = [
 ];
 
 /** The bar above the keyboard. Its tools follow what the cursor is in. */
-export default function EditorToolbar() {
+export default function EditorToolbar({ mainAction }) {
   const { editor, isScreenplay, openBlockMenu, openAssistant } = useEditor();
   const field = useEditorState((state) => state.selection?.field);
   const isTextSelected = useEditorState(({ selection }) => selection?.start < selection?.end);
@@ -78,7 +80,14 @@ export default function EditorToolbar() {
   }
 
   const isColumnTitle = columnId && !rowId;
-  return (
+  const actionRow = (
+    <Stack isRow gap="xl" style={styles.actionRow}>
+      <IconButton icon={Plus} label="Add a block" onPress={addSheet.open} />
+      {mainAction}
+      <IconButton icon={Undo} label="Undo edit" isDisabled={!canUndo} onPress={editor.undo} />
+    </Stack>
+  );
+  const toolRow = (
     <View role="toolbar" style={styles.bar}>
       <ScrollView
         horizontal
@@ -111,6 +120,12 @@ export default function EditorToolbar() {
           />
         )}
       </View>
+    </View>
+  );
+
+  return (
+    <>
+      {mainAction && !field ? actionRow : toolRow}
       <AddBlockSheet {...addSheet.props} textChoices={textChoices} recorderSheet={recorderSheet} />
       <BlockChoiceSheet
         {...turnIntoSheet.props}
@@ -119,11 +134,12 @@ export default function EditorToolbar() {
         onChoose={({ fields }) => turnSelectionInto(editor, fields)}
       />
       <TableMenu {...tableMenu.props} field={field} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  actionRow: { justifyContent: 'center' },
   bar: {
     flexDirection: 'row',
     paddingVertical: SPACING.xs,

@@ -21,7 +21,7 @@ import { CommentsContext, EditorContext } from './EditorContext';
 import EditorToolbar from './EditorToolbar';
 import SaveStatus from './SaveStatus';
 
-function LoadedEditor({ pageId, cardId, shouldOpenAssistant, ...listProps }) {
+function LoadedEditor({ pageId, cardId, shouldOpenAssistant, mainAction, ...listProps }) {
   const pageStore = usePageStore();
   const [editor] = useState(() => createPageEditor(pageStore, pageId));
   useEffect(() => editor.connect(), [editor]);
@@ -80,7 +80,7 @@ function LoadedEditor({ pageId, cardId, shouldOpenAssistant, ...listProps }) {
       <CommentsContext value={comments}>
         <BlockList {...listProps} />
       </CommentsContext>
-      {canEdit ? <EditorToolbar /> : null}
+      {canEdit ? <EditorToolbar mainAction={mainAction} /> : mainAction}
       <BlockMenu {...blockMenu.props} blockId={blockMenu.value} />
       <CardSheet {...cardSheet.props} cardId={cardSheet.value} />
       <GraphSheet {...graphSheet.props} blockId={graphSheet.value} />
@@ -101,6 +101,7 @@ function LoadedEditor({ pageId, cardId, shouldOpenAssistant, ...listProps }) {
  *
  * @param {string} [props.cardId] A Kanban card to open.
  * @param {import('react').ReactNode} [props.header] Scrolls with the page, above its title.
+ * @param {import('react').ReactNode} [props.mainAction] Replaces the toolbar while no field has the cursor.
  * @param {boolean} [props.shouldOpenAssistant]
  * @param {boolean} [props.hasTitle]
  */
@@ -117,13 +118,16 @@ export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) 
     return <LoadedEditor key={pageId} pageId={pageId} hasTitle={hasTitle} {...editorProps} />;
   }
   return (
-    <ScrollContent>
-      {editorProps.header}
-      {error && !hasContent ? (
-        <ErrorState error={error} onRetry={() => refreshPage(pageId)} />
-      ) : (
-        <Skeleton cardHeights={[48, 140, 140]} rowCount={0} />
-      )}
-    </ScrollContent>
+    <>
+      <ScrollContent>
+        {editorProps.header}
+        {error && !hasContent ? (
+          <ErrorState error={error} onRetry={() => refreshPage(pageId)} />
+        ) : (
+          <Skeleton cardHeights={[48, 140, 140]} rowCount={0} />
+        )}
+      </ScrollContent>
+      {editorProps.mainAction}
+    </>
   );
 }

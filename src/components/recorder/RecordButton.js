@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, COLORS, RADII } from '../../constants/theme';
+import { applyOpacity, COLORS, RADII, SPACING } from '../../constants/theme';
 import Touchable from '../ui/Touchable';
 
 /** The round red button. Other props go to Touchable. */
-export default function RecordButton({ isRecording, ...touchableProps }) {
+export default function RecordButton({ isRecording, isCompact, ...touchableProps }) {
   return (
     <Touchable
       label={isRecording ? 'Stop recording' : 'Record a take'}
       {...touchableProps}
-      style={styles.ring}
+      style={[styles.ring, isCompact && styles.compactRing]}
     >
-      <View style={[styles.core, isRecording && styles.stopCore]} />
+      <View
+        style={[styles.core, isCompact && styles.compactCore, isRecording && styles.stopCore]}
+      />
     </Touchable>
   );
 }
@@ -28,6 +30,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.background,
     boxShadow: `0 0 36px ${applyOpacity(COLORS.recording, 0.35)}`,
   },
+  compactRing: { width: 68, height: 68, marginVertical: SPACING.md },
   core: { width: 66, height: 66, borderRadius: RADII.pill, backgroundColor: COLORS.recording },
+  compactCore: { width: 52, height: 52 },
   stopCore: { width: 32, height: 32, borderRadius: RADII.sm },
 });

@@ -1,5 +1,12 @@
 import PageEditor from '../editor/PageEditor';
 
-export default function SessionPlan({ session, header }) {
-  return <PageEditor pageId={session.planPageId} hasTitle={false} header={header} />;
+export default function SessionPlan({ session, header, mainAction }) {
+  return (
+    <PageEditor
+      pageId={session.planPageId}
+      hasTitle={false}
+      header={header}
+      mainAction={mainAction}
+    />
+  );
 }

@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSession } from '../../api/sessions';
 import MiniPlayer from '../../components/player/MiniPlayer';
 import RecordButton from '../../components/recorder/RecordButton';
@@ -33,14 +32,18 @@ const SEGMENTS = [
 export default function SessionScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const sessionQuery = useSession(sessionId);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const menu = useSheet();
   const confirmSheet = useSheet();
   const recorderSheet = useSheet();
   const segment = SEGMENTS.find(({ value }) => value === route.params.segment) ?? SEGMENTS[0];
+  const isPlan = segment.value === 'plan';
   const selectSegment = (value) => navigation.setParams({ segment: value });
 
   function renderSession(session) {
+    const recordButton =
+      session.status === 'cancelled' ? null : (
+        <RecordButton isCompact onPress={recorderSheet.open} />
+      );
     const summary = (
       <Stack>
         <RefreshFailure query={sessionQuery} />
@@ -63,14 +66,15 @@ export default function SessionScreen({ navigation, route }) {
             <IconButton icon={Ellipsis} label="Session actions" onPress={menu.open} />
           </Header>
         }
-        footer={
-          isKeyboardVisible || session.status === 'cancelled' ? null : (
-            <RecordButton onPress={recorderSheet.open} />
-          )
-        }
       >
-        {segment.value === 'plan' ? null : <SessionCaption session={session} />}
-        <segment.Content session={session} header={summary} onRefresh={sessionQuery.refetch} />
+        {isPlan ? null : <SessionCaption session={session} />}
+        <segment.Content
+          session={session}
+          header={summary}
+          mainAction={recordButton}
+          onRefresh={sessionQuery.refetch}
+        />
+        {isPlan ? null : recordButton}
         <MiniPlayer />
         <SessionMenu {...menu.props} session={session} onConfirmAction={confirmSheet.openWith} />
       </Screen>
