@@ -1,10 +1,10 @@
 import { openApp, test } from '../support/preview';
 import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
 
-captureScreenStates('account', '/account');
-captureScreenStates('account-profile', '/account/profile');
+captureScreenStates('account', '/account', { hasEmptyState: false });
+captureScreenStates('account-profile', '/account/profile', { hasEmptyState: false });
 captureScreenStates('account-passkeys', '/account/passkeys');
-captureScreenStates('account-devices', '/account/devices');
+captureScreenStates('account-devices', '/account/devices', { hasEmptyState: false });
 captureScreenStates('account-delete', '/account/delete');
 
 test('account sheets and statements', async ({ page }) => {

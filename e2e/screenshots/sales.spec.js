@@ -20,8 +20,8 @@ const findPurchasePath = (type) => createPathFinder('/library', type, (id) => `/
 captureScreenStates('get-paid', '/get-paid');
 captureScreenStates('wallet', '/wallet');
 captureScreenStates('payout', '/wallet/payout');
-captureScreenStates('packs-storage', '/packs/storage');
-captureScreenStates('new-launch', '/new-launch?type=ticket');
+captureScreenStates('packs-storage', '/packs/storage', { hasEmptyState: false });
+captureScreenStates('new-launch', '/new-launch?type=ticket', { hasEmptyState: false });
 captureScreenStates('event-manager', '/launches');
 captureScreenStates('camp-templates', '/launches?segment=templates');
 captureScreenStates('check-in-events', '/check-in');
@@ -46,7 +46,7 @@ captureView(
 captureView('library-preorder', findPurchasePath('preorder'));
 captureView('library-locked', findPurchasePath('preorder'), { handle: 'noor' });
 captureView('library-service', findPurchasePath('service'));
-captureView('product-preorder', '/studios/mira/last-tram-ep', { handle: 'lea' });
+captureView('product-preorder', '/studios/mira/last-ferry-ep', { handle: 'lea' });
 captureView('product-apply', '/studios/mira/topline-camp', {
   handle: 'lea',
   buttonNames: ['Apply'],
@@ -73,7 +73,7 @@ test('check-in result view', async ({ page }) => {
 test('web launch pages', async ({ page }) => {
   await openWebPage(page, '/@mira/release-show');
   await captureWebPage(page, 'launch');
-  await openWebPage(page, '/@mira/last-tram-ep');
+  await openWebPage(page, '/@mira/last-ferry-ep');
   await captureWebPage(page, 'launch-preorder');
   await page.goto((await createSale({ seats: 1 })).product.publicUrl);
   await captureWebPage(page, 'launch-sold-out');

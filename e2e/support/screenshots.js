@@ -60,25 +60,21 @@ export function captureWebPage(page, name) {
   });
 }
 
-const ROUTE_HANDLERS_BY_STATE = {
-  loading: () => {},
-  failed: (route) =>
-    route.fulfill({
-      status: 500,
-      json: { status: 500, code: 'internal_error' },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  offline: (route) => route.abort(),
-};
+function failRequest(route) {
+  return route.fulfill({
+    status: 500,
+    json: { status: 500, code: 'internal_error' },
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  });
+}
 
-async function captureLaunch(page, { user, path, name, state }) {
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  if (ROUTE_HANDLERS_BY_STATE[state]) {
-    await page.route(`${process.env.TEST_API_URL}/**`, ROUTE_HANDLERS_BY_STATE[state]);
-  }
-  await openApp(page, user, path);
+function interceptRequests(page, handleRoute) {
+  return page.route(`${process.env.TEST_API_URL}/**`, handleRoute);
+}
+
+async function launchScreen(page, user, path) {
+  await openApp(page, user, typeof path === 'string' ? path : await path(user));
   await page.getByRole('button').first().waitFor();
-  await captureScreen(page, state ? `${name}-${state}` : name, { isLoading: state === 'loading' });
 }
 
 /**
@@ -86,34 +82,46 @@ async function captureLaunch(page, { user, path, name, state }) {
  * a fixed path, empty.
  *
  * @param {string | ((user: object) => Promise<string>)} path The screen's deep link.
+ * @param {boolean} [options.hasEmptyState] False when a new account sees the same layout.
  */
-export function captureScreenStates(name, path, { handle = 'mira' } = {}) {
-  async function prepareLaunch() {
-    const user = await signInDemoUser(handle);
-    return { user, name, path: typeof path === 'string' ? path : await path(user) };
-  }
-
+export function captureScreenStates(
+  name,
+  path,
+  { handle = 'mira', hasEmptyState = typeof path === 'string' } = {}
+) {
   test(`${name} filled and offline`, async ({ page }) => {
-    const launch = await prepareLaunch();
-    await captureLaunch(page, launch);
-    await captureLaunch(page, { ...launch, state: 'offline' });
+    await launchScreen(page, await signInDemoUser(handle), path);
+    await captureScreen(page, name);
+
+    await interceptRequests(page, (route) => route.abort());
+    await page.reload();
+    await page.getByRole('button').first().waitFor();
+    await captureScreen(page, `${name}-offline`);
   });
-  for (const state of ['loading', 'failed']) {
-    test(`${name} ${state}`, async ({ page }) =>
-      captureLaunch(page, { ...(await prepareLaunch()), state }));
-  }
-  if (typeof path === 'string') {
-    test(`${name} empty`, async ({ page }) =>
-      captureLaunch(page, { user: await createUser(), path, name, state: 'empty' }));
+
+  test(`${name} loading and failed`, async ({ page }) => {
+    const pendingRoutes = [];
+    await interceptRequests(page, (route) => pendingRoutes.push(route));
+    await launchScreen(page, await signInDemoUser(handle), path);
+    await captureScreen(page, `${name}-loading`, { isLoading: true });
+
+    await interceptRequests(page, failRequest);
+    await Promise.all(pendingRoutes.map(failRequest));
+    await captureScreen(page, `${name}-failed`);
+  });
+
+  if (hasEmptyState) {
+    test(`${name} empty`, async ({ page }) => {
+      await launchScreen(page, await createUser(), path);
+      await captureScreen(page, `${name}-empty`);
+    });
   }
 }
 
 /** Captures what shows after pressing each of `buttonNames` in turn. */
 export function captureView(name, path, { buttonNames = [], handle = 'mira' } = {}) {
   test(`${name} view`, async ({ page }) => {
-    const user = await signInDemoUser(handle);
-    await openApp(page, user, typeof path === 'string' ? path : await path(user));
-    await page.getByRole('button').first().waitFor();
+    await launchScreen(page, await signInDemoUser(handle), path);
     for (const buttonName of buttonNames) {
       await page.getByRole('button', { name: buttonName }).last().click();
       await page.getByRole('dialog').last().waitFor();
