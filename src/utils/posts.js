@@ -13,9 +13,13 @@ export function describePostAudience({ isOpen, opensAt }) {
   return dayCount > 0 ? `Opens in ${formatCount(dayCount, 'day')}` : 'Opens today';
 }
 
+export function describeListeners(listenerCount) {
+  return listenerCount > 0 ? `Heard by ${listenerCount}` : 'Not heard yet';
+}
+
 /** Only a post's author gets its `listenerCount`. */
 export function describePostActivity({ author, listenerCount, commentCount }) {
-  const lead = listenerCount === null ? author.displayName : `Heard by ${listenerCount}`;
+  const lead = listenerCount === null ? author.displayName : describeListeners(listenerCount);
   return commentCount > 0 ? `${lead} · ${formatCount(commentCount, 'comment')}` : lead;
 }
 

@@ -26,3 +26,10 @@ export function isEmailAddress(text) {
 export function formatLengthLimit(maxLength) {
   return `Keep it to ${formatCount(maxLength, 'character')}.`;
 }
+
+const MAX_SHORT_TITLE_LENGTH = 28;
+
+/** A long title is set one type size smaller. */
+export function isLongTitle(title) {
+  return title.length > MAX_SHORT_TITLE_LENGTH;
+}

@@ -132,7 +132,7 @@ const writeReleasePlan = ({ jonas, lea, aiko }) => `
 | Song | Key | Status |
 | --- | --- | --- |
 | Last Ferry | E♭ | Mixing |
-| Kitchen Radio | G | Mastered |
+| Kitchen Radio | G | Demo |
 
 ## Budget in euros
 

@@ -37,6 +37,7 @@ export default async function seedProjects({ mira, jonas, lea }, { context }) {
     pageTitles: ['Last Ferry', 'EP titles', 'EP release plan'],
     session: 'Last Ferry vocals',
     file: 'mix.wav',
+    product: 'Last Ferry EP',
   });
 
   // With a real endpoint, these requests would delay the first start by minutes.

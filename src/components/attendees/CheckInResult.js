@@ -36,7 +36,7 @@ export default function CheckInResult({ ticket, error }) {
       tint={result.tint}
       style={[styles.card, { borderColor: result.tint }]}
     >
-      <Row {...result} titleColor={result.tint} titleLineCount={2} />
+      <Row {...result} titleColor={result.tint} />
     </Card>
   );
 }

@@ -17,7 +17,6 @@ export default function TicketRow({ ticket, ...rowProps }) {
     <PersonRow
       user={ticket.attendee}
       titleColor={ticket.isRefunded ? COLORS.textMuted : undefined}
-      titleLineCount={2}
       subtitle={describeTicket(ticket)}
       {...rowProps}
     />

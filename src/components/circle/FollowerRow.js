@@ -7,14 +7,7 @@ import InnerCircleBadge from './InnerCircleBadge';
 export default function FollowerRow({ member: { user, relationship }, onOpenMenu }) {
   const addMember = useAddInnerCircleMember();
   if (relationship.isInnerCircleMember) {
-    return (
-      <PersonRow
-        user={user}
-        titleLineCount={2}
-        trailing={<InnerCircleBadge />}
-        onPress={onOpenMenu}
-      />
-    );
+    return <PersonRow user={user} trailing={<InnerCircleBadge />} onPress={onOpenMenu} />;
   }
   return (
     <PersonRow

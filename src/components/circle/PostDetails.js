@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
 import { AREA_TINTS, COLORS } from '../../constants/theme';
 import { formatRelativeTime } from '../../utils/dates';
-import { createPostTrack, describePostAudience } from '../../utils/posts';
+import { describeListeners, createPostTrack, describePostAudience } from '../../utils/posts';
 import PersonRow from '../people/PersonRow';
 import { InlinePlayer } from '../player/AudioFilePlayer';
 import VideoPlayer from '../player/VideoPlayer';
@@ -52,7 +52,7 @@ export default function PostDetails({ post }) {
           <Row
             icon={Headphones}
             tint={COLORS.accent}
-            title={`Heard by ${listenerCount}`}
+            title={describeListeners(listenerCount)}
             hasChevron
             onPress={() => navigation.navigate('PostListeners', { postId })}
           />

@@ -21,7 +21,6 @@ export default function FileCommentRow({ comment, shownVersion, onSelectTime, on
     <Row
       leading={<CommentAvatar comment={comment} size={32} />}
       title={[comment.authorName, ...notes].filter(Boolean).join(' · ')}
-      titleLineCount={2}
       action={
         onOpenMenu ? (
           <IconButton

@@ -1,12 +1,14 @@
+import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { applyOpacity, COLORS, TINT_OPACITY } from '../../constants/theme';
 
 /** The unchanged, added and removed words of one block. It goes inside an AppText. */
 export default function ChangedText({ parts }) {
   return parts.map(({ text, status }, index) => (
-    <Text key={index} style={styles[status]}>
-      {text}
-    </Text>
+    <Fragment key={index}>
+      {status === 'added' && parts[index - 1]?.status === 'removed' ? ' ' : null}
+      <Text style={styles[status]}>{text}</Text>
+    </Fragment>
   ));
 }
 

@@ -90,7 +90,7 @@ export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...she
             onPress: () =>
               deviceFileStore.pickDocuments({ isMultiple: true }).then(importFiles, showError),
           },
-          { label: 'From the drive', icon: HardDrive, onPress: drivePicker.open },
+          { label: 'From your Drive', icon: HardDrive, onPress: drivePicker.open },
           hasPages && {
             label: 'Export all pages',
             description: 'One zip of Markdown files',

@@ -60,7 +60,7 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
           { ...ADD_TO_PROJECT_ITEM, onPress: projectSheet.open },
           hasContent && { label: 'Duplicate', icon: Copy, onPress: duplicatePage },
           {
-            label: 'Save to drive',
+            label: 'Save to Drive',
             description: 'As Markdown, under Drafts',
             icon: HardDriveUpload,
             requiresConnection: true,

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { PAGE_KINDS } from '../../constants/pageKinds';

@@ -21,7 +21,6 @@ export default function TrackRow({ track, caption, ...rowProps }) {
     <Row
       leadingAction={<PlayButton track={track} />}
       title={track.title}
-      titleLineCount={2}
       subtitle={[durationText, caption].filter(Boolean).join(' · ')}
       trailing={
         <Waveform

@@ -83,7 +83,11 @@ export default function LaunchTools({ product }) {
             <Row
               icon={LayoutTemplate}
               title="Cover and blocks"
-              subtitle={formatCount(blocks.length, 'block')}
+              subtitle={
+                blocks.length > 0
+                  ? formatCount(blocks.length, 'block')
+                  : 'Add pictures, audio and more'
+              }
               {...getLinkProps('LaunchPageEditor')}
             />
           </RowGroup>

@@ -10,7 +10,6 @@ export default function ProductRow({ product, subtitle, ...rowProps }) {
     <Row
       leading={<Artwork id={id} imagePath={coverPath} size={48} />}
       title={title}
-      titleLineCount={2}
       subtitle={subtitle ?? `${PRODUCT_TYPES[type].label} · ${formatMoney(priceMinor, currency)}`}
       {...rowProps}
     />

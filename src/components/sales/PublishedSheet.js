@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useProduct } from '../../api/products';
 import LinkActions from '../sharing/LinkActions';
@@ -9,7 +10,7 @@ import Sheet from '../ui/Sheet';
 import Skeleton from '../ui/Skeleton';
 import ProductRow from './ProductRow';
 
-function PublishedLink({ productId }) {
+function PublishedLink({ productId, onOpenLaunch }) {
   return (
     <QueryView query={useProduct(productId)} skeleton={<Skeleton rowCount={2} />} isCompact>
       {(product) => (
@@ -19,9 +20,13 @@ function PublishedLink({ productId }) {
           </RowGroup>
           <LinkActions url={product.publicUrl} title={product.title} />
           <AppText variant="caption">
-            Anyone with this link can open your page, with or without the app. Add a cover and more
-            from the event manager.
+            Anyone with this link can open your page, with or without the app.
           </AppText>
+          <Button
+            label={product.type === 'preorder' ? 'Choose what buyers get' : 'Add a cover and more'}
+            variant="secondary"
+            onPress={onOpenLaunch}
+          />
         </>
       )}
     </QueryView>
@@ -30,11 +35,18 @@ function PublishedLink({ productId }) {
 
 /** Hands over the link of a launch that has just been published. It opens once for each id. */
 export default function PublishedSheet({ productId }) {
+  const navigation = useNavigation();
   const [dismissedProductId, setDismissedProductId] = useState(undefined);
   const dismissSheet = () => setDismissedProductId(productId);
+
+  function openLaunch() {
+    dismissSheet();
+    navigation.navigate('Launch', { productId });
+  }
+
   return (
     <Sheet title="You’re live" isOpen={productId !== dismissedProductId} onClose={dismissSheet}>
-      <PublishedLink productId={productId} />
+      <PublishedLink productId={productId} onOpenLaunch={openLaunch} />
       <Button label="Done" onPress={dismissSheet} />
     </Sheet>
   );

@@ -29,7 +29,6 @@ export default function SessionRow({ session }) {
     <Row
       {...getCategoryStyle(session.template.category)}
       title={session.name}
-      titleLineCount={2}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<SessionBadge session={session} />}
       onPress={() => navigation.navigate('Session', { sessionId: session.id })}

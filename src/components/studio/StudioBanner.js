@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { STUDIO_ACCENTS } from '../../constants/studio';
 import { applyOpacity, COLORS, SPACING } from '../../constants/theme';
+import { isLongTitle } from '../../utils/text';
 import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
 import StudioTitle from './StudioTitle';
@@ -10,6 +11,7 @@ import StudioTitle from './StudioTitle';
 const SCRIM_COLORS = [0, 0.6, 0.75].map((opacity) => applyOpacity(COLORS.background, opacity));
 
 export default function StudioBanner({ studio, block }) {
+  const title = block.title || studio.owner.displayName;
   const tagline = block.text ?? studio.bio;
   return (
     <Artwork
@@ -18,8 +20,8 @@ export default function StudioBanner({ studio, block }) {
       style={styles.banner}
     >
       <LinearGradient colors={SCRIM_COLORS} style={styles.text}>
-        <StudioTitle font={studio.font} variant="title">
-          {block.title || studio.owner.displayName}
+        <StudioTitle font={studio.font} variant={isLongTitle(title) ? 'heading' : 'title'}>
+          {title}
         </StudioTitle>
         {tagline ? <AppText>{tagline}</AppText> : null}
       </LinearGradient>

@@ -21,6 +21,7 @@ export default function ChoicePills({ options, value, onChange, isScrollable }) 
           variant={option.value === value ? 'primary' : 'secondary'}
           isCompact
           onPress={() => onChange(option.value)}
+          style={!isScrollable && styles.wrappingPill}
         />
       ))}
     </Stack>
@@ -42,6 +43,7 @@ export default function ChoicePills({ options, value, onChange, isScrollable }) 
 }
 
 const styles = StyleSheet.create({
+  wrappingPill: { maxWidth: '100%' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   scrollContent: { paddingHorizontal: SPACING.gutter },
 });

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconCircle from './IconCircle';
+
+// In a shorter window, full-size rings would push the action out of view.
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 /**
  * @param {object} [props.action] The props of its one button.
@@ -16,15 +19,19 @@ export default function EmptyState({
   action,
   isCompact,
 }) {
-  const ringStyle = [styles.ring, { borderColor: applyOpacity(tint, 0.14) }];
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const ringStyle = [
+    styles.ring,
+    { padding: isTall ? SPACING.xl : SPACING.md, borderColor: applyOpacity(tint, 0.14) },
+  ];
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingVertical: isTall ? SPACING.xl : SPACING.sm }]}>
       {isCompact ? (
         <IconCircle icon={icon} tint={tint} size={56} />
       ) : (
         <View style={ringStyle}>
           <View style={ringStyle}>
-            <IconCircle icon={icon} tint={tint} size={92} />
+            <IconCircle icon={icon} tint={tint} size={isTall ? 92 : 64} />
           </View>
         </View>
       )}
@@ -52,10 +59,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.xl,
   },
-  ring: { padding: SPACING.xl, borderWidth: 1, borderRadius: RADII.pill },
+  ring: { borderWidth: 1, borderRadius: RADII.pill },
   title: { marginTop: SPACING.sm },
   message: { maxWidth: 290 },
-  action: { marginTop: SPACING.md },
+  action: { minWidth: 140, marginTop: SPACING.md },
 });

@@ -30,7 +30,7 @@ export default function Header({ title, subtitle, isArea, onBack, children }) {
           <AppText
             role="heading"
             variant={isArea ? 'title' : 'subheading'}
-            numberOfLines={1}
+            numberOfLines={isArea || subtitle ? 1 : 2}
             adjustsFontSizeToFit={isArea}
           >
             {title}

@@ -12,7 +12,7 @@ import Touchable from './Touchable';
 export default function Row({
   title,
   titleColor,
-  titleLineCount = 1,
+  titleLineCount = 2,
   subtitle,
   icon,
   tint,

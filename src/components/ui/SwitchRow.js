@@ -16,7 +16,6 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
       aria-checked={value}
       label={title}
       title={title}
-      titleLineCount={2}
       onPress={() => onChange(!value)}
       {...rowProps}
       trailing={

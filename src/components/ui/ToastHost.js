@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import AppText from './AppText';
 import Button from './Button';
+import IconButton from './IconButton';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -51,7 +53,17 @@ export default function ToastHost() {
         {toast.message}
       </AppText>
       {toast.action ? (
-        <Button variant="link" label={toast.action.label} onPress={runAction} />
+        <>
+          <Button variant="link" label={toast.action.label} onPress={runAction} />
+          <IconButton
+            icon={X}
+            label="Hide this message"
+            variant="plain"
+            size={36}
+            onPress={hideToast}
+            style={styles.hideButton}
+          />
+        </>
       ) : null}
     </View>
   );
@@ -73,6 +85,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surfaceRaised,
     boxShadow: `0 8px 24px ${COLORS.backdrop}`,
   },
+  hideButton: { marginHorizontal: -SPACING.sm },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -28,7 +28,7 @@ export default function SalesChart({ dailySales, currency }) {
       </View>
       <Stack isRow isWrapping gap="xs" style={styles.legend}>
         <AppText variant="caption" isTabular>
-          {formatMoney(totalAmount, currency)} in {dailySales.length} days
+          Last {dailySales.length} days: {formatMoney(totalAmount, currency)}
         </AppText>
         <AppText variant="caption" isTabular>
           {formatMoney(amounts.at(-1), currency)} today

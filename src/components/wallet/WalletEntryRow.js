@@ -29,7 +29,6 @@ export default function WalletEntryRow({ entry, timeText, onPress }) {
   return (
     <Row
       {...rowProps}
-      titleLineCount={2}
       subtitle={[buyer && getFirstName(buyer), timeText, note].filter(Boolean).join(' · ')}
       trailing={
         <AppText variant="bodyStrong" color={isCredit ? COLORS.success : COLORS.text} isTabular>

@@ -11,6 +11,7 @@ import { formatDuration, formatRelativeTime } from '../../utils/dates';
 import { createMixContent } from '../../utils/mixing/mixContent';
 import { convertFramesToMs } from '../../utils/mixing/units';
 import { formatCount } from '../../utils/text';
+import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
@@ -20,13 +21,12 @@ import PagedList from '../ui/PagedList';
 import PromptSheet from '../ui/PromptSheet';
 import Row from '../ui/Row';
 
-function describeMix({ trackCount, frameCount, updatedAt, sessionName }, hasSessionName) {
-  const details = [
+function describeMix({ trackCount, frameCount, updatedAt }) {
+  return [
     formatCount(trackCount, 'track'),
     formatDuration(convertFramesToMs(frameCount)),
     formatRelativeTime(updatedAt),
-  ];
-  return details.join(' · ') + (hasSessionName && sessionName ? `\n${sessionName}` : '');
+  ].join(' · ');
 }
 
 /** Every mix that the user can open, or those of one session. It fills a Screen. */
@@ -49,7 +49,7 @@ export default function MixList({ sessionId, defaultName }) {
     <Row
       leading={<Artwork id={mix.id} size={52} />}
       title={mix.name}
-      subtitle={describeMix(mix, !sessionId)}
+      subtitle={describeMix(mix)}
       onPress={() => openMix(mix.id)}
       action={
         mix.permission === 'owner' ? (
@@ -61,7 +61,13 @@ export default function MixList({ sessionId, defaultName }) {
           />
         ) : null
       }
-    />
+    >
+      {!sessionId && mix.sessionName ? (
+        <AppText variant="label" color={COLORS.blue} numberOfLines={1}>
+          {mix.sessionName}
+        </AppText>
+      ) : null}
+    </Row>
   );
 
   return (

@@ -35,7 +35,7 @@ function DeletionSummary({ preview, onDelete }) {
           icon={Trash}
           tint={COLORS.danger}
           title="Your work is erased"
-          subtitle="Pages, files, mixes, sessions, messages and your studio page"
+          subtitle="Pages, files, mixes, sessions, messages, studio page"
         />
         {refundCount > 0 ? (
           <Row

@@ -28,6 +28,7 @@ import { ITEM_TYPE_LABELS } from '../../constants/projects';
 import { AREA_TINTS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
+import { isLongTitle } from '../../utils/text';
 
 function ProjectSummary({ project }) {
   return (
@@ -36,7 +37,7 @@ function ProjectSummary({ project }) {
         <Artwork id={project.id} size={68} />
         <Stack gap="none" isFlexible>
           <AppText variant="overline">Project</AppText>
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText role="heading" variant={isLongTitle(project.name) ? 'heading' : 'title'}>
             {project.name}
           </AppText>
         </Stack>

@@ -56,7 +56,7 @@ export default function EventManagerScreen({ navigation, route }) {
     <Screen
       header={
         <Header title="Event manager" subtitle={wallet && `${wallet.liveLaunchCount} live`}>
-          <IconButton icon={Plus} label="New launch" variant="primary" onPress={startLaunch} />
+          <IconButton icon={Plus} label="New launch" onPress={startLaunch} />
         </Header>
       }
       controls={

@@ -24,6 +24,7 @@ import { SPACING } from '../../constants/theme';
 import { isAccessError } from '../../utils/errors';
 import { formatShortLaunchDay } from '../../utils/launchDates';
 import { formatMoney } from '../../utils/money';
+import { isLongTitle } from '../../utils/text';
 
 function LaunchSummary({ product }) {
   const updateProduct = useUpdateProduct(product.id);
@@ -32,7 +33,9 @@ function LaunchSummary({ product }) {
       <Stack isRow>
         <Artwork id={product.id} imagePath={product.coverPath} size={76} />
         <Stack gap="xs" isFlexible>
-          <AppText variant="heading">{product.title}</AppText>
+          <AppText variant={isLongTitle(product.title) ? 'subheading' : 'heading'}>
+            {product.title}
+          </AppText>
           <AppText variant="caption">
             {formatShortLaunchDay(product)} · {formatMoney(product.priceMinor, product.currency)}
           </AppText>
