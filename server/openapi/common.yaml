@@ -10,6 +10,12 @@ parameters:
     allowReserved: true
     allowEmptyValue: true
     schema: { type: string, maxLength: 200, default: '' }
+  TimeZone:
+    name: timeZone
+    in: query
+    description: The IANA zone in which days begin and end. UTC by default.
+    allowReserved: true
+    schema: { $ref: '#/schemas/TimeZone' }
 
 responses:
   NoContent:
@@ -31,6 +37,7 @@ schemas:
   Date:
     type: string
     format: date
+  TimeZone: { type: string, maxLength: 64, description: An IANA time zone. }
   Name: { type: string, maxLength: 200, pattern: '\S' }
   Message: { type: string, maxLength: 5000, pattern: '\S' }
   Email:

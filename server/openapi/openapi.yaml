@@ -30,6 +30,8 @@ components:
       $ref: common.yaml#/parameters/Limit
     Query:
       $ref: common.yaml#/parameters/Query
+    TimeZone:
+      $ref: common.yaml#/parameters/TimeZone
     PostId:
       $ref: modules/posts.yaml#/parameters/PostId
     StudioOwnerId:
@@ -46,6 +48,8 @@ components:
       $ref: common.yaml#/schemas/Instant
     Date:
       $ref: common.yaml#/schemas/Date
+    TimeZone:
+      $ref: common.yaml#/schemas/TimeZone
     Name:
       $ref: common.yaml#/schemas/Name
     Message:

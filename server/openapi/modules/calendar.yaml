@@ -12,11 +12,7 @@ paths:
           in: query
           required: true
           schema: { $ref: '../common.yaml#/schemas/Date' }
-        - name: timeZone
-          in: query
-          description: The IANA zone that decides the day of a timed item. UTC by default.
-          allowReserved: true
-          schema: { type: string, maxLength: 64 }
+        - { $ref: '../common.yaml#/parameters/TimeZone' }
         - { $ref: '../common.yaml#/parameters/Cursor' }
         - { $ref: '../common.yaml#/parameters/Limit' }
       responses:

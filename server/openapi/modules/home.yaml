@@ -4,12 +4,7 @@ paths:
       operationId: getHome
       summary: Get everything on the Home screen
       parameters:
-        - {
-            name: timeZone,
-            in: query,
-            allowReserved: true,
-            schema: { type: string, maxLength: 64 },
-          }
+        - { $ref: '../common.yaml#/parameters/TimeZone' }
       responses:
         '200':
           description: The summary.

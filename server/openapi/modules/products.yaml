@@ -38,7 +38,7 @@ paths:
                 title: { $ref: '../common.yaml#/schemas/Name' }
                 priceMinor: { $ref: '#/schemas/PriceMinor' }
                 date: { $ref: '../common.yaml#/schemas/Instant' }
-                timeZone: { type: string, maxLength: 64, description: An IANA time zone. }
+                timeZone: { $ref: '../common.yaml#/schemas/TimeZone' }
                 status: { $ref: '#/schemas/ProductStatus' }
                 seats: { $ref: '#/schemas/SeatLimit' }
                 venue: { type: string, maxLength: 200 }
@@ -84,7 +84,7 @@ paths:
                 title: { $ref: '../common.yaml#/schemas/Name' }
                 priceMinor: { $ref: '#/schemas/PriceMinor' }
                 date: { $ref: '../common.yaml#/schemas/Instant' }
-                timeZone: { type: string, maxLength: 64, description: An IANA time zone. }
+                timeZone: { $ref: '../common.yaml#/schemas/TimeZone' }
                 status: { $ref: '#/schemas/ProductStatus' }
                 seats: { $ref: '#/schemas/SeatLimit' }
                 venue: { type: string, maxLength: 200 }

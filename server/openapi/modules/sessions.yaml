@@ -57,7 +57,7 @@ paths:
                 room: { $ref: '#/schemas/SessionRoomName' }
                 startAt: { $ref: '#/schemas/SessionInstant' }
                 endAt: { $ref: '#/schemas/SessionInstant' }
-                timeZone: { type: string, maxLength: 64, description: An IANA time zone. }
+                timeZone: { $ref: '../common.yaml#/schemas/TimeZone' }
                 members:
                   type: array
                   maxItems: 100
@@ -104,7 +104,7 @@ paths:
                 room: { $ref: '#/schemas/SessionRoomName' }
                 startAt: { $ref: '#/schemas/SessionInstant' }
                 endAt: { $ref: '#/schemas/SessionInstant' }
-                timeZone: { type: string, maxLength: 64, description: An IANA time zone. }
+                timeZone: { $ref: '../common.yaml#/schemas/TimeZone' }
       responses:
         '200':
           description: The session.

@@ -4,12 +4,7 @@ paths:
       operationId: getWallet
       summary: Get the balance and the sales of the last 14 days
       parameters:
-        - {
-            name: timeZone,
-            in: query,
-            allowReserved: true,
-            schema: { type: string, maxLength: 64 },
-          }
+        - { $ref: '../common.yaml#/parameters/TimeZone' }
       responses:
         '200':
           description: The wallet.

@@ -1,6 +1,5 @@
+import { UUID_PATTERN } from '../../formats/uuids.js';
 import { BadRequestError } from '../../http/errors.js';
-
-const ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 // The OpenAPI validator would buffer the file, so these rules stand in for its FileUpload schema.
 const FIELD_RULES = {
@@ -8,10 +7,10 @@ const FIELD_RULES = {
   name: { pattern: /^.{1,200}$/su, isRequired: true },
   kind: { pattern: /^(take|stem|roll|draft|other)$/, isRequired: true },
   sizeBytes: { pattern: /^\d{1,15}$/, isRequired: true, parseText: Number },
-  newFileId: { pattern: ID_PATTERN },
-  fileId: { pattern: ID_PATTERN },
-  folderId: { pattern: ID_PATTERN },
-  sessionId: { pattern: ID_PATTERN },
+  newFileId: { pattern: UUID_PATTERN },
+  fileId: { pattern: UUID_PATTERN },
+  folderId: { pattern: UUID_PATTERN },
+  sessionId: { pattern: UUID_PATTERN },
   durationMs: { pattern: /^\d{1,9}$/, parseText: Number },
   markersMs: {
     pattern: /^\d{1,9}(,\d{1,9}){0,199}$/,

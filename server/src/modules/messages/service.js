@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isPairBlocked, lockUnblockedPair } from '../../access/users.js';
 import { lockUserPair } from '../../database/locks.js';
-import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
 import { buildAppLink, queueMail } from '../mail/service.js';
 import { getAccount, getUserSummary, resolveInvitee } from '../users/service.js';
@@ -39,7 +39,10 @@ export async function getConversation({ database }, pair) {
 async function getReplayedMessage(executor, fields) {
   const message = await queries.selectSentMessage(executor, fields);
   if (!message) {
-    throw new ForbiddenError(`id=${fields.id} belongs to a message of another conversation`);
+    throw new ConflictError(
+      'id_taken',
+      `id=${fields.id} belongs to a message of another conversation`
+    );
   }
   return message;
 }

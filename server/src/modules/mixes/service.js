@@ -4,6 +4,7 @@ import {
   assertMixPermission,
   listMixReaderIds,
 } from '../../access/mixes.js';
+import { MAX_NAME_LENGTH } from '../../formats/limits.js';
 import { mergeMix } from '../../formats/merge/mergeMix.js';
 import { UnprocessableError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
@@ -11,7 +12,6 @@ import * as queries from './queries.js';
 
 // Ten minutes at 48 kHz.
 const MAX_FRAME_COUNT = 28_800_000;
-const MAX_NAME_LENGTH = 200;
 const CONFLICT_COPY_SUFFIX = ' (other edit)';
 
 function assertValidContent({ tracks }) {

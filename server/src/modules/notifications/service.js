@@ -1,4 +1,5 @@
 import { publishChange } from '../events/service.js';
+import { buildAppLink, queueMail } from '../mail/service.js';
 import * as queries from './queries.js';
 
 export { countUnreadNotifications } from './queries.js';
@@ -14,6 +15,16 @@ export async function notifyUsers(executor, { userIds, actorId = null, text, lin
   const recipientIds = [...new Set(userIds)].filter((userId) => userId !== actorId);
   await queries.insertNotifications(executor, { userIds: recipientIds, actorId, text, linkPath });
   publishChange(executor, { userIds: recipientIds, resource: 'notifications' });
+}
+
+/** Notifies one user, and mails them too, because an invitee may never have signed in. */
+export async function notifyInvitee(executor, settings, { userId, actorId, text, linkPath }) {
+  await notifyUsers(executor, { userIds: [userId], actorId, text, linkPath });
+  await queueMail(executor, {
+    userId,
+    subject: text,
+    text: `${text}.\n\nSign in to Roomtone with this address to open it:\n${buildAppLink(settings, linkPath)}`,
+  });
 }
 
 export function listNotifications({ database }, options) {

@@ -36,12 +36,16 @@ export async function listPageReaders({ database }, { userId, pageId, cursor, li
   return queries.selectReaders(database, { readerIds: page.readerIds, cursor, limit });
 }
 
-/** A plan is hidden or deleted only together with its session. */
+/** A plan is not attached, hidden or deleted apart from its session. */
+export function assertNotSessionPlan({ id, isSessionPlan }) {
+  if (isSessionPlan) {
+    throw new ConflictError('page_is_session_plan', `pageId=${id} is a session's plan`);
+  }
+}
+
 async function assertOwnsStandalonePage(executor, { userId, pageId }) {
   const page = await assertPagePermission(executor, { userId, pageId, permission: 'owner' });
-  if (page.isSessionPlan) {
-    throw new ConflictError('page_is_session_plan', `pageId=${pageId} is a session's plan`);
-  }
+  assertNotSessionPlan(page);
   return page;
 }
 

@@ -4,7 +4,7 @@ import {
   assertSessionPermission,
   listParticipantIds,
 } from '../../access/sessions.js';
-import { ConflictError } from '../../http/errors.js';
+import { assertNotSessionPlan } from '../pages/service.js';
 import { publishAccessChange, runSessionChange } from './changes.js';
 import * as queries from './pageQueries.js';
 
@@ -24,10 +24,7 @@ export async function listAttachedPages({ database }, options) {
 
 export function attachPage({ database }, attachment) {
   return runAttachmentChange(database, attachment, async (transaction) => {
-    const page = await assertCanAttachPage(transaction, attachment);
-    if (page.isSessionPlan) {
-      throw new ConflictError('page_is_session_plan', `pageId=${page.id} is a session's plan`);
-    }
+    assertNotSessionPlan(await assertCanAttachPage(transaction, attachment));
     await queries.insertAttachment(transaction, attachment);
   });
 }

@@ -1,8 +1,7 @@
 import { assertCanManageShares } from '../../access/shares.js';
 import { NotFoundError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
-import { buildAppLink, queueMail } from '../mail/service.js';
-import { notifyUsers } from '../notifications/service.js';
+import { notifyInvitee } from '../notifications/service.js';
 import { getUserSummary, resolveInvitee } from '../users/service.js';
 import * as queries from './queries.js';
 
@@ -20,11 +19,11 @@ async function announceShare(transaction, settings, { ownerId, share, resourceNa
   const owner = await getUserSummary(transaction, ownerId);
   const text = `${owner.displayName} shared “${resourceName || 'Untitled'}” with you`;
   const linkPath = `/${share.resourceType}s/${share.resourceId}`;
-  await notifyUsers(transaction, { userIds: [share.userId], actorId: ownerId, text, linkPath });
-  await queueMail(transaction, {
+  await notifyInvitee(transaction, settings, {
     userId: share.userId,
-    subject: text,
-    text: `${text}.\n\nSign in to Roomtone with this address to open it:\n${buildAppLink(settings, linkPath)}`,
+    actorId: ownerId,
+    text,
+    linkPath,
   });
 }
 

@@ -1,8 +1,7 @@
 import { assertCanRemoveDesigner, assertStudioPermission } from '../../access/studios.js';
 import { lockUnblockedPair } from '../../access/users.js';
 import { publishChange } from '../events/service.js';
-import { buildAppLink, queueMail } from '../mail/service.js';
-import { notifyUsers } from '../notifications/service.js';
+import { notifyInvitee } from '../notifications/service.js';
 import { getUserSummary, resolveInvitee } from '../users/service.js';
 import * as queries from './queries.js';
 
@@ -25,11 +24,11 @@ async function announceInvitation(transaction, settings, { ownerId, designerId }
   const owner = await getUserSummary(transaction, ownerId);
   const text = `${owner.displayName} invited you to design their studio page`;
   const linkPath = `/studio-drafts/${ownerId}`;
-  await notifyUsers(transaction, { userIds: [designerId], actorId: ownerId, text, linkPath });
-  await queueMail(transaction, {
+  await notifyInvitee(transaction, settings, {
     userId: designerId,
-    subject: text,
-    text: `${text}.\n\nSign in to Roomtone with this address to start:\n${buildAppLink(settings, linkPath)}`,
+    actorId: ownerId,
+    text,
+    linkPath,
   });
 }
 

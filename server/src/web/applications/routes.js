@@ -1,3 +1,4 @@
+import { MAX_MESSAGE_LENGTH } from '../../formats/limits.js';
 import { setApplicationStatus, submitApplication } from '../../modules/applications/service.js';
 import { getLaunchPage } from '../../modules/launchPages/service.js';
 import { buildLaunchPath } from '../../modules/products/links.js';

@@ -1,7 +1,6 @@
+import { MAX_MESSAGE_LENGTH, MAX_NAME_LENGTH } from '../../formats/limits.js';
 import { UnprocessableError } from '../../http/errors.js';
 
-const MAX_NAME_LENGTH = 200;
-const MAX_COMMENT_LENGTH = 5000;
 const TIME_PATTERN = /^\d{1,3}([:.,][0-5]\d){0,2}$/;
 const MAX_TIME_SECONDS = 100 * 3600;
 
@@ -42,6 +41,6 @@ export function parseApproval({ name }) {
 }
 
 export function parseComment({ name, text, time }, { durationMs }) {
-  assertLength(text, { code: 'invalid_comment', maxLength: MAX_COMMENT_LENGTH });
+  assertLength(text, { code: 'invalid_comment', maxLength: MAX_MESSAGE_LENGTH });
   return { ...parseApproval({ name }), text, timeMs: parseTimeMs(time, durationMs) };
 }

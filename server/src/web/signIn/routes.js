@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../../formats/limits.js';
 import { revokeAuthToken, signInWithCode } from '../../modules/auth/authTokens.js';
 import { sendEmailCode } from '../../modules/auth/emailCodes.js';
 import { hasDefaultDisplayName, updateProfile } from '../../modules/users/service.js';
@@ -5,7 +6,6 @@ import { clearAuthCookie, requireSignIn, setAuthCookie } from '../authCookie.js'
 import { getFormError, readField } from '../forms.js';
 import { sendPage } from '../rendering.js';
 
-const MAX_NAME_LENGTH = 200;
 const ERROR_MESSAGES = {
   invalid_email: 'That doesn’t look like an email address.',
   rate_limited: 'Too many codes were requested. Try again in a few minutes.',
