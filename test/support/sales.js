@@ -19,7 +19,7 @@ export async function createLaunch(overrides) {
   return { seller, buyer, product, pagePath: `/studios/${seller.handle}/${product.slug}` };
 }
 
-export async function buyProduct(buyer, product) {
+async function buyProduct(buyer, product) {
   const order = await buyer.post('/orders', { productId: product.id });
   const { paymentRef } = await anonymous.post('/dev/payments', { orderId: order.id });
   return buyer.post(`/orders/${order.id}/confirm`, { paymentRef });

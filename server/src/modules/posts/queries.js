@@ -39,14 +39,6 @@ export function selectPostFile(executor, postId) {
   `);
 }
 
-/** Returns those of `fileIds` that have an early access post. */
-export async function selectPostedFileIds(executor, fileIds) {
-  const rows = await executor.queryRows(sql`
-    SELECT DISTINCT file_id FROM posts WHERE file_id = ANY(${fileIds})
-  `);
-  return rows.map((row) => row.fileId);
-}
-
 export function insertPost(executor, { authorId, fileId, title, note, opensAt }) {
   return executor.queryRow(sql`
     INSERT INTO posts (author_id, file_id, title, note, opens_at)

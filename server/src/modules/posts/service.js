@@ -9,10 +9,7 @@ import { canSendVariant } from '../storedObjects/service.js';
 import { getUserSummary } from '../users/service.js';
 import * as queries from './queries.js';
 
-export {
-  deleteUserPosts as erasePosts,
-  selectPostedFileIds as listPostedFileIds,
-} from './queries.js';
+export { deleteUserPosts as erasePosts } from './queries.js';
 
 async function addPostPaths(context, userId, { variants, ...post }) {
   const signPath = async (variant) =>
