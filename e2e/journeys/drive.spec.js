@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 import { createUser } from '../../test/support/serverApi';
-import { openApp, openWebPage, test } from '../support/preview';
+import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import { findAccessibilityViolations, waitForStreamingCopy } from '../support/publicPages';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('a recorded take is played, sent for review and approved by a guest', async ({
   page,

@@ -1,16 +1,12 @@
 import { expect } from '@playwright/test';
 import { createLaunch } from '../../test/support/sales';
-import { openApp, test } from '../support/preview';
+import { clickButton, openApp, test } from '../support/preview';
 import { findAccessibilityViolations } from '../support/publicPages';
 import { signUpOnWeb } from '../support/webSignIn';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function payOnWeb(page) {
-  await pressButton(page, 'Pay €10.00');
-  await pressButton(page, 'Pay');
+  await clickButton(page, 'Pay €10.00');
+  await clickButton(page, 'Pay');
   await page.getByText('Thank you. It’s yours.').waitFor();
 }
 
@@ -20,7 +16,7 @@ test('a ticket bought through the web checkout is in the library and the wallet'
   const { seller, product } = await createLaunch();
   await page.goto(product.publicUrl);
 
-  await pressButton(page, 'Get ticket');
+  await clickButton(page, 'Get ticket');
   await signUpOnWeb(page, 'Rui Costa');
   await payOnWeb(page);
 
@@ -39,22 +35,22 @@ test('a Camp goes from a template through a web application and payment to check
   const camp = await seller.post('/products', { ...fields, templateId: template.id });
 
   await page.goto(camp.publicUrl);
-  await pressButton(page, 'Apply');
+  await clickButton(page, 'Apply');
   await signUpOnWeb(page, 'Rui Costa');
   await page.getByLabel('About you and your work').fill('I write toplines.');
-  await pressButton(page, 'Send application');
+  await clickButton(page, 'Send application');
   await page.getByText('Application sent').waitFor();
 
   await openApp(page, seller, `/launches/${camp.id}/applications`);
-  await pressButton(page, 'Accept Rui Costa');
+  await clickButton(page, 'Accept Rui Costa');
   await page.getByText('2 seats left').waitFor();
 
   await page.goto(camp.publicUrl);
-  await pressButton(page, 'Pay for my seat');
+  await clickButton(page, 'Pay for my seat');
   await payOnWeb(page);
 
   await openApp(page, seller, `/launches/${camp.id}/check-in`);
-  await pressButton(page, 'Check in: Rui Costa');
+  await clickButton(page, 'Check in: Rui Costa');
   await expect(page.getByText('1 of 1 in')).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { createUser } from '../../test/support/serverApi';
-import { openApp, openWebPage, test } from '../support/preview';
+import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
   captureScreenStates,
@@ -13,7 +13,6 @@ async function findPath(user, resource, name) {
 }
 
 const findMixPath = (user) => findPath(user, 'files', 'Last Ferry mix.wav');
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 captureScreenStates('record', '/make');
 captureScreenStates('drive', '/make?segment=drive');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createMix } from '../../test/support/mixes';
 import { createUser } from '../../test/support/serverApi';
-import { openApp, test } from '../support/preview';
+import { clickControl, openApp, test } from '../support/preview';
 import {
   captureLandscape,
   captureScreen,
@@ -11,8 +11,6 @@ import {
 
 const findMix = async (user) => (await user.get('/mixes')).items[0];
 const findMixPath = async (user) => `/mixes/${(await findMix(user)).id}`;
-const clickControl = (page, role, name) =>
-  page.getByRole(role, { name, exact: true }).last().click();
 
 async function openWorkstation(page, user, path) {
   await openApp(page, user, path);

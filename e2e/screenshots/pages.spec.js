@@ -1,6 +1,6 @@
 import { createPage, savePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
-import { openApp, test } from '../support/preview';
+import { clickButton, openApp, test } from '../support/preview';
 import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
 
 async function findPagePath(user, title) {
@@ -12,8 +12,6 @@ async function openDemoPage(page, title) {
   const user = await signInDemoUser('mira');
   await openApp(page, user, await findPagePath(user, title));
 }
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function captureSheet(page, buttonName, screenshotName) {
   await clickButton(page, buttonName);

@@ -34,9 +34,17 @@ export function openWebPage(page, path) {
   return page.goto(process.env.TEST_API_URL + path);
 }
 
-/** Clicks the buttons with these names in turn. Of several, the last is the one in the top sheet. */
+/** Of several controls with this name, the last is the one in the top sheet. */
+export function clickControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+export function clickButton(page, name) {
+  return clickControl(page, 'button', name);
+}
+
 export async function clickButtons(page, names) {
   for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).last().click();
+    await clickButton(page, name);
   }
 }

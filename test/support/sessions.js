@@ -1,4 +1,5 @@
 // Arranges sessions and due cards for the users of serverApi.js.
+import { createPage } from './pages';
 
 export async function findTemplateId(user) {
   const { items } = await user.get('/session-templates');
@@ -14,13 +15,10 @@ export async function createSession(owner, fields) {
 
 /** Creates a page with one Kanban card, "Send stems", and returns the card's deep link. */
 export async function createKanbanCard(owner, fields) {
-  const pageId = crypto.randomUUID();
   const cards = [{ id: 'k1', column: 'c1', title: 'Send stems', ...fields }];
-  await owner.put(`/pages/${pageId}`, {
+  const pageId = await createPage(owner, {
     title: 'Release plan',
     blocks: [{ id: 'b1', type: 'kanban', columns: [{ id: 'c1', title: 'Doing' }], cards }],
-    baseVersion: 0,
-    mutationId: pageId,
   });
   return `/pages/${pageId}?cardId=k1`;
 }

@@ -2,11 +2,6 @@ import sql from 'sql-template-tag';
 import { assertPagePermission } from './pages.js';
 import { assertPermission, buildReadableRows } from './permissions.js';
 
-/** Builds a parenthesized SELECT of the ids of every session that the user can read. */
-export function buildReadableSessionIds(userId) {
-  return sql`(SELECT session_id AS id FROM session_participants WHERE user_id = ${userId})`;
-}
-
 /** Builds a FROM item named `sessions` with the rows that the user can read. */
 export function buildReadableSessions(userId) {
   const sharedIds = sql`

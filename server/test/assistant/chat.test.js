@@ -13,6 +13,7 @@ import {
 } from '../support/assistant.js';
 import { finishReply, startModelEndpoint, writeText } from '../support/modelEndpoint.js';
 import { createCollaborator, createPage, createTextBlocks } from '../support/pages.js';
+import { listItems, runInParallel } from '../support/requests.js';
 import { createSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -209,7 +210,7 @@ describe('privacy', () => {
     await eraseProjectsAndThreads(server.context.database, reader.id);
 
     expect(await countStoredMessages(reader)).toBe(0);
-    expect((await reader.get('/projects')).body.items).toEqual([]);
+    expect(await listItems(reader, '/projects')).toEqual([]);
   });
 });
 
@@ -239,8 +240,8 @@ describe('credits', () => {
   test('accepts only as many parallel requests as there are credits', async () => {
     const user = await server.createUser();
 
-    const responses = await Promise.all(
-      Array.from({ length: 25 }, () => user.post('/assistant/messages', { text: 'Hi' }).buffer())
+    const responses = await runInParallel(25, () =>
+      user.post('/assistant/messages', { text: 'Hi' }).buffer()
     );
 
     const refusals = responses.filter(({ status }) => status === 402);

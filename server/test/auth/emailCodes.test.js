@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createEmailAddress, readLatestCode, requestEmailCode } from '../support/emailCodes.js';
+import { runInParallel } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -56,16 +57,14 @@ test('accepts a code once, even when it is sent in parallel', async () => {
 test('compares only five of twenty parallel attempts', async () => {
   const { email, wrongCode } = await createPendingSignIn();
 
-  const responses = await Promise.all(
-    Array.from({ length: 20 }, () => verifyCode(email, wrongCode))
-  );
+  const responses = await runInParallel(20, () => verifyCode(email, wrongCode));
 
   expect(responses.filter(({ body }) => body.code === 'invalid_code')).toHaveLength(5);
 });
 
 test('rejects the right code after five wrong attempts', async () => {
   const { email, code, wrongCode } = await createPendingSignIn();
-  await Promise.all(Array.from({ length: 5 }, () => verifyCode(email, wrongCode)));
+  await runInParallel(5, () => verifyCode(email, wrongCode));
 
   const response = await verifyCode(email, code);
 
@@ -93,7 +92,7 @@ test('stores only a hash of the code', async () => {
 
 test('refuses a sixth code for one address within 15 minutes', async () => {
   const email = createEmailAddress();
-  await Promise.all(Array.from({ length: 5 }, () => requestEmailCode(server, email)));
+  await runInParallel(5, () => requestEmailCode(server, email));
 
   const response = await server.anonymous.post('/auth/code', { email });
 

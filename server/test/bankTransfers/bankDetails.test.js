@@ -13,6 +13,7 @@ import {
   requestPayout,
 } from '../support/bankTransfers.js';
 import { requestEmailCode } from '../support/emailCodes.js';
+import { listItems } from '../support/requests.js';
 import { addPayoutAccount } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -78,7 +79,7 @@ describe('payout accounts', () => {
 
     await importEntries((await exportTransfers()).map(buildReturn));
 
-    expect((await user.get('/notifications')).body.items[0].linkPath).toBe('/wallet/payout');
+    expect((await listItems(user, '/notifications'))[0].linkPath).toBe('/wallet/payout');
   });
 });
 

@@ -7,6 +7,7 @@ import {
 import { formatIdentifier } from '../../src/formats/sepa/identifiers.js';
 import { importStatement } from '../../src/modules/bankTransfers/statements.js';
 import { createOperator, createTransferOrder } from '../support/bankTransfers.js';
+import { listItems } from '../support/requests.js';
 import { createOrder, getBalanceMinor, getFutureDate, TEST_IBAN } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createWebVisitor } from '../support/webVisitors.js';
@@ -91,7 +92,7 @@ describe('importing a statement', () => {
 
     await importEntries([credit]);
 
-    expect((await buyer.get('/notifications')).body.items[0].text).toMatch('Your payment arrived');
+    expect((await listItems(buyer, '/notifications'))[0].text).toMatch('Your payment arrived');
   });
 
   test('grants a pack', async () => {

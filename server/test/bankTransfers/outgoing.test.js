@@ -13,6 +13,7 @@ import {
   OTHER_ACCOUNT,
   requestPayout,
 } from '../support/bankTransfers.js';
+import { listItems } from '../support/requests.js';
 import { getBalanceMinor } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -32,7 +33,7 @@ async function refundSale(creditOverrides) {
 }
 
 async function getPayoutStatus(seller) {
-  return (await seller.get('/wallet/entries?type=payout')).body.items[0].transferStatus;
+  return (await listItems(seller, '/wallet/entries?type=payout'))[0].transferStatus;
 }
 
 function createOutputPath() {

@@ -14,6 +14,7 @@ import { startProductionProcess } from '../../dev/serverProcess.js';
 import { createTemporaryEnvironment } from '../../dev/temporaryEnvironment.js';
 import { buildDebit, readTransfers } from '../support/bankTransfers.js';
 import { createEmailAddress } from '../support/emailCodes.js';
+import { listItems } from '../support/requests.js';
 import { createOrder, getBalanceMinor, launchProduct, TEST_IBAN } from '../support/sales.js';
 
 const OPERATOR_ENTRY_PATH = path.join(import.meta.dirname, '../../src/operator.js');
@@ -91,6 +92,6 @@ test('takes a sale from launch to a settled payout on the production entry', asy
   expect(payouts).toMatchObject([{ amountMinor: 1000, iban: 'DE89370400440532013000' }]);
 
   await importEntries([verification, ...payouts].map(buildDebit));
-  expect((await seller.get('/wallet/entries')).body.items[0].transferStatus).toBe('settled');
+  expect((await listItems(seller, '/wallet/entries'))[0].transferStatus).toBe('settled');
   expect(await runOperator('reconcile')).toContain('agree');
 });

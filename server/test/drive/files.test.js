@@ -8,11 +8,11 @@ import { deleteDrive } from '../../src/modules/folders/service.js';
 import {
   createFolder,
   getUsedBytes,
-  listItems,
   listNames,
   MEGABYTE,
   setStorageQuota,
 } from '../support/files.js';
+import { listItems } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

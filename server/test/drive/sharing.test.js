@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendUpload, uploadFile } from '../../dev/uploads.js';
-import { createFolder, getUsedBytes, listItems, listNames } from '../support/files.js';
+import { createFolder, getUsedBytes, listNames } from '../support/files.js';
 import { createCollaborator, createPage } from '../support/pages.js';
+import { listItems } from '../support/requests.js';
 import { createSession } from '../support/sessions.js';
 import { createRecipient } from '../support/shares.js';
 import { setUpTestServer } from '../support/testServer.js';

@@ -4,9 +4,9 @@ import { findFreePort } from '../../dev/temporaryEnvironment.js';
 import { sendUpload } from '../../dev/uploads.js';
 import { createEmailAddress } from '../support/emailCodes.js';
 import { openChangeStream } from '../support/eventStreams.js';
-import { listItems } from '../support/files.js';
 import { buildSaveBody, createPage, readPage } from '../support/pages.js';
-import { applyToCamp, countStatuses, launchProduct } from '../support/sales.js';
+import { countStatuses, listItems, runInParallel } from '../support/requests.js';
+import { applyToCamp, launchProduct } from '../support/sales.js';
 import { buildSlot, postSession } from '../support/sessions.js';
 import { createDeployment } from './deployment.js';
 
@@ -24,8 +24,6 @@ beforeAll(async () => {
 afterAll(() => deployment.remove());
 
 const signUp = () => deployment.signUp(servers[0].url);
-const runInParallel = (count, callback) =>
-  Promise.all(Array.from({ length: count }, (_, index) => callback(index)));
 
 /** Sends `count` requests at once, alternating between the two processes. */
 function sendToBoth({ token }, count, sendRequest) {

@@ -3,6 +3,7 @@ import { buildClip, buildMixCreation, buildTrack } from '../../dev/mixes.js';
 import { uploadFile } from '../../dev/uploads.js';
 import { eraseUserMixes } from '../../src/modules/mixes/service.js';
 import { buildMixEdit, createMix, createSessionMix } from '../support/mixes.js';
+import { listItems } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -19,7 +20,7 @@ async function saveEdit(user, mix, changeContent) {
 const changeTrack = (changes) => (content) => Object.assign(content.tracks[0], changes);
 const changeClip = (changes) => (content) => Object.assign(content.tracks[0].clips[0], changes);
 const addTrack = (name) => (content) => content.tracks.push(buildTrack({ name }));
-const listMixes = async (user) => (await user.get('/mixes')).body.items;
+const listMixes = (user) => listItems(user, '/mixes');
 
 async function fetchConflictCopy(user) {
   const { id } = (await listMixes(user)).find(({ name }) => name === 'Demo (other edit)');

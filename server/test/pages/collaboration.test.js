@@ -9,6 +9,7 @@ import {
   savePage,
   storeTextFile,
 } from '../support/pages.js';
+import { listItems } from '../support/requests.js';
 import { createMember, createSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -21,7 +22,7 @@ async function createSharedPage(permission = 'edit') {
   return { owner, pageId, collaborator };
 }
 
-const listPages = async (user, query) => (await user.get('/pages').query(query)).body.items;
+const listPages = (user, query) => listItems(user, '/pages', query);
 
 describe('the updated mark', () => {
   test('shows after someone else edits', async () => {
@@ -168,8 +169,8 @@ describe('comments', () => {
     await collaborator.post(`/pages/${pageId}/comments`, comment).expect(201);
     await collaborator.post(`/pages/${pageId}/comments`, comment).expect(201);
 
-    expect((await owner.get(`/pages/${pageId}/comments`)).body.items).toHaveLength(1);
-    expect((await owner.get('/notifications')).body.items).toHaveLength(1);
+    expect(await listItems(owner, `/pages/${pageId}/comments`)).toHaveLength(1);
+    expect(await listItems(owner, '/notifications')).toHaveLength(1);
   });
 
   test('does not return another page’s comment for a reused id', async () => {
@@ -188,5 +189,5 @@ test('replaces a font look that is saved under the same name', async () => {
 
   await user.post('/font-looks', { name: 'Stage ', fontLook: { size: 28 } });
 
-  expect((await user.get('/font-looks')).body.items).toMatchObject([{ fontLook: { size: 28 } }]);
+  expect(await listItems(user, '/font-looks')).toMatchObject([{ fontLook: { size: 28 } }]);
 });

@@ -6,6 +6,7 @@ import {
   importFile,
   storeTextFile,
 } from '../support/pages.js';
+import { listItems } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -61,7 +62,7 @@ test('creates one page when a file is imported twice at once', async () => {
 
   await Promise.all([1, 2].map(() => importFile(owner, '# Ferry').expect(200)));
 
-  expect((await owner.get('/pages')).body.items).toHaveLength(1);
+  expect(await listItems(owner, '/pages')).toHaveLength(1);
 });
 
 test.each([

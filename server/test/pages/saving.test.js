@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { createPage, createTextBlocks, readPage, savePage } from '../support/pages.js';
+import { listItems } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -117,7 +118,7 @@ describe('saving', () => {
     const { body } = await savePage(owner, randomUUID(), { blocks });
 
     expect(body.code).toBe(code);
-    expect((await owner.get('/pages')).body.items).toEqual([]);
+    expect(await listItems(owner, '/pages')).toEqual([]);
   });
 
   test('keeps the due cards current', async () => {

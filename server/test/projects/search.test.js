@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { uploadFile } from '../../dev/uploads.js';
 import { createProject } from '../support/assistant.js';
 import { createCollaborator, createPage, createTextBlocks, savePage } from '../support/pages.js';
+import { runInParallel } from '../support/requests.js';
 import { launchProduct } from '../support/sales.js';
 import { createMember, createSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -133,9 +134,7 @@ test('puts a title match before a newer text match', async () => {
 
 test('pages through a type that the overview truncates', async () => {
   const user = await server.createUser();
-  const pageIds = await Promise.all(
-    Array.from({ length: 6 }, () => createPage(user, { title: 'Oboe' }))
-  );
+  const pageIds = await runInParallel(6, () => createPage(user, { title: 'Oboe' }));
   const parameters = { query: 'oboe', type: 'page', limit: 4 };
 
   const overview = await searchList(user, { query: 'oboe' });

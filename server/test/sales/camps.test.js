@@ -1,16 +1,16 @@
 import { describe, expect, test } from 'vitest';
+import { countStatuses, listItems } from '../support/requests.js';
 import {
   applyToCamp,
   buyProduct,
-  countStatuses,
   createLaunch,
   createOrder,
-  createUsers,
   launchProduct,
   listLibraryItems,
   payOrder,
 } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createUsers } from '../support/users.js';
 
 const server = setUpTestServer();
 
@@ -103,7 +103,7 @@ describe('applications', () => {
 
     await server.runScheduledJob('expireOverdueApplications');
 
-    expect((await buyer.get('/applications')).body.items).toMatchObject([{ status: 'expired' }]);
+    expect(await listItems(buyer, '/applications')).toMatchObject([{ status: 'expired' }]);
   });
 
   test('tells a waiting applicant that the Camp is cancelled', async () => {
@@ -201,7 +201,7 @@ describe('templates', () => {
 
     await seller.patch(`/camp-templates/${template.id}`, { name: 'Autumn' });
 
-    expect((await seller.get('/camp-templates')).body.items).toMatchObject([{ name: 'Autumn' }]);
+    expect(await listItems(seller, '/camp-templates')).toMatchObject([{ name: 'Autumn' }]);
   });
 
   test('deletes a template', async () => {
@@ -209,6 +209,6 @@ describe('templates', () => {
 
     await seller.delete(`/camp-templates/${template.id}`);
 
-    expect((await seller.get('/camp-templates')).body.items).toEqual([]);
+    expect(await listItems(seller, '/camp-templates')).toEqual([]);
   });
 });

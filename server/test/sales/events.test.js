@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createEmailAddress } from '../support/emailCodes.js';
+import { countStatuses } from '../support/requests.js';
 import {
   buyProduct,
-  countStatuses,
   createLaunch,
   createSale,
   getBalanceMinor,

@@ -1,17 +1,17 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { countStatuses, listItems, runInParallel } from '../support/requests.js';
 import {
   buyProduct,
-  countStatuses,
   createLaunch,
   createOrder,
   createSale,
-  createUsers,
   getBalanceMinor,
   launchProduct,
   listLibraryItems,
   payOrder,
 } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createUsers } from '../support/users.js';
 
 const server = setUpTestServer();
 
@@ -49,7 +49,7 @@ describe('ordering', () => {
 
     await createOrder(buyer, product, { quantity: 2 });
 
-    expect((await buyer.get('/orders')).body.items).toMatchObject([{ quantity: 2 }]);
+    expect(await listItems(buyer, '/orders')).toMatchObject([{ quantity: 2 }]);
   });
 
   test('refuses an order at a price that the buyer has not seen', async () => {
@@ -157,10 +157,10 @@ describe('confirming', () => {
     const { seller, order, confirmOrder } = await createPendingOrder();
     const payment = payOrder(server, order);
 
-    const responses = await Promise.all(Array.from({ length: 20 }, () => confirmOrder(payment)));
+    const responses = await runInParallel(20, () => confirmOrder(payment));
 
     expect(countStatuses(responses, 200)).toBe(20);
-    expect((await seller.get('/wallet/entries')).body.items).toHaveLength(1);
+    expect(await listItems(seller, '/wallet/entries')).toHaveLength(1);
   });
 
   test('credits nothing for an invented payment reference', async () => {
@@ -240,7 +240,7 @@ describe('packs', () => {
     const buyer = await server.createUser();
     const payment = payOrder(server, await createOrder(buyer, { id: 'credits-100' }));
 
-    await Promise.all(Array.from({ length: 5 }, () => buyer.post('/orders/restore', payment)));
+    await runInParallel(5, () => buyer.post('/orders/restore', payment));
 
     expect((await buyer.get('/me')).body.aiCredits).toBe(120);
   });

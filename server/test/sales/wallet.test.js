@@ -4,11 +4,11 @@ import sql from 'sql-template-tag';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import commands from '../../src/modules/wallet/commands.js';
 import { requestEmailCode } from '../support/emailCodes.js';
+import { countStatuses } from '../support/requests.js';
 import {
   addPayoutAccount,
   addVerifiedPayoutAccount,
   buyProduct,
-  countStatuses,
   createLaunch,
   createOrder,
   createSale,

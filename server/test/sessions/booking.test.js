@@ -4,8 +4,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countScheduledSessions, findNextSession } from '../../src/modules/sessions/service.js';
-import { listItems, listNames } from '../support/files.js';
+import { listNames } from '../support/files.js';
 import { readPage, savePage } from '../support/pages.js';
+import { listItems, runInParallel } from '../support/requests.js';
 import { buildSlot, createSession, postSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -94,9 +95,7 @@ describe('overlaps', () => {
   });
 
   test('gives one session for 20 parallel bookings of one slot', async () => {
-    const responses = await Promise.all(
-      Array.from({ length: 20 }, () => postSession(owner, MORNING))
-    );
+    const responses = await runInParallel(20, () => postSession(owner, MORNING));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(19).fill(409)]);
   });

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { listItems } from '../support/files.js';
 import { createCollaborator, createPage } from '../support/pages.js';
+import { listItems } from '../support/requests.js';
 import { launchProduct } from '../support/sales.js';
 import { buildSlot, createSession } from '../support/sessions.js';
 import { setUpTestServer } from '../support/testServer.js';

@@ -10,16 +10,10 @@ import {
   createPost,
   followUser,
 } from '../support/circle.js';
-import { listItems } from '../support/files.js';
-import {
-  applyToCamp,
-  countStatuses,
-  createLaunch,
-  createSale,
-  createUsers,
-  getFutureDate,
-} from '../support/sales.js';
+import { countStatuses, listItems } from '../support/requests.js';
+import { applyToCamp, createLaunch, createSale, getFutureDate } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createUsers } from '../support/users.js';
 
 const server = setUpTestServer();
 

@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createFollower, sendMessage } from '../support/circle.js';
-import { listItems } from '../support/files.js';
-import { createSale, createUsers } from '../support/sales.js';
+import { listItems } from '../support/requests.js';
+import { createSale } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createUsers } from '../support/users.js';
 
 const server = setUpTestServer();
 

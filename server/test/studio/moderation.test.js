@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import commands from '../../src/modules/reports/commands.js';
 import { eraseStudioAndCircle } from '../../src/modules/studios/erasure.js';
 import {
   createDesigner,
@@ -8,19 +7,18 @@ import {
   followUser,
   sendMessage,
 } from '../support/circle.js';
-import { listItems } from '../support/files.js';
-import { createLaunch, createUsers } from '../support/sales.js';
+import { runOperatorCommand } from '../support/commands.js';
+import { listItems } from '../support/requests.js';
+import { createLaunch } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createWebVisitor } from '../support/webVisitors.js';
+import { createUsers } from '../support/users.js';
 
 const server = setUpTestServer();
 
-async function runCommand(name, ...values) {
-  const command = commands.find((candidate) => candidate.name === name);
-  return (await command.run(server.context, ...values)).output;
-}
+const runCommand = async (...values) => (await runOperatorCommand(server, ...values)).output;
 
-async function createBlock() {
+async function createBlockedPair() {
   const [blocker, blockedUser] = await createUsers(server, 2);
   await Promise.all([followUser(blocker, blockedUser), followUser(blockedUser, blocker)]);
   await blocker.put(`/blocked-users/${blockedUser.id}`).expect(204);
@@ -36,7 +34,7 @@ async function reportMessage(body) {
 
 describe('blocking', () => {
   test('removes follows in both directions', async () => {
-    const { blocker } = await createBlock();
+    const { blocker } = await createBlockedPair();
 
     expect((await blocker.get('/circle')).body).toMatchObject({
       followerCount: 0,
@@ -49,7 +47,7 @@ describe('blocking', () => {
     ['follow', (user, { id }) => user.post('/follows', { followeeId: id })],
     ['designer invitation', (user, { id }) => user.put(`/studios/${user.id}/designers/${id}`)],
   ])('refuses a %s from the blocked person', async (_name, sendRequest) => {
-    const { blocker, blockedUser } = await createBlock();
+    const { blocker, blockedUser } = await createBlockedPair();
 
     expect((await sendRequest(blockedUser, blocker)).status).toBe(403);
   });
@@ -74,7 +72,7 @@ describe('blocking', () => {
   });
 
   test('allows messages again after unblocking', async () => {
-    const { blocker, blockedUser } = await createBlock();
+    const { blocker, blockedUser } = await createBlockedPair();
 
     await blocker.delete(`/blocked-users/${blockedUser.id}`).expect(204);
 

@@ -6,9 +6,10 @@ import { uploadFile } from '../../dev/uploads.js';
 import { createGeotaggedPhoto } from '../support/avatars.js';
 import { createDesigner, uploadTrack } from '../support/circle.js';
 import { createEmailAddress } from '../support/emailCodes.js';
-import { listItems } from '../support/files.js';
-import { createUsers, launchProduct } from '../support/sales.js';
+import { listItems } from '../support/requests.js';
+import { launchProduct } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createUsers } from '../support/users.js';
 import { createWebVisitor } from '../support/webVisitors.js';
 
 const server = setUpTestServer();

@@ -1,4 +1,5 @@
 import { createParser } from 'eventsource-parser';
+import { listItems } from './requests.js';
 
 export async function createProject(owner, fields) {
   const { body } = await owner.post('/projects', { name: 'Harbour EP', ...fields }).expect(201);
@@ -15,21 +16,20 @@ export async function postForEvents(user, path, body) {
 }
 
 /** Returns the data of the last event: the stored message, or the error. */
-export async function askQuestion(user, fields) {
-  return (await postForEvents(user, '/assistant/messages', { text: 'What next?', ...fields })).at(
-    -1
-  ).data;
+async function postForResult(user, path, body) {
+  return (await postForEvents(user, path, body)).at(-1).data;
 }
 
-/** Returns the data of the last event: the stored message, or the error. */
-export async function refinePage(user, fields) {
-  return (await postForEvents(user, '/assistant/refinements', { style: 'tighten', ...fields })).at(
-    -1
-  ).data;
+export function askQuestion(user, fields) {
+  return postForResult(user, '/assistant/messages', { text: 'What next?', ...fields });
 }
 
-export async function listThread(user, thread = {}) {
-  return (await user.get('/assistant/messages').query(thread).expect(200)).body.items;
+export function refinePage(user, fields) {
+  return postForResult(user, '/assistant/refinements', { style: 'tighten', ...fields });
+}
+
+export function listThread(user, thread) {
+  return listItems(user, '/assistant/messages', thread);
 }
 
 export async function getCreditCount(user) {

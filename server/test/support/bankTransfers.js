@@ -4,7 +4,7 @@ import { parseDecimalAmount } from '../../src/formats/money.js';
 import { listOpenEntries } from '../../src/modules/bankTransfers/openEntries.js';
 import { importStatement } from '../../src/modules/bankTransfers/statements.js';
 import { createTransferFile } from '../../src/modules/bankTransfers/transferFiles.js';
-import { importModuleFiles } from '../../src/modules/importModuleFiles.js';
+import { runOperatorCommand } from './commands.js';
 import { addPayoutAccount, addVerifiedPayoutAccount, createLaunch, createOrder } from './sales.js';
 
 export const OTHER_ACCOUNT = { holderName: 'Ada Lind', accountNumber: 'AT611904300234573201' };
@@ -51,11 +51,7 @@ export function createOperator(server) {
       return file ? readTransfers(file.xml) : [];
     },
 
-    async runCommand(commandName, ...values) {
-      const commands = (await importModuleFiles('commands.js')).flat();
-      const command = commands.find(({ name }) => name === commandName);
-      return (await command.run(server.context, ...values)).output;
-    },
+    runCommand: async (...values) => (await runOperatorCommand(server, ...values)).output,
   };
   return operator;
 }

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import sql from 'sql-template-tag';
+import { listItems } from './requests.js';
 
 export const MEGABYTE = 1024 ** 2;
 
@@ -15,10 +16,6 @@ export async function getUsedBytes(user) {
 
 export async function createFolder(user, fields) {
   return (await user.post('/folders', { name: 'Demos', ...fields }).expect(201)).body;
-}
-
-export async function listItems(user, path) {
-  return (await user.get(path).expect(200)).body.items;
 }
 
 export async function listNames(user, path) {

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { getPaymentSimulator } from '../../dev/payments/paymentSimulator.js';
 import { uploadFile } from '../../dev/uploads.js';
+import { listItems } from './requests.js';
+import { createUsers } from './users.js';
 
 const DAY_MS = 86_400_000;
 export const TEST_IBAN = 'DE89 3704 0044 0532 0130 00';
@@ -53,16 +55,12 @@ export async function createSale(server, overrides) {
   return { ...launch, order: await buyProduct(server, launch.buyer, launch.product) };
 }
 
-export function createUsers(server, userCount) {
-  return Promise.all(Array.from({ length: userCount }, () => server.createUser()));
-}
-
 export async function getBalanceMinor(user) {
   return (await user.get('/wallet')).body.balanceMinor;
 }
 
-export async function listLibraryItems(user) {
-  return (await user.get('/library')).body.items;
+export function listLibraryItems(user) {
+  return listItems(user, '/library');
 }
 
 export async function getTicketCode(attendee) {
@@ -85,10 +83,6 @@ export async function addVerifiedPayoutAccount(server, user) {
 export async function applyToCamp(applicant, camp) {
   const path = `/products/${camp.id}/applications`;
   return (await applicant.post(path, { message: 'I write toplines.' }).expect(201)).body;
-}
-
-export function countStatuses(responses, status) {
-  return responses.filter((response) => response.status === status).length;
 }
 
 export async function uploadCover(user) {

@@ -1,3 +1,4 @@
+import { defineSignedInRow } from '../../support/accessRows.js';
 import { createAvatar, createGeotaggedPhoto } from '../../support/avatars.js';
 import { createEmailAddress, requestEmailCode } from '../../support/emailCodes.js';
 import {
@@ -8,7 +9,7 @@ import {
 
 export default {
   getHealth: { expected: { anonymous: 200 } },
-  streamEvents: { expected: { owner: 200, anonymous: 401 } },
+  streamEvents: defineSignedInRow(200),
   sendEmailCode: {
     expected: { anonymous: 204 },
     prepareRequest: () => ({ body: { email: createEmailAddress() } }),
@@ -19,8 +20,8 @@ export default {
       body: { email: owner.email, code: await requestEmailCode(server, owner.email) },
     }),
   },
-  signOut: { expected: { owner: 204, anonymous: 401 } },
-  listAuthTokens: { expected: { owner: 200, anonymous: 401 } },
+  signOut: defineSignedInRow(204),
+  listAuthTokens: defineSignedInRow(200),
   revokeAuthToken: {
     expected: { owner: 204, stranger: 404, anonymous: 401 },
     async prepareRequest({ owner }) {
@@ -40,7 +41,7 @@ export default {
       return { body: { credential: await createSignInCredential(server, authenticator) } };
     },
   },
-  listPasskeys: { expected: { owner: 200, anonymous: 401 } },
+  listPasskeys: defineSignedInRow(200),
   deletePasskey: {
     expected: { owner: 204, stranger: 404, anonymous: 401 },
     async prepareRequest({ server, owner }) {
@@ -52,7 +53,7 @@ export default {
     expected: { owner: 204, anonymous: 401 },
     prepareRequest: async () => ({ body: await createGeotaggedPhoto() }),
   },
-  deleteAvatar: { expected: { owner: 204, anonymous: 401 } },
+  deleteAvatar: defineSignedInRow(204),
   getAvatar: {
     expected: { anonymous: 200 },
     prepareRequest: async ({ owner }) => ({
@@ -63,15 +64,15 @@ export default {
     expected: { owner: 200, anonymous: 401 },
     prepareRequest: () => ({ query: { timeZone: 'Europe/Berlin' } }),
   },
-  exportAccount: { expected: { owner: 200, anonymous: 401 } },
-  previewAccountDeletion: { expected: { owner: 200, anonymous: 401 } },
+  exportAccount: defineSignedInRow(200),
+  previewAccountDeletion: defineSignedInRow(200),
   deleteAccount: {
     expected: { owner: 204, stranger: 422, anonymous: 401 },
     prepareRequest: async ({ server, owner }) => ({
       body: { code: await requestEmailCode(server, owner.email) },
     }),
   },
-  getAccount: { expected: { owner: 200, anonymous: 401 } },
+  getAccount: defineSignedInRow(200),
   updateProfile: {
     expected: { owner: 200, anonymous: 401 },
     prepareRequest: () => ({ body: { displayName: 'Ada', bio: 'Cellist' } }),
@@ -80,7 +81,7 @@ export default {
     expected: { owner: 200, anonymous: 401 },
     prepareRequest: () => ({ query: { query: 'ada' } }),
   },
-  listNotifications: { expected: { owner: 200, anonymous: 401 } },
+  listNotifications: defineSignedInRow(200),
   markNotificationsRead: {
     expected: { owner: 204, anonymous: 401 },
     prepareRequest: () => ({ body: {} }),

@@ -1,3 +1,4 @@
+import { defineSignedInRow } from '../../support/accessRows.js';
 import { createProject, refinePage } from '../../support/assistant.js';
 import { createCollaborator, createPage, createTextBlocks } from '../../support/pages.js';
 
@@ -28,12 +29,8 @@ function definePageRow(expected, buildRequest) {
   };
 }
 
-function defineSignedInRow(request) {
-  return { expected: { owner: 200, anonymous: 401 }, prepareRequest: async () => request };
-}
-
 export default {
-  listProjects: defineSignedInRow(),
+  listProjects: defineSignedInRow(200),
   createProject: definePageRow({ owner: 201, viewer: 201 }, (pageId) => ({
     body: { name: 'EP', pageIds: [pageId], items: [{ type: 'page', itemId: pageId }] },
   })),
@@ -43,8 +40,8 @@ export default {
   listProjectItems: defineProjectRow(200),
   addProjectItem: defineProjectRow(204),
   removeProjectItem: defineProjectRow(204),
-  searchItems: defineSignedInRow({ query: { query: 'tide', type: 'page' } }),
-  getAssistantStatus: defineSignedInRow(),
+  searchItems: defineSignedInRow(200, () => ({ query: { query: 'tide', type: 'page' } })),
+  getAssistantStatus: defineSignedInRow(200),
   listAssistantMessages: defineProjectRow(200, (projectId) => ({ query: { projectId } })),
   clearAssistantThread: defineProjectRow(204, (projectId) => ({ query: { projectId } })),
   sendAssistantMessage: definePageRow({ owner: 200, viewer: 200 }, (pageId) => ({
@@ -53,7 +50,7 @@ export default {
   refinePage: definePageRow({ owner: 200, viewer: 403 }, (pageId) => ({
     body: { pageId, blockId: 'a', style: 'warm', thread: { pageId } },
   })),
-  draftPage: defineSignedInRow({ body: { text: 'A lullaby', kind: 'lyrics' } }),
+  draftPage: defineSignedInRow(200, () => ({ body: { text: 'A lullaby', kind: 'lyrics' } })),
   undoRefinement: definePageRow({ owner: 200, viewer: 403 }, async (pageId, owner) => ({
     params: { id: (await refinePage(owner, { pageId })).id },
   })),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPostStream } from '../../../dev/streamingCopies.js';
+import { defineSignedInRow } from '../../support/accessRows.js';
 import {
   createFollower,
   createInnerCircleMember,
@@ -41,10 +42,8 @@ function definePostRow(statuses, { body, needsStream } = {}) {
   };
 }
 
-const OWN_LIST_ROW = { expected: { owner: 200, anonymous: 401 } };
-
 export default {
-  getCircleCounts: OWN_LIST_ROW,
+  getCircleCounts: defineSignedInRow(200),
   listCircleMembers: defineOwnDataRow(200, () => ({ query: { group: 'discover', query: 'user' } })),
   followUser: defineOwnDataRow(201, ({ id }) => ({ body: { followeeId: id } })),
   unfollowUser: defineOwnDataRow(204),
@@ -52,7 +51,7 @@ export default {
   addInnerCircleMember: defineOwnDataRow(204),
   removeInnerCircleMember: defineOwnDataRow(204),
 
-  listPosts: OWN_LIST_ROW,
+  listPosts: defineSignedInRow(200),
   createPost: {
     expected: { owner: 201, stranger: 403, anonymous: 401 },
     prepareRequest: async ({ owner }) => ({
@@ -71,15 +70,15 @@ export default {
   sendMessage: defineOwnDataRow(201, ({ id }) => ({
     body: { id: randomUUID(), toId: id, body: 'Hi' },
   })),
-  getMessageCounts: OWN_LIST_ROW,
-  listConversations: OWN_LIST_ROW,
+  getMessageCounts: defineSignedInRow(200),
+  listConversations: defineSignedInRow(200),
   getConversation: defineOwnDataRow(200),
   listConversationMessages: defineOwnDataRow(200),
   markConversationRead: defineOwnDataRow(204),
   approveSender: defineOwnDataRow(204),
   declineSender: defineOwnDataRow(204),
 
-  listBlockedUsers: OWN_LIST_ROW,
+  listBlockedUsers: defineSignedInRow(200),
   blockUser: defineOwnDataRow(204),
   unblockUser: defineOwnDataRow(204),
   createReport: {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { uploadFile } from '../../../dev/uploads.js';
+import { defineSignedInRow } from '../../support/accessRows.js';
 import { createFolder, MEGABYTE, setStorageQuota } from '../../support/files.js';
 import { createRecipient } from '../../support/shares.js';
 
@@ -110,8 +111,8 @@ export default {
     return { params: { linkId: link.id } };
   }),
 
-  getStorage: { expected: { owner: 200, anonymous: 401 } },
-  listStorageAllocations: { expected: { owner: 200, anonymous: 401 } },
+  getStorage: defineSignedInRow(200),
+  listStorageAllocations: defineSignedInRow(200),
   allocateStorage: { expected: { owner: 201, anonymous: 401 }, prepareRequest: prepareAllocation },
   reclaimStorageAllocation: {
     expected: { owner: 200, recipient: 403, ...OUTSIDERS },

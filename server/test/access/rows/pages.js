@@ -1,3 +1,4 @@
+import { defineSignedInRow } from '../../support/accessRows.js';
 import {
   buildSaveBody,
   createCollaborator,
@@ -39,7 +40,7 @@ async function createCommentParams({ owner, pageId }) {
 const FONT_LOOK_BODY = { name: 'Stage', fontLook: { size: 24 } };
 
 export default {
-  listPages: { expected: { owner: 200, anonymous: 401 } },
+  listPages: defineSignedInRow(200),
   getPage: definePageRow('view', 200),
   savePage: definePageRow('edit', 200, () => ({ body: buildSaveBody({ baseVersion: 1 }) })),
   setPageHidden: definePageRow('owner', 204, () => ({ body: { hidden: true } })),
@@ -72,7 +73,7 @@ export default {
   deletePageComment: definePageRow('owner', 204, async (fixture) => ({
     params: await createCommentParams(fixture),
   })),
-  listFontLooks: { expected: { owner: 200, anonymous: 401 } },
+  listFontLooks: defineSignedInRow(200),
   saveFontLook: {
     expected: { owner: 201, anonymous: 401 },
     prepareRequest: async () => ({ body: FONT_LOOK_BODY }),

@@ -1,4 +1,5 @@
 import { uploadFile } from '../../../dev/uploads.js';
+import { defineSaleRow, defineSellerRow, defineSignedInRow } from '../../support/accessRows.js';
 import {
   addPayoutAccount,
   addVerifiedPayoutAccount,
@@ -10,9 +11,6 @@ import {
   TEST_IBAN,
   uploadCover,
 } from '../../support/sales.js';
-import { defineSaleRow, defineSellerRow } from '../../support/salesAccess.js';
-
-const SIGNED_IN_ROW = { expected: { owner: 200, anonymous: 401 } };
 
 async function attachFile({ owner, product }) {
   await owner.post(`/products/${product.id}/files`, { fileId: (await uploadFile(owner)).id });
@@ -30,7 +28,7 @@ function definePendingOrderRow({ isPaid }) {
 }
 
 export default {
-  listProducts: SIGNED_IN_ROW,
+  listProducts: defineSignedInRow(200),
   createProduct: {
     expected: { owner: 201, anonymous: 401 },
     prepareRequest: () => ({ body: buildProductFields() }),
@@ -72,8 +70,8 @@ export default {
     },
   },
 
-  listPacks: SIGNED_IN_ROW,
-  listPendingOrders: SIGNED_IN_ROW,
+  listPacks: defineSignedInRow(200),
+  listPendingOrders: defineSignedInRow(200),
   createOrder: {
     expected: { stranger: 201, owner: 403, anonymous: 401 },
     prepareRequest: async ({ owner }) => ({ body: { productId: (await launchProduct(owner)).id } }),
@@ -83,7 +81,7 @@ export default {
   restorePurchase: definePendingOrderRow({ isPaid: true }),
   cancelOrder: definePendingOrderRow({ isPaid: false }),
 
-  listLibraryItems: SIGNED_IN_ROW,
+  listLibraryItems: defineSignedInRow(200),
   getLibraryItem: defineSaleRow({ buyer: 200, stranger: 403, anonymous: 401 }),
   getPurchasedFile: defineSaleRow(
     { buyer: 200, refundedBuyer: 403, stranger: 403, anonymous: 401 },
@@ -97,12 +95,12 @@ export default {
     { type: 'preorder' }
   ),
 
-  getWallet: SIGNED_IN_ROW,
-  listWalletEntries: SIGNED_IN_ROW,
-  exportWallet: SIGNED_IN_ROW,
-  getPayoutAccount: SIGNED_IN_ROW,
+  getWallet: defineSignedInRow(200),
+  listWalletEntries: defineSignedInRow(200),
+  exportWallet: defineSignedInRow(200),
+  getPayoutAccount: defineSignedInRow(200),
   setPayoutAccount: {
-    ...SIGNED_IN_ROW,
+    ...defineSignedInRow(200),
     prepareRequest: () => ({ body: { holderName: 'Ada', accountNumber: TEST_IBAN } }),
   },
   verifyPayoutAccount: {

@@ -1,12 +1,9 @@
+import { defineSignedInRow } from '../../support/accessRows.js';
 import { createEmailAddress } from '../../support/emailCodes.js';
 import { createPage } from '../../support/pages.js';
 import { buildSessionBody, buildSlot, createSession } from '../../support/sessions.js';
 
 const SLOT = buildSlot('10:00', '12:00');
-
-function defineSignedInRow(status, buildRequest) {
-  return { expected: { owner: status, anonymous: 401 }, prepareRequest: buildRequest };
-}
 
 /** The member may see files and edit the plan, the most that anyone but the owner gets. */
 function defineSessionRow(statuses, buildRequest) {

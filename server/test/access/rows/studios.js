@@ -1,4 +1,5 @@
 import { createFileStream } from '../../../dev/streamingCopies.js';
+import { defineSignedInRow } from '../../support/accessRows.js';
 import { createDesigner, uploadTrack } from '../../support/circle.js';
 import { createEmailAddress } from '../../support/emailCodes.js';
 
@@ -41,7 +42,7 @@ export default {
   })),
   publishStudioDraft: defineStudioRow({ owner: 200, ...OWNER_ONLY }, buildVersionRequest),
   discardStudioDraft: defineStudioRow({ owner: 200, ...OWNER_ONLY }, buildVersionRequest),
-  listDesignedStudios: { expected: { owner: 200, anonymous: 401 } },
+  listDesignedStudios: defineSignedInRow(200),
   listStudioDesigners: defineStudioRow({ owner: 200, ...OWNER_ONLY }),
   inviteStudioDesigner: defineStudioRow({ owner: 204, ...OWNER_ONLY }, () => ({
     body: { email: createEmailAddress() },

@@ -1,6 +1,6 @@
+import { defineSellerRow, defineSignedInRow } from '../../support/accessRows.js';
 import { createEmailAddress } from '../../support/emailCodes.js';
 import { applyToCamp, getTicketCode, launchProduct } from '../../support/sales.js';
-import { defineSellerRow } from '../../support/salesAccess.js';
 
 function defineCampRow(expected, buildRequest) {
   return {
@@ -44,9 +44,9 @@ export default {
       body: { status: 'accepted' },
     })
   ),
-  listOwnApplications: { expected: { owner: 200, anonymous: 401 } },
+  listOwnApplications: defineSignedInRow(200),
 
-  listCampTemplates: { expected: { owner: 200, anonymous: 401 } },
+  listCampTemplates: defineSignedInRow(200),
   createCampTemplate: defineCampRow({ owner: 201, stranger: 403 }, ({ camp }) => ({
     body: { productId: camp.id, name: 'Weekend' },
   })),

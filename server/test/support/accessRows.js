@@ -1,5 +1,10 @@
 import { buyProduct, launchProduct } from './sales.js';
 
+/** An access row for an operation that anyone who is signed in may call. */
+export function defineSignedInRow(status, prepareRequest) {
+  return { expected: { owner: status, anonymous: 401 }, prepareRequest };
+}
+
 /** An access row in which the `owner` has sold a product to the `buyer`. */
 export function defineSaleRow(expected, buildRequest, productFields) {
   return {
