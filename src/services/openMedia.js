@@ -2,6 +2,7 @@ import { createFileTrack } from '../utils/files';
 import { createPlayer } from './audio/player';
 import { createRecorder } from './audio/recorder';
 import { createTakeJournal } from './audio/takeJournal';
+import { clearImageCache } from './device/imageCache';
 import { openMixStore } from './mixing/openMixStore';
 import { createSourceCache } from './mixing/sourceCache';
 import { createOfflineFiles } from './storage/offlineFiles';
@@ -86,7 +87,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
     exportDirectoryPath: `${accountDirectoryPath}/exports`,
     getMediaUri,
 
-    /** For signing out: deletes unsent uploads, offline copies and mix audio from the device. */
+    /** For signing out: deletes unsent uploads, offline copies, mix audio and cached pictures. */
     async eraseDeviceFiles() {
       player.stop();
       await recorder.stopRecording();
@@ -96,6 +97,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
       scratchFiles.deleteDirectory(accountDirectoryPath);
       await deviceFileStore.deleteDirectory(accountDirectoryPath);
       await deviceFileStore.deleteTemporaryFiles();
+      await clearImageCache();
     },
 
     close() {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { launchApp } from '../../../test/support/devices';
 import { pressButton, typeText } from '../../../test/support/interactions';
 import { createUser, readLatestCode } from '../../../test/support/serverApi';
@@ -26,6 +27,15 @@ test('leaves nothing of the account on the phone after signing out', async () =>
   await signOut();
 
   expect(await device.services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('erases the cached pictures when signing out', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await launchApp(await createUser(), '/account');
+
+  await signOut();
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('revokes the token when signing out', async () => {
