@@ -1,21 +1,20 @@
 import { randomUUID } from 'expo-crypto';
+import { prependMissingItems } from '../utils/arrays';
 import { useApiList, useApiMutation, useQueuedRequests, useQueueRequest } from './requests';
 import { useMe } from './users';
 
 const COMMENT_PATH = '/files/{id}/comments/{commentId}';
 
+/** Returns the `query`, and its `comments` with the unsent ones, newest first. */
 export function useFileComments(id) {
-  return useApiList({
+  const { data: author } = useMe();
+  const query = useApiList({
     queryKey: ['files', id, 'comments'],
     path: '/files/{id}/comments',
     params: { path: { id } },
   });
-}
-
-export function useUnsentFileComments(fileId) {
-  const { data: author } = useMe();
-  return useQueuedRequests('PUT', COMMENT_PATH)
-    .filter(({ params }) => params.path.id === fileId)
+  const unsentComments = useQueuedRequests('PUT', COMMENT_PATH)
+    .filter(({ params }) => params.path.id === id)
     .map(({ params, body }) => ({
       ...body,
       id: params.path.commentId,
@@ -23,6 +22,7 @@ export function useUnsentFileComments(fileId) {
       authorName: 'You',
       isPending: true,
     }));
+  return { query, comments: prependMissingItems(query.data ?? [], unsentComments.reverse()) };
 }
 
 export function useAddFileComment(id) {

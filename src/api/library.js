@@ -1,4 +1,5 @@
 import { useAccount } from '../contexts/AccountContext';
+import { listCachedItems } from '../services/storage/queryCache';
 import { useApiList, useApiQuery } from './requests';
 
 const LIST_QUERY_KEY = ['library', 'list'];
@@ -15,10 +16,7 @@ export function useLibraryItem(id) {
     path: '/library/{id}',
     params: { path: { id } },
     initialData: () =>
-      queryClient
-        .getQueryData(LIST_QUERY_KEY)
-        ?.pages.flatMap((page) => page.items)
-        .find((item) => item.productId === id),
+      listCachedItems(queryClient, LIST_QUERY_KEY).find((item) => item.productId === id),
     initialDataUpdatedAt: 0,
   });
 }

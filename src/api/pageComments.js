@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useIsPageOnServer } from './pages';
-import { useApiList, useQueuedRequests, useQueueRequest } from './requests';
+import { useQueuedRequests, useQueueRequest } from './requests';
+import { useCompleteList } from './useCompleteList';
 
 const COMMENTS_PATH = '/pages/{id}/comments';
 const COMMENT_PATH = '/page-comments/{id}';
@@ -11,19 +12,14 @@ const getPathId = (request) => request.params.path.id;
 
 /** Returns all `comments` of a page, oldest first, with queued changes applied, and their `query`. */
 export function usePageComments(pageId) {
-  const query = useApiList({
+  // Blocks and cards show their comment counts, which need the whole list.
+  const query = useCompleteList({
     queryKey: ['pageComments', pageId],
     path: COMMENTS_PATH,
     params: { path: { id: pageId }, query: { limit: 100 } },
     enabled: useIsPageOnServer(pageId),
   });
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  // Blocks and cards show their comment counts, which need the whole list.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  const { data } = query;
 
   const additions = useQueuedRequests('POST', COMMENTS_PATH);
   const updates = useQueuedRequests('PATCH', COMMENT_PATH);

@@ -4,10 +4,9 @@ import { createPdfFile, createZipFile, fetchTextFile } from '../services/pages/p
 import { listPageSummaries } from '../services/pages/pageSearch';
 import { AppError } from '../utils/errors';
 import { usePageMutation } from './pages';
-import { useApiMutation } from './requests';
+import { buildBinaryOptions, useApiMutation } from './requests';
 
 const MAX_IMPORT_BYTES = 1024 * 1024;
-const IMPORT_TIMEOUT_MS = 60_000;
 
 /** Takes `{ file, pageId }`. `file` has a `name`, and a `uri` on the phone or a drive `fileId`. */
 export function useImportPage() {
@@ -22,10 +21,7 @@ export function useImportPage() {
     }
     return api.post('/pages/import', {
       params: { query: { fileName, pageId } },
-      headers: { 'Content-Type': 'application/octet-stream' },
-      body: await deviceFileStore.readBytes(uri),
-      bodySerializer: (bytes) => bytes,
-      timeoutMs: IMPORT_TIMEOUT_MS,
+      ...buildBinaryOptions(await deviceFileStore.readBytes(uri)),
     });
   }
 

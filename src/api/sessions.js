@@ -1,4 +1,5 @@
 import { useAccount } from '../contexts/AccountContext';
+import { listCachedItems } from '../services/storage/queryCache';
 import { useApiList, useApiMutation, useApiQuery } from './requests';
 
 const CATALOG_STALE_TIME_MS = 3_600_000;
@@ -29,20 +30,13 @@ export function useSessions(scope) {
   });
 }
 
-function findListedSession(queryClient, id) {
-  return queryClient
-    .getQueriesData({ queryKey: ['sessions', 'list'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((session) => session.id === id);
-}
-
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['Session']>} */
 export function useSession(id) {
   const { queryClient } = useAccount();
   return useApiQuery({
     // A listed session opens at once, and offline too.
-    initialData: () => findListedSession(queryClient, id),
+    initialData: () =>
+      listCachedItems(queryClient, ['sessions', 'list']).find((session) => session.id === id),
     initialDataUpdatedAt: 0,
     queryKey: ['sessions', id],
     path: '/sessions/{id}',

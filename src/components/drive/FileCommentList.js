@@ -1,12 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
-import {
-  useAddFileComment,
-  useDeleteFileComment,
-  useFileComments,
-  useUnsentFileComments,
-} from '../../api/fileComments';
+import { useAddFileComment, useDeleteFileComment, useFileComments } from '../../api/fileComments';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
 import { useAccount } from '../../contexts/AccountContext';
 import { useCopyText } from '../../hooks/useCopyText';
@@ -81,20 +76,16 @@ function CommentMenu({ file, comment, ...sheetProps }) {
 
 /** A file's preview above its comments, which are in the order of their times. */
 export default function FileCommentList({ file, playback }) {
-  const commentsQuery = useFileComments(file.id);
-  const storedComments = [...(commentsQuery.data ?? [])].reverse();
-  const unsentComments = useUnsentFileComments(file.id).filter(
-    ({ id }) => !storedComments.some((comment) => comment.id === id)
-  );
-  const comments = [...storedComments, ...unsentComments].sort(
-    (first, second) => (first.timeMs ?? 0) - (second.timeMs ?? 0)
-  );
+  const { query, comments: newestComments } = useFileComments(file.id);
+  const comments = [...newestComments]
+    .reverse()
+    .sort((first, second) => (first.timeMs ?? 0) - (second.timeMs ?? 0));
   const menu = useSheet();
 
   return (
     <>
       <PagedList
-        query={commentsQuery}
+        query={query}
         items={comments}
         header={<FilePreview file={file} playback={playback} comments={comments} />}
         renderItem={(comment) => (

@@ -1,6 +1,7 @@
 import { AppError } from '../../utils/errors';
 import { getExtension, getNextTakeName } from '../../utils/files';
 import { inspectWavHeader } from '../../utils/wavHeader';
+import { listCachedItems } from '../storage/queryCache';
 
 const STORAGE_PREFIX = 'openTake:';
 // iOS pads the header of a WAV file to 4,096 bytes.
@@ -14,10 +15,7 @@ export function createTakeJournal({ account, deviceFileStore, uploadQueue }) {
   const { storage, queryClient } = account;
 
   function listKnownNames(sessionId) {
-    const storedFiles = queryClient
-      .getQueriesData({ queryKey: ['files', 'list'] })
-      .flatMap(([, data]) => data?.pages ?? [])
-      .flatMap((page) => page.items);
+    const storedFiles = listCachedItems(queryClient, ['files', 'list']);
     const pendingFiles = uploadQueue.store.getState().entries.map((entry) => entry.payload);
     return [...storedFiles, ...pendingFiles]
       .filter((file) => !sessionId || file.sessionId === sessionId)

@@ -10,6 +10,14 @@ const MAX_STORED_LIST_PAGE_COUNT = 4;
 // Change events invalidate queries, so this only bounds the effect of a missed event.
 const STALE_TIME_MS = 30_000;
 
+/** Returns the loaded items of every cached list whose key starts with `queryKey`. */
+export function listCachedItems(queryClient, queryKey) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items);
+}
+
 function truncateList(data) {
   if (!data?.pageParams) {
     return data;
