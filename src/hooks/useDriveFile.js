@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useFile } from '../api/files';
 import { useMedia } from '../contexts/MediaProviders';
-import { isAccessError } from '../utils/errors';
+import { getAccessibleData } from '../utils/errors';
 import { usePendingUploads } from './useUploads';
 
 export function useOfflineFile(fileId) {
@@ -20,7 +20,7 @@ export function useDriveFile(fileId) {
     return { data: upload, error: null };
   }
   return {
-    data: isAccessError(error) ? undefined : (data ?? offlineFile),
+    data: getAccessibleData({ data: data ?? offlineFile, error }),
     error,
     isFetching,
     refetch,

@@ -45,3 +45,8 @@ export function isPermanentError({ status }) {
 export function isAccessError(error) {
   return [403, 404, 410].includes(error?.status);
 }
+
+/** Returns the data of a query, or undefined while it has none or once access to it is lost. */
+export function getAccessibleData({ data, error }) {
+  return isAccessError(error) ? undefined : data;
+}

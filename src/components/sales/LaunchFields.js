@@ -12,7 +12,6 @@ import AppText from '../ui/AppText';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';
 import FormTextField from '../ui/FormTextField';
-import ScrollContent from '../ui/ScrollContent';
 import SectionHeader from '../ui/SectionHeader';
 import Stack from '../ui/Stack';
 import TimeField from '../ui/TimeField';
@@ -66,7 +65,7 @@ export default function LaunchFields({ control, type, currencies = [] }) {
   const { dateLabel, seatsLabel, isEvent } = PRODUCT_TYPES[type];
   const currency = useWatch({ control, name: 'currency' });
   return (
-    <ScrollContent>
+    <>
       <FormTextField
         control={control}
         name="title"
@@ -119,6 +118,6 @@ export default function LaunchFields({ control, type, currencies = [] }) {
         maxLength={MAX_MESSAGE_LENGTH}
         multiline
       />
-    </ScrollContent>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
 import ErrorText from '../ui/ErrorText';
 import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
 import Stack from '../ui/Stack';
 import LaunchFields from './LaunchFields';
 
@@ -80,7 +81,9 @@ export default function NewLaunchForm({
         </>
       }
     >
-      <LaunchFields control={form.control} type={type} currencies={currencies} />
+      <ScrollContent>
+        <LaunchFields control={form.control} type={type} currencies={currencies} />
+      </ScrollContent>
       <DiscardGuard hasUnsavedInput={form.isDirty} />
     </Screen>
   );

@@ -1,13 +1,8 @@
 import { useController } from 'react-hook-form';
 import { requireText, useApiForm } from '../../hooks/useApiForm';
 import { getDeviceTimeZone } from '../../utils/dates';
-import Button from '../ui/Button';
-import DiscardGuard from '../ui/DiscardGuard';
-import ErrorText from '../ui/ErrorText';
+import FormScreen from '../ui/FormScreen';
 import FormTextField from '../ui/FormTextField';
-import Header from '../ui/Header';
-import Screen from '../ui/Screen';
-import ScrollContent from '../ui/ScrollContent';
 import InviteesField from './InviteesField';
 import RoomField from './RoomField';
 import ScheduleField from './ScheduleField';
@@ -52,42 +47,31 @@ export default function SessionForm({
   };
 
   return (
-    <Screen
-      header={<Header title={title} subtitle={template.name} />}
-      footer={
-        <>
-          <ErrorText message={form.errorMessage} />
-          <Button
-            label={range ? bookingLabel : 'Save as draft'}
-            requiresConnection
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={template.name}
+      submitLabel={range ? bookingLabel : 'Save as draft'}
     >
-      <ScrollContent>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Session name"
-          placeholder="The song, the client or the day"
-          rules={requireText('Give the session a name.')}
-          enterKeyHint="done"
-        />
-        <RoomField value={room} onChange={createChangeHandler(setRoom)} />
-        <ScheduleField
-          value={range}
-          onChange={createChangeHandler(setRange)}
-          room={room}
-          sessionId={sessionId}
-          defaultMinutes={template.durationMinutes}
-        />
-        {defaultValues.invitees ? (
-          <InviteesField control={control} suggestedRoles={template.suggestedRoles} />
-        ) : null}
-      </ScrollContent>
-      <DiscardGuard hasUnsavedInput={form.isDirty} />
-    </Screen>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Session name"
+        placeholder="The song, the client or the day"
+        rules={requireText('Give the session a name.')}
+        enterKeyHint="done"
+      />
+      <RoomField value={room} onChange={createChangeHandler(setRoom)} />
+      <ScheduleField
+        value={range}
+        onChange={createChangeHandler(setRange)}
+        room={room}
+        sessionId={sessionId}
+        defaultMinutes={template.durationMinutes}
+      />
+      {defaultValues.invitees ? (
+        <InviteesField control={control} suggestedRoles={template.suggestedRoles} />
+      ) : null}
+    </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { isAccessError } from '../../utils/errors';
+import { getAccessibleData } from '../../utils/errors';
 import Header from './Header';
 import QueryView from './QueryView';
 import Screen from './Screen';
@@ -6,7 +6,7 @@ import ScrollContent from './ScrollContent';
 
 /** For a screen whose frame depends on its data: `children(data)` returns the whole Screen. */
 export default function QueryScreen({ query, title, skeleton, children }) {
-  if (query.data !== undefined && !isAccessError(query.error)) {
+  if (getAccessibleData(query) !== undefined) {
     return children(query.data);
   }
   return (

@@ -1,4 +1,4 @@
-import { isAccessError } from '../../utils/errors';
+import { getAccessibleData } from '../../utils/errors';
 import ErrorState from './ErrorState';
 import RefreshFailure from './RefreshFailure';
 import Skeleton from './Skeleton';
@@ -8,7 +8,7 @@ import Skeleton from './Skeleton';
  * data stays visible when a refetch fails, unless access to it was lost.
  */
 export default function QueryView({ query, skeleton = <Skeleton />, isCompact, children }) {
-  if (query.data !== undefined && !isAccessError(query.error)) {
+  if (getAccessibleData(query) !== undefined) {
     return (
       <>
         <RefreshFailure query={query} />

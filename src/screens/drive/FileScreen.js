@@ -8,7 +8,7 @@ import FilePreview from '../../components/drive/FilePreview';
 import ReviewLinksSheet from '../../components/drive/ReviewLinksSheet';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
-import QueryView from '../../components/ui/QueryView';
+import QueryScreen from '../../components/ui/QueryScreen';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import Skeleton from '../../components/ui/Skeleton';
@@ -59,20 +59,11 @@ function LoadedFile({ file, initialVersionId }) {
 export default function FileScreen({ route }) {
   const { fileId, versionId } = route.params;
   const fileQuery = useDriveFile(fileId);
-  if (fileQuery.data) {
-    return (
-      <LoadedFile
-        key={`${fileId}:${versionId}`}
-        file={fileQuery.data}
-        initialVersionId={versionId}
-      />
-    );
-  }
   return (
-    <Screen header={<Header />}>
-      <ScrollContent>
-        <QueryView query={fileQuery} skeleton={<Skeleton cardHeights={[96, 200]} rowCount={2} />} />
-      </ScrollContent>
-    </Screen>
+    <QueryScreen query={fileQuery} skeleton={<Skeleton cardHeights={[96, 200]} rowCount={2} />}>
+      {(file) => (
+        <LoadedFile key={`${fileId}:${versionId}`} file={file} initialVersionId={versionId} />
+      )}
+    </QueryScreen>
   );
 }

@@ -11,13 +11,13 @@ import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import { COLORS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
-import { isAccessError } from '../../utils/errors';
+import { getAccessibleData } from '../../utils/errors';
 import { canEdit } from '../../utils/files';
 
 export default function FolderScreen({ navigation, route }) {
   const { folderId } = route.params;
   const folderQuery = useFolder(folderId);
-  const folder = isAccessError(folderQuery.error) ? undefined : folderQuery.data;
+  const folder = getAccessibleData(folderQuery);
   const isEditable = Boolean(folder) && canEdit(folder);
   const isShared = Boolean(folder) && folder.permission !== 'owner';
   const addMenu = useSheet();

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useProduct, useUpdateProduct } from '../../api/products';
 import CoverPicker from '../../components/sales/CoverPicker';
-import FormPlaceholder from '../../components/sales/FormPlaceholder';
 import LaunchBlockList from '../../components/sales/LaunchBlockList';
 import Button from '../../components/ui/Button';
 import DiscardGuard from '../../components/ui/DiscardGuard';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import Header from '../../components/ui/Header';
+import QueryScreen from '../../components/ui/QueryScreen';
 import Screen from '../../components/ui/Screen';
 import { prepareLaunchBlocks } from '../../utils/launchBlocks';
 
@@ -51,10 +52,13 @@ function LaunchPageEditor({ product }) {
 }
 
 export default function LaunchPageEditorScreen({ route }) {
-  const productQuery = useProduct(route.params.productId);
-  return productQuery.data ? (
-    <LaunchPageEditor product={productQuery.data} />
-  ) : (
-    <FormPlaceholder header={<Header title="Page" />} query={productQuery} />
+  return (
+    <QueryScreen
+      query={useProduct(route.params.productId)}
+      title="Page"
+      skeleton={<FormSkeleton />}
+    >
+      {(product) => <LaunchPageEditor product={product} />}
+    </QueryScreen>
   );
 }

@@ -21,7 +21,7 @@ import Skeleton from '../../components/ui/Skeleton';
 import Stack from '../../components/ui/Stack';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
 import { SPACING } from '../../constants/theme';
-import { isAccessError } from '../../utils/errors';
+import { getAccessibleData } from '../../utils/errors';
 import { formatShortLaunchDay } from '../../utils/launchDates';
 import { formatMoney } from '../../utils/money';
 import { isLongTitle } from '../../utils/text';
@@ -59,7 +59,7 @@ function LaunchSummary({ product }) {
 
 export default function LaunchScreen({ navigation, route }) {
   const productQuery = useProduct(route.params.productId);
-  const product = isAccessError(productQuery.error) ? undefined : productQuery.data;
+  const product = getAccessibleData(productQuery);
   const openPage = () =>
     navigation.navigate('Product', { handle: product.seller.handle, slug: product.slug });
 

@@ -1,9 +1,10 @@
 import { useCampTemplates } from '../../api/camps';
 import { useWallet } from '../../api/wallet';
-import FormPlaceholder from '../../components/sales/FormPlaceholder';
 import LaunchTypePicker from '../../components/sales/LaunchTypePicker';
 import NewLaunchForm from '../../components/sales/NewLaunchForm';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import Header from '../../components/ui/Header';
+import QueryScreen from '../../components/ui/QueryScreen';
 import Screen from '../../components/ui/Screen';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
 
@@ -24,16 +25,15 @@ export default function NewLaunchScreen({ navigation, route }) {
     );
   }
 
-  const header = <Header title="Launch" subtitle={typeLabel} />;
   const requiredQueries = templateId ? [walletQuery, templatesQuery] : [walletQuery];
   const missingQuery = requiredQueries.find((query) => !query.data);
   if (missingQuery) {
-    return <FormPlaceholder header={header} query={missingQuery} />;
+    return <QueryScreen query={missingQuery} title="Launch" skeleton={<FormSkeleton />} />;
   }
   const template = templatesQuery.data?.find(({ id }) => id === templateId);
   return (
     <NewLaunchForm
-      header={header}
+      header={<Header title="Launch" subtitle={typeLabel} />}
       initialFields={{ title, ...template?.fields, type }}
       currencies={walletQuery.data.launchCurrencies}
       templateId={template?.id}

@@ -28,7 +28,7 @@ import Touchable from '../../components/ui/Touchable';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
-import { isAccessError } from '../../utils/errors';
+import { getAccessibleData } from '../../utils/errors';
 
 function LaunchPageContent({ page }) {
   const navigation = useNavigation();
@@ -98,7 +98,7 @@ function LaunchPageContent({ page }) {
 
 export default function ProductScreen({ route }) {
   const pageQuery = useLaunchPage(route.params);
-  const page = isAccessError(pageQuery.error) ? undefined : pageQuery.data;
+  const page = getAccessibleData(pageQuery);
   const linkSheet = useSheet();
 
   return (
