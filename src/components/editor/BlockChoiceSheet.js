@@ -1,28 +1,19 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import AppText from '../ui/AppText';
 import Sheet from '../ui/Sheet';
 import Touchable from '../ui/Touchable';
 
 /** A grid of block types. `onChoose` runs once the sheet has gone, so it can take the focus. */
 export default function BlockChoiceSheet({ choices, onChoose, ...sheetProps }) {
-  const choiceRef = useRef(null);
-
-  function selectChoice(choice) {
-    choiceRef.current = choice;
-    sheetProps.onClose();
-  }
-
-  function reportChoice() {
-    if (choiceRef.current) {
-      onChoose(choiceRef.current);
-      choiceRef.current = null;
-    }
-  }
+  const { selectChoice, onDismissed } = useDeferredChoice({
+    onClose: sheetProps.onClose,
+    onChoose,
+  });
 
   return (
-    <Sheet {...sheetProps} onDismissed={reportChoice}>
+    <Sheet {...sheetProps} onDismissed={onDismissed}>
       <View style={styles.grid}>
         {choices.map((choice) => (
           <View key={choice.label} style={styles.cell}>

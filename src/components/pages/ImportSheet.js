@@ -1,11 +1,12 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useImportPage, useShareAllPages } from '../../api/pageTransfers';
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
+import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import { useSheet } from '../../hooks/useSheet';
 import { updateItem } from '../../utils/arrays';
 import { createItemId } from '../../utils/pages/blocks';
@@ -26,8 +27,6 @@ export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...she
   const shareAllPages = useShareAllPages();
   const drivePicker = useSheet();
   const resultSheet = useSheet();
-  const driveFilesRef = useRef([]);
-  const pageIdToRefineRef = useRef(null);
   const [items, setItems] = useState([]);
   const finishedCount = items.filter(({ result, error }) => result || error).length;
   const importedCount = items.filter(({ result }) => result).length;
@@ -54,22 +53,18 @@ export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...she
     }
   }
 
+  const driveFileChoice = useDeferredChoice({
+    onClose: drivePicker.close,
+    onChoose: (file) => importFiles([{ name: file.name, fileId: file.id }]),
+  });
+  const refinementChoice = useDeferredChoice({
+    onClose: resultSheet.close,
+    onChoose: onRefinePage,
+  });
+
   function openPage(pageId) {
     resultSheet.close();
     onOpenPage(pageId);
-  }
-
-  function refinePage(pageId) {
-    pageIdToRefineRef.current = pageId;
-    resultSheet.close();
-  }
-
-  // The assistant is a sheet too, so it opens only after the results have gone.
-  function handleResultsDismissed() {
-    if (pageIdToRefineRef.current) {
-      onRefinePage(pageIdToRefineRef.current);
-      pageIdToRefineRef.current = null;
-    }
   }
 
   function exportAllPages() {
@@ -103,10 +98,10 @@ export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...she
       />
       <FilePickerSheet
         {...drivePicker.props}
-        onSelect={(file) => driveFilesRef.current.push({ name: file.name, fileId: file.id })}
-        onDismissed={() => importFiles(driveFilesRef.current.splice(0))}
+        onSelect={driveFileChoice.selectChoice}
+        onDismissed={driveFileChoice.onDismissed}
       />
-      <Sheet {...resultSheet.props} title="Import" onDismissed={handleResultsDismissed}>
+      <Sheet {...resultSheet.props} title="Import" onDismissed={refinementChoice.onDismissed}>
         <AppText variant="caption" aria-live="polite">
           {importedCount} of {formatCount(items.length, 'file')} imported
         </AppText>
@@ -118,7 +113,7 @@ export default function ImportSheet({ hasPages, onOpenPage, onRefinePage, ...she
               item={item}
               onRetry={(pageId) => importItem(item, pageId)}
               onOpenPage={openPage}
-              onRefinePage={refinePage}
+              onRefinePage={refinementChoice.selectChoice}
             />
           ))}
         </RowGroup>

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import { getCategoryStyle } from '../../constants/sessions';
 import { COLORS } from '../../constants/theme';
+import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import { formatMinutes } from '../../utils/sessionTimes';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -36,26 +36,17 @@ function TemplateDetails({ template }) {
 
 /** `onChoose` runs after the sheet has gone, so that the next screen can take the focus. */
 export default function TemplatePreviewSheet({ template, onChoose, ...sheetProps }) {
-  const isChosenRef = useRef(false);
-
-  function chooseTemplate() {
-    isChosenRef.current = true;
-    sheetProps.onClose();
-  }
-
-  function handleDismissed() {
-    if (isChosenRef.current) {
-      isChosenRef.current = false;
-      onChoose(template);
-    }
-  }
+  const { selectChoice, onDismissed } = useDeferredChoice({
+    onClose: sheetProps.onClose,
+    onChoose,
+  });
 
   return (
     <Sheet
       {...sheetProps}
       title={template?.name}
-      onDismissed={handleDismissed}
-      footer={<Button label="Use this template" onPress={chooseTemplate} />}
+      onDismissed={onDismissed}
+      footer={<Button label="Use this template" onPress={() => selectChoice(template)} />}
     >
       {template ? <TemplateDetails template={template} /> : null}
     </Sheet>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { COLORS } from '../../constants/theme';
+import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import Row from './Row';
 import Sheet from './Sheet';
 
@@ -14,21 +14,13 @@ import Sheet from './Sheet';
  *   requiresConnection?: boolean }[]} props.items
  */
 export default function MenuSheet({ items, ...sheetProps }) {
-  const chosenItemRef = useRef(null);
-
-  function chooseItem(item) {
-    chosenItemRef.current = item;
-    sheetProps.onClose();
-  }
-
-  function runChosenItem() {
-    const item = chosenItemRef.current;
-    chosenItemRef.current = null;
-    item?.onPress();
-  }
+  const { selectChoice, onDismissed } = useDeferredChoice({
+    onClose: sheetProps.onClose,
+    onChoose: (item) => item.onPress(),
+  });
 
   return (
-    <Sheet {...sheetProps} onDismissed={runChosenItem}>
+    <Sheet {...sheetProps} onDismissed={onDismissed}>
       <View>
         {items.filter(Boolean).map((item, index) => (
           <Row
@@ -43,7 +35,7 @@ export default function MenuSheet({ items, ...sheetProps }) {
             aria-selected={item.isSelected}
             isDisabled={item.isDisabled}
             requiresConnection={item.requiresConnection}
-            onPress={() => chooseItem(item)}
+            onPress={() => selectChoice(item)}
           />
         ))}
       </View>

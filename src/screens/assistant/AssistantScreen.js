@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Files from 'lucide-react-native/icons/files';
 import Folder from 'lucide-react-native/icons/folder';
-import { useRef } from 'react';
 import { usePageList } from '../../api/pages';
 import { useProject, useProjects } from '../../api/projects';
 import ChatControls from '../../components/assistant/ChatControls';
@@ -21,6 +20,7 @@ import Stack from '../../components/ui/Stack';
 import { PAGE_KINDS } from '../../constants/pageKinds';
 import { COLORS } from '../../constants/theme';
 import { useAssistantChat } from '../../hooks/useAssistantChat';
+import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import { useSheet } from '../../hooks/useSheet';
 import { isAccessError } from '../../utils/errors';
 import { getPageTitle } from '../../utils/pages/pageLabels';
@@ -32,19 +32,11 @@ const MAX_PAGE_CHOICE_COUNT = 30;
 function ScopeBar({ project }) {
   const navigation = useNavigation();
   const picker = useSheet();
-  const selectedIdRef = useRef(null);
-
-  function selectProject({ id }) {
-    selectedIdRef.current = id;
-    picker.close();
-  }
-
   // Another project remounts this component, so the picker has to be gone first.
-  function applySelection() {
-    if (selectedIdRef.current) {
-      navigation.setParams({ projectId: selectedIdRef.current });
-    }
-  }
+  const { selectChoice: selectProject, onDismissed } = useDeferredChoice({
+    onClose: picker.close,
+    onChoose: ({ id }) => navigation.setParams({ projectId: id }),
+  });
 
   return (
     <Stack isRow>
@@ -60,7 +52,7 @@ function ScopeBar({ project }) {
         title="Talk about"
         selectedId={project?.id}
         onSelect={selectProject}
-        onDismissed={applySelection}
+        onDismissed={onDismissed}
       >
         <Row
           icon={Files}
