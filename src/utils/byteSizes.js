@@ -1,5 +1,6 @@
 const UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const UNIT_FACTOR = 1024;
+export const GIGABYTE = UNIT_FACTOR ** 3;
 
 function getUnitIndex(byteCount) {
   return UNITS.findLastIndex((_unit, index) => index === 0 || byteCount >= UNIT_FACTOR ** index);

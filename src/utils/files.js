@@ -46,7 +46,3 @@ export function createVersionTrack({ id, name }, version) {
 export function isFolder(driveItem) {
   return 'folderCount' in driveItem;
 }
-
-export function canEdit({ permission }) {
-  return permission === 'edit' || permission === 'owner';
-}

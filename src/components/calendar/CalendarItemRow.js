@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { getPageTitle } from '../../utils/pages/pageLabels';
 import Row from '../ui/Row';
 import { CALENDAR_ITEM_TYPES } from './itemTypes';
 
@@ -9,7 +10,7 @@ export default function CalendarItemRow({ item }) {
     <Row
       icon={icon}
       tint={tint}
-      title={item.title || 'Untitled'}
+      title={getPageTitle(item)}
       subtitle={[formatTiming(item), item.location].filter(Boolean).join(' · ')}
       hasChevron
       onPress={() => openPath(item.linkPath)}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useAllocateStorage } from '../../api/storage';
 import { useToast } from '../../contexts/ToastContext';
-import { formatByteSize } from '../../utils/byteSizes';
+import { formatByteSize, GIGABYTE } from '../../utils/byteSizes';
 import PersonSearch from '../people/PersonSearch';
 import AppText from '../ui/AppText';
 import ChoicePills from '../ui/ChoicePills';
 import Sheet from '../ui/Sheet';
 
-const SIZE_PRESETS_BYTES = [1, 5, 25].map((gigabytes) => gigabytes * 1024 ** 3);
+const SIZE_PRESETS_BYTES = [1, 5, 25].map((gigabytes) => gigabytes * GIGABYTE);
 
 function GiveSpaceForm({ allocatableBytes, onClose }) {
   const sizes = [...SIZE_PRESETS_BYTES.filter((size) => size < allocatableBytes), allocatableBytes];

@@ -28,18 +28,16 @@ const SLIDERS = [
   { name: 'wordSpacing', label: 'Word spacing', minimumValue: -2, maximumValue: 12, step: 1 },
 ];
 
-/** The slider counts from `minimumValue`, because it takes a value of 0 for an unset one. */
-function LookSlider({ label, minimumValue, maximumValue, step, value, onChange }) {
+function LookSlider({ step, value, onChange, ...sliderProps }) {
   const valueText = value.toFixed(step < 1 ? 1 : 0);
   return (
     <SliderRow
-      label={label}
+      {...sliderProps}
       step={step}
-      maximumValue={maximumValue - minimumValue}
-      value={value - minimumValue}
+      value={value}
       valueText={valueText}
       aria-valuetext={valueText}
-      onValueChange={(offset) => onChange(Number((minimumValue + offset).toFixed(1)))}
+      onValueChange={(sliderValue) => onChange(Number(sliderValue.toFixed(1)))}
     />
   );
 }

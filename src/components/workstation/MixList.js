@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMixes } from '../../api/mixes';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { COLORS } from '../../constants/theme';
 import { useMedia } from '../../contexts/MediaProviders';
 import { useSheet } from '../../hooks/useSheet';
@@ -92,7 +91,7 @@ export default function MixList({ sessionId, defaultName }) {
         title="New mix"
         label="Name"
         initialValue={defaultName}
-        maxLength={MAX_NAME_LENGTH}
+
         submitLabel="Create mix"
         onSubmit={createMix}
       />

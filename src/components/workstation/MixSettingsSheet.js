@@ -2,7 +2,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { LATENCY_PARAMETER, TEMPO_PARAMETER } from '../../constants/mixing';
 import { useSheet } from '../../hooks/useSheet';
 import { moveLoopEdge } from '../../utils/mixing/timeline';
@@ -110,7 +109,7 @@ export default function MixSettingsSheet(sheetProps) {
         title="Rename mix"
         label="Name"
         initialValue={name}
-        maxLength={MAX_NAME_LENGTH}
+
         onSubmit={(text) => updateContent({ name: text })}
       />
     </Sheet>

@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { PAN_PARAMETER, VOLUME_PARAMETER } from '../../constants/mixing';
 import { COLORS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
@@ -66,7 +65,7 @@ export default function TrackControls({ track }) {
         title="Rename track"
         label="Name"
         initialValue={track.name}
-        maxLength={MAX_NAME_LENGTH}
+
         onSubmit={(name) => updateTrack({ name })}
       />
     </Stack>

@@ -24,6 +24,7 @@ import { useDeferredChoice } from '../../hooks/useDeferredChoice';
 import { useSheet } from '../../hooks/useSheet';
 import { isAccessError } from '../../utils/errors';
 import { getPageTitle } from '../../utils/pages/pageLabels';
+import { canEdit } from '../../utils/permissions';
 
 // The `projectId` parameter of the thread about all pages.
 const NO_PROJECT_ID = 'none';
@@ -71,8 +72,7 @@ function ProjectChat({ project }) {
   const pageMenu = useSheet();
   const subject = project ? 'this project' : 'your pages';
   const editablePages = usePageList().pages.filter(
-    ({ id, permission }) =>
-      ['owner', 'edit'].includes(permission) && (!project || project.pageIds.includes(id))
+    (page) => canEdit(page) && (!project || project.pageIds.includes(page.id))
   );
 
   return (

@@ -15,13 +15,13 @@ import Skeleton from '../../components/ui/Skeleton';
 import { useDriveFile } from '../../hooks/useDriveFile';
 import { useFilePlayback } from '../../hooks/useFilePlayback';
 import { useSheet } from '../../hooks/useSheet';
+import { canComment } from '../../utils/permissions';
 
 function LoadedFile({ file, initialVersionId }) {
   const navigation = useNavigation();
   const playback = useFilePlayback(file, initialVersionId);
   const menu = useSheet();
   const linksSheet = useSheet();
-  const canComment = !file.isPending && file.permission !== 'view';
 
   return (
     <Screen
@@ -34,7 +34,7 @@ function LoadedFile({ file, initialVersionId }) {
         </Header>
       }
       footer={
-        canComment ? (
+        canComment(file) ? (
           <FileCommentComposer
             fileId={file.id}
             versionId={playback.version.versionId}

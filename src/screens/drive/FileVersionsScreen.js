@@ -19,7 +19,8 @@ import { useSheet } from '../../hooks/useSheet';
 import { useFilesWithUploads, usePickAndUpload } from '../../hooks/useUploads';
 import { formatByteSize } from '../../utils/byteSizes';
 import { formatDayAndTime } from '../../utils/dates';
-import { canEdit, createVersionTrack } from '../../utils/files';
+import { createVersionTrack } from '../../utils/files';
+import { canEdit } from '../../utils/permissions';
 import { getFirstName } from '../../utils/text';
 
 function VersionRow({ file, version, ...rowProps }) {

@@ -12,7 +12,7 @@ import Screen from '../../components/ui/Screen';
 import { COLORS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { getAccessibleData } from '../../utils/errors';
-import { canEdit } from '../../utils/files';
+import { canEdit } from '../../utils/permissions';
 
 export default function FolderScreen({ navigation, route }) {
   const { folderId } = route.params;

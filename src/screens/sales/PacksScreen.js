@@ -19,7 +19,7 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import Skeleton from '../../components/ui/Skeleton';
 import { AREA_TINTS, COLORS, SPACING } from '../../constants/theme';
 import { useCheckout } from '../../hooks/useCheckout';
-import { formatStorageUsage } from '../../utils/byteSizes';
+import { formatStorageUsage, GIGABYTE } from '../../utils/byteSizes';
 import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 
@@ -37,7 +37,7 @@ const PACK_KINDS = {
     promise: 'One request costs one credit, and a failed one costs none. Credits never expire.',
   },
 };
-const GIGABYTE = 1024 ** 3;
+
 const CREDIT_UNIT_COUNT = 10;
 
 function formatUnitPrice({ kind, priceMinor, currency, storageBytes, creditCount }) {

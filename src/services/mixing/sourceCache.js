@@ -1,4 +1,5 @@
 import { MAX_LEAD_IN_FRAME_COUNT, MAX_MIX_FRAME_COUNT } from '../../constants/mixing';
+import { GIGABYTE } from '../../utils/byteSizes';
 import { AppError, isAccessError } from '../../utils/errors';
 import { getExtension } from '../../utils/files';
 import { convertMsToFrames } from '../../utils/mixing/units';
@@ -6,7 +7,7 @@ import { openPcmFile, writePcmFile } from './pcmFiles';
 
 const STORAGE_PREFIX = 'mixSource:';
 // Decoded audio of mixes that are not open. It is decoded again from the original when needed.
-const MAX_IDLE_PCM_BYTES = 1024 ** 3;
+const MAX_IDLE_PCM_BYTES = GIGABYTE;
 // The native decoder selects FFmpeg by extension, and a drive file can have any name.
 const EXTENSIONS_BY_CONTENT_TYPE = {
   'audio/mp4': '.m4a',

@@ -1,6 +1,7 @@
+import { GIGABYTE } from '../../utils/byteSizes';
 import { AppError, isAccessError } from '../../utils/errors';
 
-const MAX_FILE_SIZE_BYTES = 5 * 1024 ** 3;
+const MAX_FILE_SIZE_BYTES = 5 * GIGABYTE;
 
 export function fitsQuota({ storageUsedBytes, storageQuotaBytes }, { sizeBytes }) {
   return storageUsedBytes + sizeBytes <= storageQuotaBytes;
