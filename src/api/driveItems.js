@@ -62,7 +62,7 @@ export function useDeleteDriveItems() {
   return useApiMutation(async (api, items) => {
     for (const item of items) {
       if (player.store.getState().track?.id === item.id) {
-        player.stop();
+        player.stopPlayback();
       }
       await (item.isPending ? uploadQueue.cancelUpload(item.id) : deleteStoredItem(api, item));
       await offlineFiles.removeFile(item.id);

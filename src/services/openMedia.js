@@ -89,7 +89,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
 
     /** For signing out: deletes unsent uploads, offline copies, mix audio and cached pictures. */
     async eraseDeviceFiles() {
-      player.stop();
+      player.stopPlayback();
       await recorder.stopRecording();
       const { entries } = uploadQueue.store.getState();
       await Promise.all(entries.map((entry) => uploadQueue.cancelUpload(entry.payload.id)));
@@ -101,7 +101,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
     },
 
     close() {
-      player.stop();
+      player.stopPlayback();
       recorder.close();
       uploadQueue.close();
       offlineFiles.close();

@@ -4,22 +4,24 @@ import { SAMPLE_RATE } from '../../src/constants/mixing';
 // Reading a global is slow inside Jest's sandbox, and these loops run for every sample.
 const { abs, max, sin, PI } = Math;
 
-export const toFrames = (seconds) => Math.round(seconds * SAMPLE_RATE);
+export const convertToFrames = (seconds) => Math.round(seconds * SAMPLE_RATE);
 
 export function createSine({ frequencyHz = 440, amplitude = 0.25, seconds = 0.5 } = {}) {
   const angleStep = (2 * PI * frequencyHz) / SAMPLE_RATE;
-  return new Float32Array(toFrames(seconds)).map((_, frame) => amplitude * sin(angleStep * frame));
+  return new Float32Array(convertToFrames(seconds)).map(
+    (_, frame) => amplitude * sin(angleStep * frame)
+  );
 }
 
 export function createImpulse({ frame = 0, amplitude = 0.25, seconds = 0.1 } = {}) {
-  return new Float32Array(toFrames(seconds)).fill(amplitude, frame, frame + 1);
+  return new Float32Array(convertToFrames(seconds)).fill(amplitude, frame, frame + 1);
 }
 
 export const measurePeak = (samples) => samples.reduce((peak, sample) => max(peak, abs(sample)), 0);
 export const measureGainDb = (output, input) =>
   20 * Math.log10(measurePeak(output) / measurePeak(input));
 export const sliceSeconds = (samples, start, end) =>
-  samples.subarray(toFrames(start), toFrames(end));
+  samples.subarray(convertToFrames(start), convertToFrames(end));
 
 /** The largest difference at any frame of `expected`. */
 export const measureError = (actual, expected) =>
@@ -27,9 +29,9 @@ export const measureError = (actual, expected) =>
 
 export function measureAmplitudeAt(samples, frequencyHz) {
   const angleStep = (2 * PI * frequencyHz) / SAMPLE_RATE;
-  const correlate = (phase) =>
+  const computeCorrelation = (phase) =>
     samples.reduce((sum, sample, frame) => sum + sample * sin(angleStep * frame + phase), 0);
-  return (2 * Math.hypot(correlate(0), correlate(PI / 2))) / samples.length;
+  return (2 * Math.hypot(computeCorrelation(0), computeCorrelation(PI / 2))) / samples.length;
 }
 
 export function findSoundingFrames(samples, threshold = 0.01) {

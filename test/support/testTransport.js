@@ -1,5 +1,5 @@
 import { createTransport } from '../../src/services/mixing/transport';
-import { toFrames } from './signals';
+import { convertToFrames } from './signals';
 import { createTestAudioContextFactory } from './testAudioContextFactory';
 
 const STEP_SECONDS = 0.05;
@@ -31,7 +31,7 @@ export function createTestTransport(initialInputs, { prepareOutput = async () =>
     /** Advances the audio clock, and unless `isStalled` the JavaScript timers too. */
     advanceSeconds(seconds, { isStalled } = {}) {
       for (let stepIndex = 0; stepIndex < Math.round(seconds / STEP_SECONDS); stepIndex += 1) {
-        liveRecorders.at(-1).advanceClock(toFrames(STEP_SECONDS));
+        liveRecorders.at(-1).advanceClock(convertToFrames(STEP_SECONDS));
         jest.advanceTimersByTime(isStalled ? 0 : STEP_SECONDS * 1000);
       }
     },

@@ -15,9 +15,9 @@ async function startOnOwnCluster() {
   const cluster = await startPostgresCluster();
   const fixture = await startTestDeployment({ DATABASE_URL: cluster.databaseUrl });
   async function restartDatabase() {
-    await cluster.crash();
+    await cluster.crashCluster();
     await fixture.user.get('/health').unset('Authorization').expect(503);
-    await cluster.start();
+    await cluster.startCluster();
   }
   return { ...fixture, restartDatabase };
 }

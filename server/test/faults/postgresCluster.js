@@ -22,16 +22,20 @@ export async function startPostgresCluster() {
       uid,
       cwd: dataDirectory,
     });
-  const start = () =>
+  const startCluster = () =>
     runProgram('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${dataDirectory}`);
   // An immediate stop skips the checkpoint, so the next start runs crash recovery.
-  const crash = () => runProgram('pg_ctl', 'stop', '-m', 'immediate');
+  const crashCluster = () => runProgram('pg_ctl', 'stop', '-m', 'immediate');
 
   await runProgram('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-  await start();
+  await startCluster();
   onTestFinished(async () => {
-    await crash();
+    await crashCluster();
     rmSync(dataDirectory, { recursive: true });
   });
-  return { databaseUrl: `postgres://postgres@127.0.0.1:${port}/postgres`, start, crash };
+  return {
+    databaseUrl: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    startCluster,
+    crashCluster,
+  };
 }

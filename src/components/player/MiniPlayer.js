@@ -24,7 +24,7 @@ function PlaybackBar({ track }) {
       label="Open player"
       onPress={fileId && (() => navigation.navigate('File', { fileId }))}
     >
-      <IconButton icon={X} label="Close player" variant="plain" onPress={player.stop} />
+      <IconButton icon={X} label="Close player" variant="plain" onPress={player.stopPlayback} />
       <PlayButton track={track} />
     </MediaBar>
   );

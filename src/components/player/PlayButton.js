@@ -21,7 +21,7 @@ export default function PlayButton({ track, name = track.title, size = 40 }) {
       size={size}
       icon={isPlaying ? activeIcon : Play}
       label={`${isPlaying ? 'Pause' : 'Play'} ${name}`}
-      onPress={() => (isPlaying ? player.pause() : player.playTrack(track))}
+      onPress={() => (isPlaying ? player.pausePlayback() : player.playTrack(track))}
     />
   );
 }

@@ -28,7 +28,11 @@ function ActiveVideo({ request, onPositionChange, onError }) {
   useEventListener(videoPlayer, 'timeUpdate', ({ currentTime }) =>
     onPositionChange?.(Math.floor(currentTime) * 1000)
   );
-  useEventListener(videoPlayer, 'playingChange', ({ isPlaying }) => isPlaying && player.pause());
+  useEventListener(
+    videoPlayer,
+    'playingChange',
+    ({ isPlaying }) => isPlaying && player.pausePlayback()
+  );
   useEventListener(videoPlayer, 'statusChange', ({ status }) => status === 'error' && onError());
   // iOS loads the source asynchronously, and drops a seek that comes before it.
   useEventListener(videoPlayer, 'sourceLoad', () => seekVideo(videoPlayer, request.positionMs));

@@ -87,12 +87,12 @@ export default function TransportBar({ canRecord, onOpenSettings }) {
         value={isLooping}
         onChange={setIsLooping}
       />
-      <IconButton icon={Square} label="Stop" onPress={transport.stop} />
+      <IconButton icon={Square} label="Stop" onPress={transport.stopPlayback} />
       <IconButton
         {...PLAY_BUTTONS_BY_STATUS[status]}
         variant="inverted"
         size={52}
-        onPress={status === 'stopped' ? () => transport.play() : transport.pause}
+        onPress={status === 'stopped' ? () => transport.playMix() : transport.pausePlayback}
       />
       <OverdubButton isDisabled={!canRecord} />
     </Stack>

@@ -32,7 +32,7 @@ function OpenMix({ mixId }) {
   );
   useFocusEffect(allowRotation);
   // A link or a notification can open another screen above this one.
-  useFocusEffect(useCallback(() => workstation?.suspend, [workstation]));
+  useFocusEffect(useCallback(() => workstation?.suspendAudio, [workstation]));
 
   return workstation ? (
     <WorkstationContext value={workstation}>

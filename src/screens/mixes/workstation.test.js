@@ -1,79 +1,24 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDevice, launchApp } from '../../../test/support/devices';
 import { fakeAudio } from '../../../test/support/fakeExpoAudio';
 import { fakeFileSystem } from '../../../test/support/fakeFileSystem';
 import { uploadFile } from '../../../test/support/files';
 import { pressButton, pressControl } from '../../../test/support/interactions';
 import { createMix } from '../../../test/support/mixes';
-import { renderAudioGraph } from '../../../test/support/renderAudioGraph';
 import { createUser } from '../../../test/support/serverApi';
 import { createSession } from '../../../test/support/sessions';
-import { measurePeak, toFrames } from '../../../test/support/signals';
-import { updateChannel } from '../../utils/mixing/mixContent';
-
-async function openMix(user, mix) {
-  const device = await launchApp(user, mix.path);
-  await screen.findByRole('button', { name: 'Play' });
-  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading /)).toHaveLength(0));
-  return { user, mix, device };
-}
-
-async function openNewMix(options) {
-  const user = await createUser();
-  return openMix(user, await createMix(user, options));
-}
-
-async function openSessionMixAsMember() {
-  const [owner, member] = await Promise.all([createUser(), createUser()]);
-  const session = await createSession(owner, {
-    members: [{ userId: member.id, role: 'Producer' }],
-  });
-  const mix = await createMix(owner, { sessionId: session.id });
-  return { ...(await openMix(member, mix)), owner, session };
-}
-
-function expectSavedContent({ user, mix }, expected) {
-  return waitFor(async () => expect((await user.get(mix.path)).content).toMatchObject(expected));
-}
-
-function saveTrackChanges(user, { path, content: baseContent }, changes) {
-  const content = updateChannel(baseContent, baseContent.tracks[0].id, changes);
-  return user.put(path, { mutationId: crypto.randomUUID(), baseContent, content });
-}
-
-async function dragSlider(label, ...values) {
-  const slider = await screen.findByLabelText(label);
-  await fireEventAsync(slider, 'slidingStart');
-  for (const value of values) {
-    await fireEventAsync(slider, 'valueChange', value);
-  }
-  await fireEventAsync(slider, 'slidingComplete', values.at(-1));
-}
-
-/** Presses Play and resolves to the peak of the first half second. */
-async function playAndMeasure(device) {
-  await pressButton('Play');
-  await screen.findByRole('button', { name: 'Pause' });
-  const recorder = device.services.audioContextFactory.liveRecorders.at(-1);
-  return measurePeak((await renderAudioGraph(recorder, toFrames(0.5))).getChannelData(0));
-}
-
-async function startOverdub(durationMs) {
-  await pressButton('Record a take');
-  await screen.findByText(/^(Recording|Starting in \d)$/);
-  fakeAudio.recorder.captureAudio(durationMs);
-}
-
-async function relaunchOffline({ device, mix }) {
-  await device.quitApp();
-  await device.setIsOnline(false);
-  await device.launchApp(mix.path);
-}
-
-function moveOneBeatLater() {
-  const event = { nativeEvent: { actionName: 'increment' } };
-  return fireEventAsync(screen.getByLabelText('Playhead'), 'accessibilityAction', event);
-}
+import { convertToFrames } from '../../../test/support/signals';
+import {
+  openNewMix,
+  openSessionMixAsMember,
+  expectSavedContent,
+  saveTrackChanges,
+  dragSlider,
+  playAndMeasure,
+  startOverdub,
+  relaunchOffline,
+  moveOneBeatLater,
+} from '../../../test/support/workstation';
 
 describe('editing', () => {
   test('a mix that is started from a session takes one of its files', async () => {
@@ -86,7 +31,7 @@ describe('editing', () => {
       await pressButton(label);
     }
 
-    const expected = [{ name: 'Vocals', sessionId: session.id, frameCount: toFrames(1) }];
+    const expected = [{ name: 'Vocals', sessionId: session.id, frameCount: convertToFrames(1) }];
     await waitFor(async () => expect((await user.get('/mixes')).items).toMatchObject(expected));
   });
 
@@ -261,8 +206,12 @@ describe('overdub', () => {
     await pressButton('Stop recording');
 
     // The scheduler's 0.1 s start delay, one bar at 120 BPM, and the latency.
-    const offsetFrame = toFrames(0.1 + 2 + 0.15);
-    const clip = { startFrame: toFrames(0.5), offsetFrame, frameCount: toFrames(5) - offsetFrame };
+    const offsetFrame = convertToFrames(0.1 + 2 + 0.15);
+    const clip = {
+      startFrame: convertToFrames(0.5),
+      offsetFrame,
+      frameCount: convertToFrames(5) - offsetFrame,
+    };
     await expectSavedContent(opened, { tracks: [{}, { name: 'Take 1', clips: [clip] }] });
   });
 

@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Palette from 'lucide-react-native/icons/palette';
 import { useStudioDraft } from '../../api/studios';
 import BlockBar from '../../components/studio/BlockBar';
-import DraftActions from '../../components/studio/DraftActions';
+import BuilderFooter from '../../components/studio/BuilderFooter';
 import DraftBlockList from '../../components/studio/DraftBlockList';
 import DraftStatusChip from '../../components/studio/DraftStatusChip';
 import StudioStyleSheet from '../../components/studio/StudioStyleSheet';
@@ -66,7 +66,7 @@ function StudioBuilder({ draft }) {
       <DraftBlockList
         draft={draft}
         editor={editor}
-        footer={<DraftActions draft={draft} isOwner={editor.isOwner} />}
+        footer={<BuilderFooter draft={draft} isOwner={editor.isOwner} />}
       />
       <StudioStyleSheet {...styleSheet.props} draft={draft} />
     </Screen>

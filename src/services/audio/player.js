@@ -49,14 +49,14 @@ export function createPlayer({ getTrackUri, onError }) {
     statusSubscription = null;
   }
 
-  function stop() {
+  function stopPlayback() {
     releaseNativePlayer();
     store.setState(IDLE_STATE);
   }
 
   function handleFailure(cause) {
     const detail = `Playing trackId=${store.getState().track?.id} failed`;
-    stop();
+    stopPlayback();
     onError(new AppError({ code: 'playback_failed', detail }, { cause }));
   }
 
@@ -95,7 +95,7 @@ export function createPlayer({ getTrackUri, onError }) {
       });
       applyState({ shouldSeek: positionMs > 0 });
     } else if (status.didJustFinish && !isLooping) {
-      pause();
+      pausePlayback();
       seekTo(0);
     } else if (!isLoading && pendingSeekCount === 0) {
       store.setState({
@@ -120,7 +120,7 @@ export function createPlayer({ getTrackUri, onError }) {
     }
   }
 
-  function pause() {
+  function pausePlayback() {
     store.setState({ isPlaying: false });
     nativePlayer?.pause();
   }
@@ -135,8 +135,8 @@ export function createPlayer({ getTrackUri, onError }) {
   return {
     /** A zustand store with the fields of IDLE_STATE. */
     store,
-    pause,
-    stop,
+    pausePlayback,
+    stopPlayback,
 
     /** Starts `track`, or resumes it when it is the loaded one. */
     playTrack(track) {

@@ -108,7 +108,7 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       store.setState({ phase: 'idle', isDenied: true });
       return;
     }
-    player.pause();
+    player.pausePlayback();
     // iOS plays no haptics while recording.
     playHaptic('impact');
     const canRecordInBackground = await prepareRecording(nativeRecorder);

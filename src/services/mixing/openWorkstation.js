@@ -44,7 +44,7 @@ export async function openWorkstation({ mixId, account, media, services, onError
     getInputs,
     onError,
     async prepareOutput() {
-      player.pause();
+      player.pausePlayback();
       await activateMixOutput();
       await loadSources();
     },
@@ -56,16 +56,16 @@ export async function openWorkstation({ mixId, account, media, services, onError
     uploadQueue,
     directoryPath: media.exportDirectoryPath,
     async loadInputs() {
-      transport.pause();
+      transport.pausePlayback();
       await loadSources();
       return getInputs();
     },
   });
 
   /** Ends playback and recording, and saves the mix. */
-  async function suspend() {
+  async function suspendAudio() {
     const takePromise = overdub.stopRecording();
-    transport.pause();
+    transport.pausePlayback();
     await takePromise;
     await mixStore.flushMix(mixId);
   }
@@ -73,7 +73,7 @@ export async function openWorkstation({ mixId, account, media, services, onError
   // Android stops JavaScript timers in the background, and with them the scheduling of segments.
   const appStateSubscription = AppState.addEventListener('change', (appState) =>
     appState === 'background' && transport.store.getState().status !== 'stopped'
-      ? suspend()
+      ? suspendAudio()
       : mixStore.flushMix(mixId)
   );
   const unsubscribeFunctions = [
@@ -116,7 +116,7 @@ export async function openWorkstation({ mixId, account, media, services, onError
     exporter,
     preferences,
     loopStore,
-    suspend,
+    suspendAudio,
 
     /** Adds a drive file or a pending take as a track that starts with the mix. */
     async addFile(file) {
@@ -132,7 +132,7 @@ export async function openWorkstation({ mixId, account, media, services, onError
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       exporter.cancelExport();
       sourceLoader.close();
-      await suspend();
+      await suspendAudio();
       overdub.close();
       editor.close();
     },

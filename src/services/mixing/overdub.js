@@ -40,7 +40,7 @@ export function createOverdub({ recorder, transport, editor, loadSources, getSet
     let take = savedTake;
     activeRun = null;
     store.setState({ phase: 'saving' });
-    transport.pause();
+    transport.pausePlayback();
     if (hasRecorder) {
       const unsubscribe = recorder.subscribeToTakes((stoppedTake) => {
         take = stoppedTake;
@@ -66,7 +66,7 @@ export function createOverdub({ recorder, transport, editor, loadSources, getSet
     if (run !== activeRun || recorder.store.getState().phase !== 'recording') {
       return false;
     }
-    await transport.play({ isOverdub: true, hasCountIn });
+    await transport.playMix({ isOverdub: true, hasCountIn });
     const startFrame = transport.positionStore.getState().frame;
     if (run !== activeRun || transport.store.getState().status !== 'playing') {
       return false;
@@ -81,7 +81,7 @@ export function createOverdub({ recorder, transport, editor, loadSources, getSet
   }
 
   async function startRecording() {
-    transport.pause();
+    transport.pausePlayback();
     assertCanAddTrack(editor.store.getState().content);
     assertWithinMix(transport.positionStore.getState().frame + MIN_CLIP_FRAME_COUNT);
     const run = {};

@@ -11,7 +11,7 @@ import {
   measureGainDb,
   measurePeak,
   sliceSeconds,
-  toFrames,
+  convertToFrames,
 } from '../../../test/support/signals';
 import { createTestAudioContextFactory } from '../../../test/support/testAudioContextFactory';
 import { PLUGINS } from '../../constants/mixPlugins';
@@ -245,7 +245,7 @@ describe('export', () => {
 
   test('a sound and its tails cross a window boundary without a gap or click', async () => {
     const track = { samples: createSine({ seconds: 0.2 }), plugins: ALL_PLUGINS };
-    const startFrame = toFrames(14.88);
+    const startFrame = convertToFrames(14.88);
 
     const output = await renderTracks({ ...track, clip: { startFrame } });
 
@@ -278,7 +278,7 @@ describe('export', () => {
 
   test('reports progress and stops when it is cancelled', async () => {
     const mix = createSignalMix([
-      { samples: createImpulse(), clip: { startFrame: toFrames(59.9) } },
+      { samples: createImpulse(), clip: { startFrame: convertToFrames(59.9) } },
     ]);
     const abortController = new AbortController();
     const onProgress = jest.fn(() => abortController.abort());

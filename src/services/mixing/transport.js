@@ -28,7 +28,7 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
   // An overdub is one continuous take, so it ignores the loop and the end of the mix.
   const getRunInputs = ({ isOverdub }) => ({ ...getInputs(), ...(isOverdub && { loop: null }) });
 
-  function pause() {
+  function pausePlayback() {
     if (!activeRun) {
       return;
     }
@@ -52,10 +52,10 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
       if (activeRun.audio.context.state === 'running') {
         callback(activeRun.playback, activeRun);
       } else {
-        pause();
+        pausePlayback();
       }
     } catch (error) {
-      pause();
+      pausePlayback();
       onError(error);
     }
   }
@@ -68,8 +68,8 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
     }
   }
 
-  function stop() {
-    pause();
+  function stopPlayback() {
+    pausePlayback();
     seekTo(getInputs().loop?.startFrame ?? 0);
   }
 
@@ -84,7 +84,7 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
     }
     const { content, loop } = getRunInputs(run);
     if (!loop && frame >= (run.isOverdub ? MAX_MIX_FRAME_COUNT : getSoundingFrameCount(content))) {
-      stop();
+      stopPlayback();
     }
   }
 
@@ -125,13 +125,13 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
     /** Changes 30 times a second. Subscribe to it outside React, or select a coarser value. */
     positionStore,
     /** Also cancels a playback that is still loading. */
-    pause,
-    stop,
+    pausePlayback,
+    stopPlayback,
     seekTo,
 
     /** Resolves once the mix plays, or when that was cancelled or has failed. */
-    async play({ isOverdub = false, hasCountIn = false } = {}) {
-      pause();
+    async playMix({ isOverdub = false, hasCountIn = false } = {}) {
+      pausePlayback();
       const run = { isOverdub };
       activeRun = run;
       store.setState({ status: 'loading', hasClipped: false });
@@ -142,7 +142,7 @@ export function createTransport({ audioContextFactory, getInputs, prepareOutput,
         }
       } catch (error) {
         if (run === activeRun) {
-          pause();
+          pausePlayback();
           onError(error);
         }
       }

@@ -7,7 +7,7 @@ import {
   measureError,
   measurePeak,
   sliceSeconds,
-  toFrames,
+  convertToFrames,
 } from '../../../test/support/signals';
 import { createTestTransport } from '../../../test/support/testTransport';
 import {
@@ -25,14 +25,14 @@ beforeEach(() => jest.useFakeTimers());
 
 async function startPlaying(tracks, { playOptions, ...inputs } = {}) {
   const player = createTestTransport({ ...createSignalMix(tracks), ...inputs });
-  await player.transport.play(playOptions);
+  await player.transport.playMix(playOptions);
   return player;
 }
 
 /** Resolves to the left channel of everything that was heard, from the start of playback. */
 async function renderOutput({ liveRecorders: [recorder] }) {
   const buffer = await renderAudioGraph(recorder, recorder.currentFrame);
-  return buffer.getChannelData(0).subarray(toFrames(START_DELAY_SECONDS));
+  return buffer.getChannelData(0).subarray(convertToFrames(START_DELAY_SECONDS));
 }
 
 const getFirstTrackId = (player) => player.getContent().tracks[0].id;
@@ -81,10 +81,10 @@ test('pausing keeps the position, silences the mix and closes the context', asyn
   const player = await startPlaying([{ samples: createSine({ seconds: 3 }) }]);
   player.advanceSeconds(1 + START_DELAY_SECONDS);
 
-  player.transport.pause();
+  player.transport.pausePlayback();
   player.advanceSeconds(1);
 
-  expect(player.transport.positionStore.getState().frame).toBe(toFrames(1));
+  expect(player.transport.positionStore.getState().frame).toBe(convertToFrames(1));
   expect(measurePeak(sliceSeconds(await renderOutput(player), 1.001, 2))).toBe(0);
   expect(player.liveRecorders[0].audio.context.state).toBe('closed');
 });
@@ -93,9 +93,9 @@ test('cancelling while audio loads never opens an output', async () => {
   let finishLoading;
   const prepareOutput = () => new Promise((resolve) => (finishLoading = resolve));
   const { transport, liveRecorders } = createTestTransport(createSignalMix([]), { prepareOutput });
-  const playPromise = transport.play();
+  const playPromise = transport.playMix();
 
-  transport.pause();
+  transport.pausePlayback();
   finishLoading();
   await playPromise;
 
@@ -177,10 +177,10 @@ describe('clicks', () => {
   async function findOnsetSeconds(player) {
     const frames = findSoundingFrames(await renderOutput(player));
     return frames
-      .filter((frame, index) => index === 0 || frame - frames[index - 1] > toFrames(0.05))
-      .map((frame) => Number((frame / toFrames(1)).toFixed(3)));
+      .filter((frame, index) => index === 0 || frame - frames[index - 1] > convertToFrames(0.05))
+      .map((frame) => Number((frame / convertToFrames(1)).toFixed(3)));
   }
-  const tracks = [{ samples: createImpulse({ frame: toFrames(0.25), seconds: 2 }) }];
+  const tracks = [{ samples: createImpulse({ frame: convertToFrames(0.25), seconds: 2 }) }];
 
   test('the metronome sounds on each beat', async () => {
     const player = await startPlaying(tracks, { isMetronomeOn: true });

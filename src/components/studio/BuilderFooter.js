@@ -68,7 +68,7 @@ function LeaveButton({ owner }) {
 }
 
 /** What follows the blocks in the builder. */
-export default function DraftActions({ draft, isOwner }) {
+export default function BuilderFooter({ draft, isOwner }) {
   return (
     <Stack>
       <DesignerCredits designers={draft.creditedDesigners} />
