@@ -5,7 +5,7 @@ import { createApiClient } from '../services/http/apiClient';
 import { runPasskeyCeremony } from './passkeys';
 import { useApiList, useApiMutation } from './requests';
 
-function useAnonymousApi() {
+export function useAnonymousApi() {
   const { apiUrl, fetch } = useServices();
   return useMemo(() => createApiClient({ apiUrl, fetch }), [apiUrl, fetch]);
 }
