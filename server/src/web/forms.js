@@ -1,8 +1,6 @@
 import { isUuid } from '../formats/uuids.js';
 import { NotFoundError } from '../http/errors.js';
 
-export const MAX_MESSAGE_LENGTH = 5000;
-
 /** Reads one text value from a form body or query, where it may be absent or repeated. */
 export function readField(fields, name) {
   const value = fields?.[name];

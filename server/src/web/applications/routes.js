@@ -3,7 +3,7 @@ import { setApplicationStatus, submitApplication } from '../../modules/applicati
 import { getLaunchPage } from '../../modules/launchPages/service.js';
 import { buildLaunchPath } from '../../modules/products/links.js';
 import { requireSignIn } from '../authCookie.js';
-import { getFormError, MAX_MESSAGE_LENGTH, readField } from '../forms.js';
+import { getFormError, readField } from '../forms.js';
 import { describeOffer } from '../launches/offers.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
 

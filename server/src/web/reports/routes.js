@@ -1,9 +1,10 @@
+import { MAX_MESSAGE_LENGTH } from '../../formats/limits.js';
 import { getLaunchPage } from '../../modules/launchPages/service.js';
 import { buildLaunchPath } from '../../modules/products/links.js';
 import { createReport } from '../../modules/reports/service.js';
 import { getStudioPage } from '../../modules/studios/service.js';
 import { requireSignIn } from '../authCookie.js';
-import { MAX_MESSAGE_LENGTH, readField } from '../forms.js';
+import { readField } from '../forms.js';
 import { sendPage } from '../rendering.js';
 
 const REASON_LABELS = {
