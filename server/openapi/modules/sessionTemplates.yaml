@@ -3,9 +3,12 @@ paths:
     get:
       operationId: listSessionTemplates
       summary: List every session template
+      parameters:
+        - { $ref: '../common.yaml#/parameters/Cursor' }
+        - { $ref: '../common.yaml#/parameters/Limit' }
       responses:
         '200':
-          description: All templates in one page, by category.
+          description: By category. Without `limit`, all templates are in one page.
           content:
             application/json:
               schema:

@@ -53,3 +53,13 @@ export async function queryList(executor, statement, options) {
       lastRow && Buffer.from(JSON.stringify([lastRow.sortValue, lastRow.id])).toString('base64url'),
   };
 }
+
+/** Paginates a fixed array by `id`. Without `limit`, returns every item after `cursor`. */
+export function paginateItems(allItems, { cursor, limit = allItems.length }) {
+  const startIndex = allItems.findIndex((item) => item.id === cursor) + 1;
+  if (cursor && startIndex === 0) {
+    throw createCursorError();
+  }
+  const items = allItems.slice(startIndex, startIndex + limit);
+  return { items, nextCursor: startIndex + limit < allItems.length ? items.at(-1).id : null };
+}

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { flattenBlocks, getBlockText } from '../../src/formats/blocks.js';
 import { listSessionTemplates, SESSION_ROLES } from '../../src/modules/sessionTemplates/service.js';
+import { setUpTestServer } from '../support/testServer.js';
 
+const server = setUpTestServer();
 const templates = listSessionTemplates();
 const listBlocks = (template) => flattenBlocks(template.defaultPlan).map((entry) => entry.block);
 
@@ -30,4 +32,14 @@ test('suggests only roles that have a preset', () => {
   const suggestedRoles = templates.flatMap((template) => template.suggestedRoles);
 
   expect(SESSION_ROLES.map((role) => role.name)).toEqual(expect.arrayContaining(suggestedRoles));
+});
+
+test('continues a limited list from its cursor', async () => {
+  const user = await server.createUser();
+
+  const { body: firstPage } = await user.get('/session-templates?limit=50');
+  const { body: lastPage } = await user.get(`/session-templates?cursor=${firstPage.nextCursor}`);
+
+  expect(firstPage.items).toHaveLength(50);
+  expect(lastPage).toEqual({ items: templates.slice(50), nextCursor: null });
 });
