@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendUpload, uploadFile } from '../../dev/uploads.js';
 import { createFolder, getUsedBytes, listNames } from '../support/files.js';
-import { createCollaborator, createPage } from '../support/pages.js';
+import { createCollaborator, createPage, savePage } from '../support/pages.js';
 import { listItems } from '../support/requests.js';
-import { createSession } from '../support/sessions.js';
+import { createMember, createSession } from '../support/sessions.js';
 import { createRecipient } from '../support/shares.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createWebVisitor } from '../support/webVisitors.js';
@@ -124,6 +124,25 @@ describe('files in pages', () => {
 
     expect(await getStatus(reader, `/files/${fileId}`)).toBe(403);
   });
+
+  test.each([
+    ['owner', 200],
+    ['member', 403],
+  ])(
+    'after the %s placed the file, a duplicate session answers %i',
+    async (author, expectedStatus) => {
+      const file = await uploadFile(owner);
+      const source = await createSession(owner);
+      const member = await createMember(server, owner, { session: source, canEditPlan: true });
+      const save = { blocks: [{ id: 'b1', type: 'audio', fileId: file.id }], baseVersion: 1 };
+      await savePage({ owner, member }[author], source.planPageId, save).expect(200);
+
+      const duplicate = await createSession(owner, { sourceSessionId: source.id });
+      const reader = await createMember(server, owner, { session: duplicate });
+
+      expect(await getStatus(reader, `/files/${file.id}`)).toBe(expectedStatus);
+    }
+  );
 
   test('hides older versions and comments from a reader', async () => {
     const { id, versionId } = await uploadFile(owner);

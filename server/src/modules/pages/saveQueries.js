@@ -86,3 +86,12 @@ export async function updatePageFiles(transaction, { pageId, userId, fileIds, ad
     ON CONFLICT DO NOTHING
   `);
 }
+
+/** Makes the copy `pageId` grant only the files that `sourcePageId` grants. */
+export async function restrictCopiedPageFiles(transaction, { pageId, sourcePageId }) {
+  await transaction.execute(sql`
+    DELETE FROM page_files WHERE page_id = ${pageId} AND (file_id, placed_by) NOT IN (
+      SELECT file_id, placed_by FROM page_files WHERE page_id = ${sourcePageId}
+    )
+  `);
+}

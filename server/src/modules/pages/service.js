@@ -5,7 +5,7 @@ import { sanitizeText } from '../../http/sanitizeText.js';
 import { publishChange } from '../events/service.js';
 import * as queries from './queries.js';
 
-export { lockPage } from './saveQueries.js';
+export { lockPage, restrictCopiedPageFiles } from './saveQueries.js';
 export { createPage, savePage } from './saving.js';
 
 function publishPageChange(executor, pageId, userIds) {

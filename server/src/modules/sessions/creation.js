@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { publishChange } from '../events/service.js';
-import { createPage } from '../pages/service.js';
+import { createPage, restrictCopiedPageFiles } from '../pages/service.js';
 import { getSessionTemplate } from '../sessionTemplates/service.js';
 import { lockUser } from '../users/service.js';
 import { addMembers, resolveMembers } from './members.js';
@@ -14,20 +14,27 @@ const DRAFT_FIELDS = { status: 'draft', roomId: null, startAt: null, endAt: null
 
 async function getInitialPlan(executor, { userId, template, sourceSessionId }) {
   if (!sourceSessionId) {
-    return { blocks: template.defaultPlan };
+    return { content: { blocks: template.defaultPlan } };
   }
   const access = { userId, sessionId: sourceSessionId, permission: 'owner' };
-  return copyPlanContent(executor, await getSession(executor, access));
+  const source = await getSession(executor, access);
+  return { content: await copyPlanContent(executor, source), sourcePageId: source.planPageId };
 }
 
 async function insertSessionWithPlan(transaction, { values, plan, savedAt }) {
   await assertRoomAvailable(transaction, values);
   const planPageId = await createPage(transaction, {
     userId: values.ownerId,
-    content: { ...plan, title: values.name },
+    content: { ...plan.content, title: values.name },
     isSessionPlan: true,
     savedAt,
   });
+  if (plan.sourcePageId) {
+    await restrictCopiedPageFiles(transaction, {
+      pageId: planPageId,
+      sourcePageId: plan.sourcePageId,
+    });
+  }
   await queries.insertSession(transaction, {
     ...values,
     templateId: values.template.id,
