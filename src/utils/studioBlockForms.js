@@ -2,6 +2,10 @@ import { DEFAULT_CIRCLE_TEXT } from '../constants/studio';
 
 export const EMPTY_LINK = { label: '', url: '' };
 
+function convertLinkToFormValues({ label = '', url }) {
+  return { label, url: url.replace(/^mailto:/, '') };
+}
+
 export function convertBlockToFormValues(studio, block) {
   const { type, fileId = null, versionId, links = [] } = block;
   const defaultText = { banner: studio.bio, circle: DEFAULT_CIRCLE_TEXT }[type] ?? '';
@@ -10,7 +14,7 @@ export function convertBlockToFormValues(studio, block) {
     text: block.text ?? defaultText,
     file: { fileId, versionId, path: studio.mediaByVersionId[versionId]?.path ?? null },
     hiddenProductIds: block.hiddenProductIds ?? [],
-    links: links.length > 0 ? links.map((link) => ({ ...EMPTY_LINK, ...link })) : [EMPTY_LINK],
+    links: links.length > 0 ? links.map(convertLinkToFormValues) : [EMPTY_LINK],
   };
 }
 

@@ -33,7 +33,7 @@ function shareResource(owner, recipient, share) {
   return owner.post('/shares', { ...share, userId: recipient.id }).expect(201);
 }
 
-async function seedTakes({ mira }, { context }) {
+async function seedTakes({ mira, aiko }, { context }) {
   const session = await context.database.queryRow(sql`
     SELECT id FROM sessions WHERE owner_id = ${mira.id} AND status = 'live'
   `);
@@ -41,6 +41,12 @@ async function seedTakes({ mira }, { context }) {
     name: 'Chorus idea.wav',
     kind: 'take',
     audio: { instruments: ['piano'], durationSeconds: 14, variation: 7 },
+  });
+  await uploadAudio(aiko, {
+    name: 'Guide piano.wav',
+    kind: 'take',
+    sessionId: session.id,
+    audio: { instruments: ['piano'] },
   });
   for (const takeNumber of [1, 2, 3]) {
     await uploadAudio(mira, {

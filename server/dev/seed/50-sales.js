@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
+import { subHours } from 'date-fns/subHours';
 import { confirmPayment } from '../../src/modules/orders/payments.js';
 import { createOrder } from '../../src/modules/orders/service.js';
 import { requestPayout } from '../../src/modules/payouts/service.js';
@@ -17,7 +18,7 @@ const TICKETS_PER_DAY = [1, 1, 2, 1, 3, 2, 1, 4, 2, 3, 1, 3, 2];
 
 // The API cannot backdate, so history goes through the services with an earlier clock.
 function createPastContext(context, dayCount) {
-  return { ...context, clock: { getCurrentTime: () => addDays(new Date(), -dayCount) } };
+  return { ...context, clock: { getCurrentTime: () => subHours(new Date(), dayCount * 24) } };
 }
 
 function launchProduct(context, seller, { dayOffset, hour, ...fields }) {
@@ -86,7 +87,8 @@ export default async function seedSales({ mira, jonas, lea, aiko, noor }, server
 
   const show = await launchProduct(context, mira, LAUNCHES.show);
   for (const [index, quantity] of TICKETS_PER_DAY.entries()) {
-    const daysAgo = TICKETS_PER_DAY.length - index;
+    // The fraction spreads the sales over the hours of the day.
+    const daysAgo = TICKETS_PER_DAY.length - index + (index % 5) * 0.037;
     await buyProduct(context, {
       buyer: fans[index % fans.length],
       product: show,

@@ -121,7 +121,7 @@ async function seedPosts({ mira, aiko, noor }, server) {
   }
 }
 
-async function seedMessages({ mira, jonas, lea, noor }, server) {
+async function seedMessages({ mira, jonas, lea, noor, tomas }, server) {
   const promoter = await createUserClient(server, { handle: 'ravi', displayName: 'Ravi Menon' });
   const sendMessage = (sender, recipient, body) =>
     sender.post('/messages', { toId: recipient.id, body }).expect(201);
@@ -140,6 +140,7 @@ async function seedMessages({ mira, jonas, lea, noor }, server) {
     mira,
     'Hi Mira, I book a small festival in Ghent. Are you free in June?'
   );
+  await tomas.put(`/blocked-users/${promoter.id}`).expect(204);
   await promoter.post('/auth/sign-out').expect(204);
 }
 

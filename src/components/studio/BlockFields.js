@@ -59,7 +59,7 @@ function SoundtrackFields({ control }) {
         label="Track"
         icon={Music}
         placeholder="Choose from your Drive"
-        valueText={field.value.path && (field.value.name ?? 'The track in this block')}
+        valueText={field.value.path && (field.value.name ?? 'Change the track')}
         hint="Once published, anyone with the link can play this version."
         error={fieldState.error?.message}
         onPress={filePicker.open}

@@ -12,7 +12,7 @@ import Stack from './Stack';
  *
  * @param {boolean} [props.isArea] For a tab: a Home button and a large title.
  */
-export default function Header({ title, subtitle, isArea, onBack, children }) {
+export default function Header({ title, subtitle, isArea, titleLineCount = isArea || subtitle ? 1 : 2, onBack, children }) {
   const navigation = useNavigation();
   return (
     <Stack isRow gap="sm" style={styles.header}>
@@ -30,7 +30,7 @@ export default function Header({ title, subtitle, isArea, onBack, children }) {
           <AppText
             role="heading"
             variant={isArea ? 'title' : 'subheading'}
-            numberOfLines={isArea || subtitle ? 1 : 2}
+            numberOfLines={titleLineCount}
             adjustsFontSizeToFit={isArea}
           >
             {title}

@@ -35,7 +35,7 @@ export default function Row({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" numberOfLines={2}>
+            <AppText variant="caption" numberOfLines={3}>
               {subtitle}
             </AppText>
           ) : null}

@@ -28,7 +28,7 @@ export default function SalesChart({ dailySales, currency }) {
       </View>
       <Stack isRow isWrapping gap="xs" style={styles.legend}>
         <AppText variant="caption" isTabular>
-          Last {dailySales.length} days: {formatMoney(totalAmount, currency)}
+          {formatMoney(totalAmount, currency)} last {dailySales.length} days
         </AppText>
         <AppText variant="caption" isTabular>
           {formatMoney(amounts.at(-1), currency)} today

@@ -16,7 +16,7 @@ function describeEntry({ type, amountMinor, title, quantity, productType, transf
       ? { icon: Landmark, tint: COLORS.textMuted, title: 'Payout', note }
       : { icon: Landmark, tint: COLORS.highlight, title: 'Payout returned' };
   }
-  const itemTitle = quantity > 1 ? `${title} × ${quantity}` : title;
+  const itemTitle = quantity > 1 ? `${title} ×\u00A0${quantity}` : title;
   return type === 'refund'
     ? { icon: Undo2, tint: COLORS.danger, title: `Refund: ${itemTitle}`, note }
     : { icon: PRODUCT_TYPES[productType].icon, tint: COLORS.success, title: itemTitle };

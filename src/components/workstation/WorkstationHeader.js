@@ -45,10 +45,10 @@ export default function WorkstationHeader({ onExport, children }) {
 
   return (
     <>
-      <Header title={name}>
+      <Header title={name} titleLineCount={1}>
         {children}
+{canRedo ? <IconButton icon={Redo2} label="Redo" onPress={editor.redo} /> : null}
         <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={editor.undo} />
-        <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={editor.redo} />
         {isNarrow ? (
           <IconButton icon={Share} variant="primary" {...exportProps} />
         ) : (

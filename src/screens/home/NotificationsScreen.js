@@ -1,16 +1,16 @@
 import { useLinkTo } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import { StyleSheet, View } from 'react-native';
 import { useMarkNotificationsRead, useNotifications } from '../../api/notifications';
 import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
-import Chip from '../../components/ui/Chip';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import IconCircle from '../../components/ui/IconCircle';
 import PagedList from '../../components/ui/PagedList';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
-import { COLORS } from '../../constants/theme';
+import { COLORS, RADII } from '../../constants/theme';
 import { formatDay, formatTime } from '../../utils/dates';
 
 export default function NotificationsScreen() {
@@ -54,9 +54,9 @@ export default function NotificationsScreen() {
               )
             }
             title={notification.text}
-            titleLineCount={3}
+            titleLineCount={5}
             subtitle={formatTime(notification.createdAt)}
-            trailing={notification.isRead ? null : <Chip label="New" tint={COLORS.accent} />}
+            trailing={notification.isRead ? null : <View role="img" aria-label="New" style={styles.unreadDot} />}
             onPress={() => openNotification(notification)}
           />
         )}
@@ -71,3 +71,7 @@ export default function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: COLORS.accent },
+});

@@ -50,7 +50,6 @@ export default function AttendeesScreen({ route }) {
           <IconButton
             icon={UserPlus}
             label="Add a guest"
-            variant="primary"
             isDisabled={!product}
             onPress={guestSheet.open}
           />

@@ -24,7 +24,6 @@ function Purchase({ item }) {
     navigation.navigate('Product', { handle: seller.handle, slug }, { pop: true });
   return (
     <>
-      {type === 'service' ? <MessageButton user={seller} /> : null}
       {type === 'preorder' ? (
         <Artwork id={item.id} imagePath={item.coverPath} style={styles.cover} />
       ) : null}
@@ -47,6 +46,7 @@ function Purchase({ item }) {
       ) : (
         <LaunchFacts product={item} />
       )}
+      {type === 'service' ? <MessageButton user={seller} /> : null}
       {type === 'preorder' ? <PurchasedFiles item={item} /> : null}
       {tickets.map((ticket, index) => (
         <TicketCard

@@ -59,7 +59,8 @@
 }
 .launch-links {
   display: flex;
-  gap: 24px;
+  flex-wrap: wrap;
+  column-gap: 20px;
 }
 .offer {
   position: sticky;
