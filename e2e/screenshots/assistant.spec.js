@@ -1,16 +1,10 @@
 import { createProjectOwner, formatEvents, setCreditCount } from '../../test/support/assistant';
 import { createUser } from '../../test/support/serverApi';
-import { clickButtons, openApp, test } from '../support/preview';
-import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+import { clickButtons, openApp, stubRoute, test } from '../support/preview';
+import { captureScreen, captureScreenStates, captureSheets, captureView, signInDemoUser } from '../support/screenshots';
 
 async function findProjectPath(user) {
   return `/projects/${(await user.get('/projects')).items[0].id}`;
-}
-
-function stubRoute(page, path, response) {
-  return page.route(process.env.TEST_API_URL + path, (route) =>
-    route.fulfill({ ...response, headers: { 'Access-Control-Allow-Origin': '*' } })
-  );
 }
 
 async function askQuestion(page) {
@@ -26,7 +20,8 @@ async function captureOnText(page, text, name) {
 captureScreenStates('assistant', '/assistant');
 captureScreenStates('projects', '/draft?segment=projects');
 captureScreenStates('project', findProjectPath);
-captureScreenStates('search', '/search?query=ferry');
+captureScreenStates('search', '/search?query=ferry', { hasEmptyState: false });
+captureView('search-empty', '/search?query=zither');
 
 test('search before typing', async ({ page }) => {
   await openApp(page, await signInDemoUser('mira'), '/search');
@@ -104,3 +99,7 @@ test('assistant without a model', async ({ page }) => {
   await openApp(page, (await createProjectOwner()).user, '/assistant');
   await captureOnText(page, 'No AI model is connected', 'assistant-no-model');
 });
+
+captureSheets('assistant', '/assistant', { clear: ['Clear this chat'] });
+captureSheets('projects', '/draft?segment=projects', { new: ['New project'] });
+captureSheets('project', findProjectPath, { menu: ['Project actions'], rename: ['Project actions', 'Rename'] });

@@ -2,7 +2,7 @@ import { createUser } from '../../test/support/serverApi';
 import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
-  captureScreenStates,
+  captureScreenStates, captureSheets,
   captureWebPage,
   signInDemoUser,
 } from '../support/screenshots';
@@ -13,6 +13,7 @@ async function findPath(user, resource, name) {
 }
 
 const findMixPath = (user) => findPath(user, 'files', 'Last Ferry mix.wav');
+const findVersionsPath = async (user) => `${await findMixPath(user)}/versions`;
 
 captureScreenStates('record', '/make');
 captureScreenStates('drive', '/make?segment=drive');
@@ -21,7 +22,7 @@ captureScreenStates('drive-shared', '/drive/shared');
 captureScreenStates('storage', '/storage');
 captureScreenStates('folder', (user) => findPath(user, 'folders', 'Last Ferry EP'));
 captureScreenStates('file', findMixPath);
-captureScreenStates('file-versions', async (user) => `${await findMixPath(user)}/versions`);
+captureScreenStates('file-versions', findVersionsPath);
 
 test('record sheets and pending take', async ({ page }) => {
   await page.route('**/files', (route) => route.abort());
@@ -104,4 +105,23 @@ test('web review', async ({ page }) => {
   const { items } = await mira.get(`${await findMixPath(mira)}/review-links`);
   await openWebPage(page, new URL(items[0].url).pathname);
   await captureWebPage(page, 'review');
+});
+
+captureSheets('drive', '/make?segment=drive', {
+  sort: [/^Sort:/],
+  'new-folder': ['Add to Drive', 'New folder'],
+  'folder-menu': ['Options for Last Ferry EP'],
+  rename: ['Options for Take 3.wav', 'Rename'],
+  kind: ['Options for Take 3.wav', 'File under…'],
+});
+captureSheets('file', findMixPath, {
+  'comment-menu': ['Options for the comment by Sam'],
+  'comment-reply': ['Options for the comment by Sam', 'Reply on the review link'],
+  'comment-delete': ['Options for the comment by Sam', 'Delete'],
+  'revoke-link': ['Review links', /^Revoke/],
+});
+captureSheets('file-versions', findVersionsPath, {
+  add: ['Add a version'],
+  menu: ['Options for version 1'],
+  delete: ['Options for version 1', /^Delete/],
 });

@@ -5,7 +5,7 @@ import { clickControl, openApp, test } from '../support/preview';
 import {
   captureLandscape,
   captureScreen,
-  captureScreenStates,
+  captureScreenStates, captureSheets,
   signInDemoUser,
 } from '../support/screenshots';
 
@@ -79,3 +79,5 @@ test('workstation unreadable source', async ({ page }) => {
   await openWorkstation(page, user, (await createMix(user, { filesByTrackName })).path);
   await captureScreen(page, 'workstation-unreadable');
 });
+
+captureSheets('mixes', '/make?segment=mixes', { delete: ['Delete Last Ferry'] });

@@ -1,7 +1,7 @@
 import { createPage, savePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
 import { clickButton, openApp, test } from '../support/preview';
-import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+import { captureScreen, captureScreenStates, captureSheets, signInDemoUser } from '../support/screenshots';
 
 async function findPagePath(user, title) {
   const { items } = await user.get('/pages');
@@ -102,4 +102,31 @@ test('conflict on a page with charts', async ({ page }) => {
   await page.getByLabel('Title').fill('Sales so far');
   await page.getByText('See the other copy').waitFor();
   await captureScreen(page, 'page-conflict');
+});
+
+captureSheets('page', getSongPath(''), {
+  menu: ['Page actions'],
+  delete: ['Page actions', 'Delete'],
+  'save-look': ['Font', 'Save look'],
+  permission: ['Share', /^Jonas Weber can edit/],
+  'comment-delete': ['Comments', 'Delete comment'],
+  'file-picker': ['Add a block', 'Audio'],
+});
+captureSheets('page-kanban', (user) => findPagePath(user, 'EP release plan'), {
+  'column-menu': ['Doing column actions'],
+  'column-rename': ['Doing column actions', 'Rename'],
+  'new-card': ['Add a card to Doing'],
+  'new-label': [/Sign off the master/, 'New label'],
+  'new-column': ['Add a column'],
+});
+
+test('editor field menus and prompts', async ({ page }) => {
+  await openDemoPage(page, 'EP release plan');
+  await page.getByText('Mixing', { exact: true }).last().click();
+  await clickButton(page, 'Rows and columns');
+  await captureScreen(page, 'page-table-menu');
+  await clickButton(page, 'Close');
+  await page.getByLabel('Title', { exact: true }).selectText();
+  await clickButton(page, 'Link');
+  await captureScreen(page, 'page-link');
 });

@@ -2,7 +2,7 @@ import { createLaunch, createSale } from '../../test/support/sales';
 import { openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
-  captureScreenStates,
+  captureScreenStates, captureSheets,
   captureView,
   captureWebPage,
 } from '../support/screenshots';
@@ -52,13 +52,8 @@ captureView('product-apply', '/studios/mira/topline-camp', {
   buttonNames: ['Apply'],
 });
 captureView('test-payment', '/packs/credits', { handle: 'tomas', buttonNames: ['Buy 100'] });
-captureView('launch-menu', findLaunchPath('camp'), { buttonNames: ['Launch options'] });
-captureView('launch-message', findLaunchPath('camp'), { buttonNames: ['Message everyone'] });
 captureView('launch-add-block', findLaunchPath('camp', '/page'), { buttonNames: ['Add a block'] });
 captureView('launch-edit-block', findLaunchPath('ticket', '/page'), { buttonNames: [/^Line-up/] });
-captureView('attendees-guest', findLaunchPath('ticket', '/attendees'), {
-  buttonNames: ['Add a guest'],
-});
 captureView('refund', findLaunchPath('preorder', '/sales'), { buttonNames: ['Refund'] });
 captureView('payout-account', '/wallet/payout', { buttonNames: ['Change'] });
 
@@ -108,4 +103,25 @@ test('web checkout and library', async ({ page }) => {
   await captureWebPage(page, 'library');
   await openWebPage(page, '/web/apply/mira/topline-camp');
   await captureWebPage(page, 'apply');
+  await openWebPage(page, '/web/withdraw/mira/topline-camp');
+  await captureWebPage(page, 'withdraw');
+  await openWebPage(page, '/web/follow/mira');
+  await captureWebPage(page, 'follow');
+  await openWebPage(page, '/web/report/mira');
+  await captureWebPage(page, 'report');
 });
+
+captureSheets('launch', findLaunchPath('camp'), {
+  menu: ['Launch options'],
+  template: ['Launch options', 'Save as template'],
+  cancel: ['Launch options', 'Cancel and refund everyone'],
+  delete: ['Launch options', 'Delete'],
+  'qr-code': ['Show QR code'],
+  message: ['Message everyone'],
+});
+captureSheets('launch-preorder', findLaunchPath('preorder'), { remove: ['Remove Last Ferry.wav'] });
+captureSheets('new-launch', '/new-launch?type=ticket', { date: ['Date'], time: ['Time'] });
+captureSheets('attendees', findLaunchPath('ticket', '/attendees'), { guest: ['Add a guest'], menu: [/^Elif Kaya/] });
+captureSheets('applications', findLaunchPath('camp', '/applications'), { reject: ['Reject Mateo Silva'] });
+captureSheets('camp-templates', '/launches?segment=templates', { menu: [/^Options for/], delete: [/^Options for/, 'Delete'] });
+captureSheets('product', '/studios/aiko/piano-sketches', { share: ['Share this page'] });

@@ -1,5 +1,5 @@
 import { openApp, test } from '../support/preview';
-import { captureScreen, captureScreenStates, signInDemoUser } from '../support/screenshots';
+import { captureScreen, captureScreenStates, captureSheets, signInDemoUser } from '../support/screenshots';
 
 const LIVE_SESSION_NAME = 'Last Ferry vocals';
 
@@ -81,3 +81,6 @@ test('calendar agenda and sheets', async ({ page }) => {
   await page.getByText('This link is shown only once.').waitFor();
   await captureScreen(page, 'calendar-feed');
 });
+
+captureSheets('session', createPathFinder(LIVE_SESSION_NAME), { extend: ['Session actions', 'Extend'], rename: ['Session actions', 'Rename'] });
+captureSheets('rooms', '/rooms', { new: ['New room'], menu: ['Home studio'] });

@@ -26,6 +26,7 @@ test('sign-in demo accounts', async ({ page }) => {
 });
 
 for (const [name, path] of [
+  ['home', '/'],
   ['sign-in', '/web/sign-in'],
   ['not-found', '/web/missing'],
 ]) {

@@ -1,5 +1,5 @@
 import { openWebPage, test } from '../support/preview';
-import { captureScreenStates, captureView, captureWebPage } from '../support/screenshots';
+import { captureScreenStates, captureSheets, captureView, captureWebPage } from '../support/screenshots';
 
 const buildDraftPath =
   (suffix = '') =>
@@ -25,15 +25,12 @@ captureScreenStates('post', findPostPath());
 captureScreenStates('post-listeners', findPostPath('/listeners'));
 captureScreenStates('conversations', '/conversations');
 captureScreenStates('conversation', findConversationPath('jonas'));
-captureScreenStates('blocked-people', '/account/blocked');
+captureScreenStates('blocked-people', '/account/blocked', { handle: 'tomas' });
 
 for (const type of ['banner', 'soundtrack', 'products', 'circle', 'socials']) {
   captureView(`studio-block-${type}`, buildDraftPath(`/blocks/${type}/${type}`));
 }
-captureView('studio-style', buildDraftPath(), { buttonNames: ['Colour and font'] });
-captureView('studio-block-menu', buildDraftPath(), { buttonNames: ['Options for Banner'] });
 captureView('studio-report', '/studios/jonas', { buttonNames: ['Studio options', 'Report'] });
-captureView('designer-menu', '/my-studio/permissions', { buttonNames: ['Options for Lea Marin'] });
 captureView('member-menu', '/circle/followers', { buttonNames: ['Noor Haddad'] });
 captureView('new-post', '/new-post');
 captureView('edit-post', findPostPath('/edit'));
@@ -46,3 +43,25 @@ test('public studio pages view', async ({ page }) => {
     await captureWebPage(page, `studio-${handle}`);
   }
 });
+
+captureSheets('studio', '/studios/aiko', {
+  share: ['Share this studio'],
+  menu: ['Studio options'],
+  unfollow: ['Studio options', 'Unfollow'],
+  'remove-follower': ['Studio options', 'Remove follower'],
+  'block-person': ['Studio options', 'Block'],
+});
+captureSheets('studio-builder', buildDraftPath(), {
+  style: ['Colour and font'],
+  'block-menu': ['Options for Banner'],
+  'block-remove': ['Options for Banner', 'Remove'],
+  discard: ['Discard draft'],
+});
+captureSheets('designer', '/my-studio/permissions', {
+  invite: ['Invite a designer'],
+  menu: ['Options for Lea Marin'],
+  remove: ['Options for Lea Marin', 'Remove designer'],
+});
+captureSheets('post', findPostPath(), { menu: ['Post options'], delete: ['Post options', 'Delete'] });
+captureSheets('new-post', '/new-post', { type: ['Track or video'] });
+captureSheets('conversation', findConversationPath('jonas'), { 'message-menu': [/print one tonight/] });

@@ -43,6 +43,12 @@ export function clickButton(page, name) {
   return clickControl(page, 'button', name);
 }
 
+export function stubRoute(page, path, response) {
+  return page.route(process.env.TEST_API_URL + path, (route) =>
+    route.fulfill({ ...response, headers: { 'Access-Control-Allow-Origin': '*' } })
+  );
+}
+
 export async function clickButtons(page, names) {
   for (const name of names) {
     await clickButton(page, name);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createUser } from '../../test/support/serverApi';
-import { openApp, test } from './preview';
+import { clickButtons, openApp, test } from './preview';
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -127,5 +127,31 @@ export function captureView(name, path, { buttonNames = [], handle = 'mira' } = 
       await page.getByRole('dialog').last().waitFor();
     }
     await captureScreen(page, name);
+  });
+}
+
+async function closeSheets(page) {
+  const closeButtons = await page.getByRole('button', { name: 'Close', exact: true }).all();
+  for (const closeButton of closeButtons.reverse()) {
+    await closeButton.click();
+    await closeButton.waitFor({ state: 'detached' });
+  }
+}
+
+/**
+ * Captures several sheets of one screen in one launch.
+ *
+ * @param {Record<string, (string | RegExp)[]>} buttonNamesBySheet The presses that open each sheet.
+ */
+export function captureSheets(name, path, buttonNamesBySheet) {
+  test(`${name} menus and prompts`, async ({ page }) => {
+    test.slow();
+    await launchScreen(page, await signInDemoUser('mira'), path);
+    for (const [sheetName, buttonNames] of Object.entries(buttonNamesBySheet)) {
+      await clickButtons(page, buttonNames);
+      await page.getByRole('dialog').last().waitFor();
+      await captureScreen(page, `${name}-${sheetName}`);
+      await closeSheets(page);
+    }
   });
 }
