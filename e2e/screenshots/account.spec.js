@@ -1,5 +1,10 @@
 import { clickButtons, openApp, stubRoute, test } from '../support/preview';
-import { captureScreen, captureScreenStates, captureSheets, signInDemoUser } from '../support/screenshots';
+import {
+  captureScreen,
+  captureScreenStates,
+  captureSheets,
+  signInDemoUser,
+} from '../support/screenshots';
 
 captureScreenStates('account', '/account', { hasEmptyState: false });
 captureScreenStates('account-profile', '/account/profile', { hasEmptyState: false });

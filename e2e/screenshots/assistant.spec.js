@@ -1,7 +1,13 @@
 import { createProjectOwner, formatEvents, setCreditCount } from '../../test/support/assistant';
 import { createUser } from '../../test/support/serverApi';
 import { clickButtons, openApp, stubRoute, test } from '../support/preview';
-import { captureScreen, captureScreenStates, captureSheets, captureView, signInDemoUser } from '../support/screenshots';
+import {
+  captureScreen,
+  captureScreenStates,
+  captureSheets,
+  captureView,
+  signInDemoUser,
+} from '../support/screenshots';
 
 async function findProjectPath(user) {
   return `/projects/${(await user.get('/projects')).items[0].id}`;
@@ -102,4 +108,7 @@ test('assistant without a model', async ({ page }) => {
 
 captureSheets('assistant', '/assistant', { clear: ['Clear this chat'] });
 captureSheets('projects', '/draft?segment=projects', { new: ['New project'] });
-captureSheets('project', findProjectPath, { menu: ['Project actions'], rename: ['Project actions', 'Rename'] });
+captureSheets('project', findProjectPath, {
+  menu: ['Project actions'],
+  rename: ['Project actions', 'Rename'],
+});

@@ -2,7 +2,8 @@ import { createUser } from '../../test/support/serverApi';
 import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
-  captureScreenStates, captureSheets,
+  captureScreenStates,
+  captureSheets,
   captureWebPage,
   signInDemoUser,
 } from '../support/screenshots';

@@ -5,7 +5,8 @@ import { clickControl, openApp, test } from '../support/preview';
 import {
   captureLandscape,
   captureScreen,
-  captureScreenStates, captureSheets,
+  captureScreenStates,
+  captureSheets,
   signInDemoUser,
 } from '../support/screenshots';
 

@@ -1,7 +1,12 @@
 import { createPage, savePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
 import { clickButton, openApp, test } from '../support/preview';
-import { captureScreen, captureScreenStates, captureSheets, signInDemoUser } from '../support/screenshots';
+import {
+  captureScreen,
+  captureScreenStates,
+  captureSheets,
+  signInDemoUser,
+} from '../support/screenshots';
 
 async function findPagePath(user, title) {
   const { items } = await user.get('/pages');

@@ -2,7 +2,8 @@ import { createLaunch, createSale } from '../../test/support/sales';
 import { openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
-  captureScreenStates, captureSheets,
+  captureScreenStates,
+  captureSheets,
   captureView,
   captureWebPage,
 } from '../support/screenshots';
@@ -121,7 +122,15 @@ captureSheets('launch', findLaunchPath('camp'), {
 });
 captureSheets('launch-preorder', findLaunchPath('preorder'), { remove: ['Remove Last Ferry.wav'] });
 captureSheets('new-launch', '/new-launch?type=ticket', { date: ['Date'], time: ['Time'] });
-captureSheets('attendees', findLaunchPath('ticket', '/attendees'), { guest: ['Add a guest'], menu: [/^Elif Kaya/] });
-captureSheets('applications', findLaunchPath('camp', '/applications'), { reject: ['Reject Mateo Silva'] });
-captureSheets('camp-templates', '/launches?segment=templates', { menu: [/^Options for/], delete: [/^Options for/, 'Delete'] });
+captureSheets('attendees', findLaunchPath('ticket', '/attendees'), {
+  guest: ['Add a guest'],
+  menu: [/^Elif Kaya/],
+});
+captureSheets('applications', findLaunchPath('camp', '/applications'), {
+  reject: ['Reject Mateo Silva'],
+});
+captureSheets('camp-templates', '/launches?segment=templates', {
+  menu: [/^Options for/],
+  delete: [/^Options for/, 'Delete'],
+});
 captureSheets('product', '/studios/aiko/piano-sketches', { share: ['Share this page'] });

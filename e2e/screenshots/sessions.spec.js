@@ -1,5 +1,10 @@
 import { openApp, test } from '../support/preview';
-import { captureScreen, captureScreenStates, captureSheets, signInDemoUser } from '../support/screenshots';
+import {
+  captureScreen,
+  captureScreenStates,
+  captureSheets,
+  signInDemoUser,
+} from '../support/screenshots';
 
 const LIVE_SESSION_NAME = 'Last Ferry vocals';
 
@@ -82,5 +87,8 @@ test('calendar agenda and sheets', async ({ page }) => {
   await captureScreen(page, 'calendar-feed');
 });
 
-captureSheets('session', createPathFinder(LIVE_SESSION_NAME), { extend: ['Session actions', 'Extend'], rename: ['Session actions', 'Rename'] });
+captureSheets('session', createPathFinder(LIVE_SESSION_NAME), {
+  extend: ['Session actions', 'Extend'],
+  rename: ['Session actions', 'Rename'],
+});
 captureSheets('rooms', '/rooms', { new: ['New room'], menu: ['Home studio'] });

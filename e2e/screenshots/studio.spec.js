@@ -1,5 +1,10 @@
 import { openWebPage, test } from '../support/preview';
-import { captureScreenStates, captureSheets, captureView, captureWebPage } from '../support/screenshots';
+import {
+  captureScreenStates,
+  captureSheets,
+  captureView,
+  captureWebPage,
+} from '../support/screenshots';
 
 const buildDraftPath =
   (suffix = '') =>
@@ -62,6 +67,11 @@ captureSheets('designer', '/my-studio/permissions', {
   menu: ['Options for Lea Marin'],
   remove: ['Options for Lea Marin', 'Remove designer'],
 });
-captureSheets('post', findPostPath(), { menu: ['Post options'], delete: ['Post options', 'Delete'] });
+captureSheets('post', findPostPath(), {
+  menu: ['Post options'],
+  delete: ['Post options', 'Delete'],
+});
 captureSheets('new-post', '/new-post', { type: ['Track or video'] });
-captureSheets('conversation', findConversationPath('jonas'), { 'message-menu': [/print one tonight/] });
+captureSheets('conversation', findConversationPath('jonas'), {
+  'message-menu': [/print one tonight/],
+});

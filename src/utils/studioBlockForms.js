@@ -2,8 +2,9 @@ import { DEFAULT_CIRCLE_TEXT } from '../constants/studio';
 
 export const EMPTY_LINK = { label: '', url: '' };
 
+/** Shows a plain email address without the scheme that the server added. */
 function convertLinkToFormValues({ label = '', url }) {
-  return { label, url: url.replace(/^mailto:/, '') };
+  return { label, url: url.replace(/^mailto:(?=[^/?,]+$)/, '') };
 }
 
 export function convertBlockToFormValues(studio, block) {

@@ -12,7 +12,14 @@ import Stack from './Stack';
  *
  * @param {boolean} [props.isArea] For a tab: a Home button and a large title.
  */
-export default function Header({ title, subtitle, isArea, titleLineCount = isArea || subtitle ? 1 : 2, onBack, children }) {
+export default function Header({
+  title,
+  subtitle,
+  isArea,
+  titleLineCount = isArea || subtitle ? 1 : 2,
+  onBack,
+  children,
+}) {
   const navigation = useNavigation();
   return (
     <Stack isRow gap="sm" style={styles.header}>

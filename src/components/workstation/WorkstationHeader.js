@@ -47,7 +47,7 @@ export default function WorkstationHeader({ onExport, children }) {
     <>
       <Header title={name} titleLineCount={1}>
         {children}
-{canRedo ? <IconButton icon={Redo2} label="Redo" onPress={editor.redo} /> : null}
+        {canRedo ? <IconButton icon={Redo2} label="Redo" onPress={editor.redo} /> : null}
         <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={editor.undo} />
         {isNarrow ? (
           <IconButton icon={Share} variant="primary" {...exportProps} />

@@ -56,7 +56,11 @@ export default function NotificationsScreen() {
             title={notification.text}
             titleLineCount={5}
             subtitle={formatTime(notification.createdAt)}
-            trailing={notification.isRead ? null : <View role="img" aria-label="New" style={styles.unreadDot} />}
+            trailing={
+              notification.isRead ? null : (
+                <View role="img" aria-label="New" style={styles.unreadDot} />
+              )
+            }
             onPress={() => openNotification(notification)}
           />
         )}
