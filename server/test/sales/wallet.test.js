@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import commands from '../../src/modules/wallet/commands.js';
+import { runOperatorCommand } from '../support/commands.js';
 import { requestEmailCode } from '../support/emailCodes.js';
-import { countStatuses } from '../support/requests.js';
+import { countStatuses, runInParallel } from '../support/requests.js';
 import {
   addPayoutAccount,
   addVerifiedPayoutAccount,
@@ -21,10 +21,6 @@ import { setUpTestServer } from '../support/testServer.js';
 const server = setUpTestServer();
 
 afterEach(() => vi.restoreAllMocks());
-
-function runReconcileCommand() {
-  return commands.find((command) => command.name === 'reconcile').run(server.context);
-}
 
 function spyOnCreatePayout() {
   return vi.spyOn(server.context.paymentProvider, 'createPayout');
@@ -61,7 +57,7 @@ describe('refunds', () => {
   test('adds one negative entry for parallel refunds', async () => {
     const { seller, order } = await createSale(server);
 
-    await Promise.all(Array.from({ length: 5 }, () => seller.post(`/orders/${order.id}/refund`)));
+    await runInParallel(5, () => seller.post(`/orders/${order.id}/refund`));
 
     const response = await seller.get('/wallet/entries?type=refund');
     expect(response.body.items).toMatchObject([{ amountMinor: -1000 }]);
@@ -116,9 +112,7 @@ describe('payouts', () => {
   test('does not overdraw the wallet with parallel payouts', async () => {
     const seller = await createPayableSeller();
 
-    const responses = await Promise.all(
-      Array.from({ length: 10 }, () => seller.post('/payouts', { amountMinor: 300 }))
-    );
+    const responses = await runInParallel(10, () => seller.post('/payouts', { amountMinor: 300 }));
 
     expect(countStatuses(responses, 201)).toBe(3);
     expect(await getBalanceMinor(seller)).toBe(100);
@@ -218,7 +212,7 @@ describe('reconciliation', () => {
       model.balanceMinor += await OPERATION_RUNNERS[operation.type](model, operation);
     }
     expect(await getBalanceMinor(model.seller)).toBe(model.balanceMinor);
-    expect(await runReconcileCommand()).toMatchObject({ exitCode: 0 });
+    expect(await runOperatorCommand(server, 'reconcile')).toMatchObject({ exitCode: 0 });
   }
 
   test('reconciles after any sequence of sales, refunds and payouts', async () => {
@@ -239,7 +233,7 @@ describe('reconciliation', () => {
     await setAmount(1200);
     onTestFinished(() => setAmount(1000));
 
-    expect(await runReconcileCommand()).toEqual({
+    expect(await runOperatorCommand(server, 'reconcile')).toEqual({
       exitCode: 1,
       output: `sale entry of order ${order.id}: expected=1200 actual=1000`,
     });
