@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import JSZip from 'jszip';
 import { Platform } from 'react-native';
@@ -23,6 +24,16 @@ async function fetchImageUrls({ api, apiUrl }, blocks) {
   return Object.fromEntries(files.map((file) => [file.id, apiUrl + file.previewPath]));
 }
 
+/** Deletes expo-print's output file, which would otherwise stay on the phone after sign-out. */
+async function printToBytes(options) {
+  const file = new File((await printToFileAsync(options)).uri);
+  try {
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
+}
+
 // Each exported function returns the argument of DeviceFileStore's shareFile.
 
 export async function fetchTextFile(api, page, format) {
@@ -38,8 +49,8 @@ export async function createPdfFile({ api, apiUrl }, content) {
     hasNativeMargins: Platform.OS === 'ios',
     imageUrlsByFileId,
   });
-  const { uri } = await printToFileAsync(options);
-  return { name: `${getPageFileName(content)}.pdf`, mimeType: 'application/pdf', uri };
+  const bytes = await printToBytes(options);
+  return { name: `${getPageFileName(content)}.pdf`, mimeType: 'application/pdf', bytes };
 }
 
 export async function createZipFile(api, pages) {
