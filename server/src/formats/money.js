@@ -1,27 +1,23 @@
-const formattersByCurrency = new Map();
+const formatsByCurrency = new Map();
 
-function getFormatter(currency) {
-  if (!formattersByCurrency.has(currency)) {
-    formattersByCurrency.set(
-      currency,
-      new Intl.NumberFormat('en', { style: 'currency', currency })
-    );
+/** Returns the currency's `formatter`, and the `exponent` of its minor unit. */
+function getFormat(currency) {
+  if (!formatsByCurrency.has(currency)) {
+    const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
+    const exponent = formatter.resolvedOptions().maximumFractionDigits;
+    formatsByCurrency.set(currency, { formatter, exponent });
   }
-  return formattersByCurrency.get(currency);
-}
-
-function getExponent(currency) {
-  return getFormatter(currency).resolvedOptions().maximumFractionDigits;
+  return formatsByCurrency.get(currency);
 }
 
 /** Returns "10.50" for 1050 EUR, and "1050" for 1050 JPY. */
 export function formatDecimalAmount(amountMinor, currency) {
-  const exponent = getExponent(currency);
+  const { exponent } = getFormat(currency);
   return (amountMinor / 10 ** exponent).toFixed(exponent);
 }
 
 export function formatMoney(amountMinor, currency) {
-  return getFormatter(currency).format(formatDecimalAmount(amountMinor, currency));
+  return getFormat(currency).formatter.format(formatDecimalAmount(amountMinor, currency));
 }
 
 /** Returns 1050 for "10.5" EUR, and undefined unless `text` is a whole number of minor units. */
@@ -30,7 +26,7 @@ export function parseDecimalAmount(text, currency) {
     return undefined;
   }
   // Shifting the exponent in the text avoids the rounding error of a multiplication.
-  const amountMinor = Number(`${text}e${getExponent(currency)}`);
+  const amountMinor = Number(`${text}e${getFormat(currency).exponent}`);
   return Number.isSafeInteger(amountMinor) ? amountMinor : undefined;
 }
 
