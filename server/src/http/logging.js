@@ -10,7 +10,10 @@ function serializeError(error) {
   };
 }
 
-export function createLogger(level, destination) {
+// Lines are written in batches instead of with one system call for each request, and on exit.
+const DESTINATION_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 250 };
+
+export function createLogger(level, destination = pino.destination(DESTINATION_OPTIONS)) {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }
 
