@@ -12,15 +12,19 @@ export function selectVersions(executor, { pageId, minVersion, maxVersion, curso
 }
 
 export function selectVersionGroups(executor, { pageId, currentVersion, cursor, limit }) {
+  // LIMIT 1 makes the join a look-up for each listed group, instead of a pass over the history.
   const statement = sql`
     SELECT first_version AS id, first_version, version, origin, created_at, ${AUTHOR}
     FROM (
       SELECT version AS first_version FROM page_versions WHERE page_id = ${pageId} AND starts_group
-    ) AS version_groups
-    JOIN page_versions ON page_id = ${pageId} AND version = (
-      SELECT coalesce(min(version) - 1, ${currentVersion}) FROM page_versions
-      WHERE page_id = ${pageId} AND starts_group AND version > first_version
-    )
+    ) AS version_groups, LATERAL (
+      SELECT version, origin, created_at, author_id FROM page_versions
+      WHERE page_id = ${pageId} AND version = (
+        SELECT coalesce(min(version) - 1, ${currentVersion}) FROM page_versions
+        WHERE page_id = ${pageId} AND starts_group AND version > first_version
+      )
+      LIMIT 1
+    ) AS last_versions
   `;
   return queryList(executor, statement, { sortColumn: 'first_version', cursor, limit });
 }
