@@ -78,6 +78,7 @@ export default function SessionMenu({ session, onConfirmAction, ...sheetProps })
         title="Extend by"
         items={EXTENSION_MINUTE_OPTIONS.map((minutes) => ({
           label: formatMinutes(minutes),
+          icon: ClockPlus,
           onPress: () => extendSession.mutate({ minutes }),
         }))}
       />

@@ -73,7 +73,9 @@ export default function StudioPermissionsScreen() {
           autoFocus
           excludedUserIds={designerIds}
           onSelect={(invitee) => addDesigner.mutate(invitee, { onSuccess: inviteSheet.close })}
-        />
+        >
+          <AppText variant="caption">Nothing they change goes live until you publish it.</AppText>
+        </PersonSearch>
       </Sheet>
       {draft && menu.value ? (
         <DesignerMenu {...menu.props} draft={draft} designer={menu.value} />
