@@ -14,7 +14,7 @@ test('a recorded take is played, sent for review and approved by a guest', async
   await clickButton(page, 'Stop recording');
   await expect(page.getByText(/just now/)).toBeVisible();
   await clickButton(page, 'Play Take 1');
-  await page.getByText(/^0:0[1-9] \//).waitFor();
+  await expect(page.getByRole('button', { name: 'Open player' })).toContainText(/0:0[1-9] \//);
   await clickButton(page, 'Open player');
   await clickButton(page, 'Review links');
   await clickButton(page, 'Create link');

@@ -23,7 +23,7 @@ test('a ticket bought through the web checkout is in the library and the wallet'
   await page.getByRole('link', { name: 'Your library' }).click();
   await expect(page.getByRole('link', { name: product.title })).toBeVisible();
   await openApp(page, seller, '/get-paid');
-  await expect(page.getByText('+€10.00')).toBeVisible();
+  await expect(page.getByText('+€10.00', { exact: true })).toBeVisible();
 });
 
 test('a Camp goes from a template through a web application and payment to check-in', async ({
