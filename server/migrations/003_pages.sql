@@ -52,6 +52,14 @@ CREATE TABLE page_drive_files (
   PRIMARY KEY (page_id, user_id)
 );
 
+-- Rows that have left page_files. Restoring a version brings back only these grants.
+CREATE TABLE removed_page_files (
+  page_id uuid NOT NULL REFERENCES pages ON DELETE CASCADE,
+  file_id uuid NOT NULL,
+  placed_by uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (page_id, placed_by, file_id)
+);
+
 -- Keeps a delayed save from creating a deleted page again.
 CREATE TABLE deleted_pages (id uuid PRIMARY KEY);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { uploadFile } from '../../dev/uploads.js';
 import { buildReadablePageIds } from '../../src/access/pages.js';
 import { openChangeStream } from '../support/eventStreams.js';
 import {
@@ -191,3 +192,23 @@ test('replaces a font look that is saved under the same name', async () => {
 
   expect(await listItems(user, '/font-looks')).toMatchObject([{ fontLook: { size: 28 } }]);
 });
+
+test.each([
+  ['owner', 200],
+  ['editor', 403],
+])(
+  'after a restore, the owner’s file in a block by the %s answers %i',
+  async (author, expectedStatus) => {
+    const owner = await server.createUser();
+    const pageId = await createPage(owner);
+    const editor = await createCollaborator(server, owner, { pageId, permission: 'edit' });
+    const file = await uploadFile(owner);
+    const blocks = [{ id: 'b1', type: 'audio', fileId: file.id }];
+    await savePage({ owner, editor }[author], pageId, { baseVersion: 1, blocks });
+    await savePage(editor, pageId, { baseVersion: 2 });
+
+    await owner.post(`/pages/${pageId}/restore`, { version: 2 });
+
+    expect((await editor.get(`/files/${file.id}`)).status).toBe(expectedStatus);
+  }
+);

@@ -72,6 +72,10 @@ export async function openMixStore({ account, showToast }) {
   );
   refreshMixes();
 
+  const unsubscribeFromChanges = changeStream.subscribe({
+    onOpen: ({ isReconnect }) => isReconnect && refreshMixes(),
+  });
+
   return {
     /** A zustand store of `{ records, hasWriteFailed }`. `records` holds MixRecords by id. */
     store: records.store,
@@ -88,6 +92,9 @@ export async function openMixStore({ account, showToast }) {
       return queueMix(id);
     },
 
-    close: changeStream.subscribe({ onOpen: ({ isReconnect }) => isReconnect && refreshMixes() }),
+    close() {
+      unsubscribeFromChanges();
+      Promise.allSettled([...writeTimersById.keys()].map(flushMix));
+    },
   };
 }

@@ -47,6 +47,7 @@ export async function deletePersonalRows(transaction, userId) {
     sql`DELETE FROM notifications WHERE ${userId} IN (user_id, actor_id)`,
     sql`DELETE FROM page_views WHERE user_id = ${userId}`,
     sql`DELETE FROM page_files WHERE placed_by = ${userId}`,
+    sql`DELETE FROM removed_page_files WHERE placed_by = ${userId}`,
     sql`DELETE FROM page_comments WHERE author_id = ${userId}`,
     sql`DELETE FROM file_comments WHERE author_id = ${userId}`,
     sql`DELETE FROM font_looks WHERE user_id = ${userId}`,

@@ -75,14 +75,26 @@ export async function replaceDueCards(transaction, { pageId, dueCards }) {
   `);
 }
 
-/** Keeps the rows of `fileIds`, and records `addedFileIds` as placed by `userId`. */
-export async function updatePageFiles(transaction, { pageId, userId, fileIds, addedFileIds }) {
+/**
+ * Keeps the rows of `fileIds`, and records `addedFileIds` as placed by `userId`. A restore records
+ * only files that `userId` placed before, because anyone may have written the restored blocks.
+ */
+export async function updatePageFiles(
+  transaction,
+  { pageId, userId, fileIds, addedFileIds, isRestore }
+) {
   await transaction.execute(sql`
     WITH removed_files AS (
       DELETE FROM page_files WHERE page_id = ${pageId} AND file_id <> ALL(${fileIds})
+      RETURNING page_id, file_id, placed_by
+    ), recorded_removals AS (
+      INSERT INTO removed_page_files SELECT * FROM removed_files ON CONFLICT DO NOTHING
     )
     INSERT INTO page_files (page_id, file_id, placed_by)
     SELECT ${pageId}, file_id, ${userId} FROM unnest(${addedFileIds}::uuid[]) AS file_id
+    WHERE NOT ${isRestore} OR file_id IN (
+      SELECT file_id FROM removed_page_files WHERE page_id = ${pageId} AND placed_by = ${userId}
+    )
     ON CONFLICT DO NOTHING
   `);
 }

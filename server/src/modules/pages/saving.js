@@ -86,12 +86,23 @@ function buildVersionRows(page, revisions, { userId, origin, savedAt, mutationId
   });
 }
 
-async function updateReferences(transaction, page, { pageId, userId }, { dueCards, fileIds }) {
+async function updateReferences(
+  transaction,
+  page,
+  { pageId, userId, origin },
+  { dueCards, fileIds }
+) {
   // Only the author who adds a file's block places it, not whoever saves the page afterwards.
   const previousFileIds = new Set(JSON.parse(page.referencesJson).fileIds);
   const addedFileIds = fileIds.filter((fileId) => !previousFileIds.has(fileId));
   await queries.replaceDueCards(transaction, { pageId, dueCards });
-  await queries.updatePageFiles(transaction, { pageId, userId, fileIds, addedFileIds });
+  await queries.updatePageFiles(transaction, {
+    pageId,
+    userId,
+    fileIds,
+    addedFileIds,
+    isRestore: origin === 'restore',
+  });
 }
 
 /** Returns null when another save wrote the page after `page` was read. */
