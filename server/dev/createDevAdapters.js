@@ -10,7 +10,7 @@ export function createDevAdapters(settings) {
   return {
     ...adapters,
     // Unlike the production logger, this one prints error messages.
-    logger: pino({ level: settings.logLevel, serializers: { error: pino.stdSerializers.err } }),
+    logger: pino({ level: settings.logLevel, serializers: { error: (error) => error?.stack } }),
     languageModel: adapters.languageModel ?? scriptedLanguageModel,
     objectStore: createFailableObjectStore(adapters.objectStore),
     paymentProvider: createFakePaymentProvider(settings),

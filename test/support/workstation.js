@@ -12,7 +12,7 @@ import { measurePeak, convertToFrames } from './signals';
 async function openMix(user, mix) {
   const device = await launchApp(user, mix.path);
   await screen.findByRole('button', { name: 'Play' });
-  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading /)).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading /).length).toBe(0));
   return { user, mix, device };
 }
 

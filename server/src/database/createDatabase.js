@@ -83,7 +83,11 @@ export function createDatabase({ databaseUrl, poolSize, logger }) {
     options: CONNECTION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // Without these listeners a dropped connection would end the process.
-  const logConnectionError = (error) => logger.warn({ error }, 'Database connection failed');
+  const logConnectionError = (error) => {
+    if (!pool.ending) {
+      logger.warn({ error }, 'Database connection failed');
+    }
+  };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
