@@ -1,3 +1,5 @@
+import { createPage } from '../../test/support/pages';
+import { createUser } from '../../test/support/serverApi';
 import { clickButtons, openApp, stubRoute, test } from '../support/preview';
 import {
   captureScreen,
@@ -33,3 +35,33 @@ test('account sheets and statements', async ({ page }) => {
 });
 
 captureSheets('account-devices', '/account/devices', { 'sign-out': ['Sign out Test login'] });
+
+test('account discard guard', async ({ page }) => {
+  await openApp(page, await signInDemoUser('mira'), '/account/profile');
+  await page.getByLabel('Bio').fill('Songs for the ride home');
+  await clickButtons(page, ['Back']);
+  await page.getByText('Discard your changes?').waitFor();
+  await captureScreen(page, 'account-profile-discard');
+});
+
+test('account deletion code', async ({ page }) => {
+  await openApp(page, await createUser(), '/account/delete');
+  await clickButtons(page, ['Delete my account']);
+  await page.getByText('Send a new code').waitFor();
+  await captureScreen(page, 'account-delete-code');
+});
+
+test('account sign-out with unsent work', async ({ page }) => {
+  const user = await createUser();
+  const pagePath = `/pages/${await createPage(user)}`;
+  await openApp(page, user, pagePath);
+  await page.getByLabel('Title').waitFor();
+  await page.route(process.env.TEST_API_URL + pagePath, (route) => route.abort());
+  const saveRequest = page.waitForRequest((request) => request.method() === 'PUT');
+  await page.getByLabel('Title').fill('Slack Water');
+  await saveRequest;
+  await openApp(page, user, '/account');
+  await clickButtons(page, ['Sign out']);
+  await page.getByText('Some work isn’t sent yet').waitFor();
+  await captureScreen(page, 'account-sign-out-unsent');
+});

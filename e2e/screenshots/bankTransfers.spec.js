@@ -2,7 +2,7 @@ import { createPendingOrder } from '../../test/support/bankTransfers';
 import { createLaunch } from '../../test/support/sales';
 import { anonymous, createUser } from '../../test/support/serverApi';
 import { orderOnWeb, setUpBankTransferServer } from '../support/bankTransfers';
-import { openApp, openWebPage, test } from '../support/preview';
+import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import { captureScreen, captureScreenStates, captureWebPage } from '../support/screenshots';
 
 setUpBankTransferServer();
@@ -48,6 +48,10 @@ test('payout account change', async ({ page }) => {
   await openApp(page, user, '/wallet/payout');
   await page.getByText('Enter the code').waitFor();
   await captureScreen(page, 'payout-unverified');
+
+  await clickButton(page, 'Enter the code');
+  await captureScreen(page, 'payout-verify');
+  await clickButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Change' }).click();
   await page.getByLabel('Account holder').fill('Ines Duarte');

@@ -82,3 +82,13 @@ test('workstation unreadable source', async ({ page }) => {
 });
 
 captureSheets('mixes', '/make?segment=mixes', { delete: ['Delete Last Ferry'] });
+captureSheets('workstation', findMixPath, { rename: ['Tempo and settings', 'Rename'] });
+
+test('workstation track rename', async ({ page }) => {
+  const user = await signInDemoUser('mira');
+  await openWorkstation(page, user, await findMixPath(user));
+  await page.getByText('Lead line').click();
+  await clickControl(page, 'button', 'Rename');
+  await page.getByText('Rename track').waitFor();
+  await captureScreen(page, 'workstation-track-rename');
+});

@@ -1,4 +1,4 @@
-import { createPage, savePage } from '../../test/support/pages';
+import { createPage, createTextBlocks, savePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
 import { clickButton, openApp, test } from '../support/preview';
 import {
@@ -134,4 +134,46 @@ test('editor field menus and prompts', async ({ page }) => {
   await page.getByLabel('Title', { exact: true }).selectText();
   await clickButton(page, 'Link');
   await captureScreen(page, 'page-link');
+});
+
+test('editor block type and link menus', async ({ page }) => {
+  const user = await createUser();
+  const pageId = await createPage(user, { blocks: createTextBlocks({ line: 'Tour diary' }) });
+  await openApp(page, user, `/pages/${pageId}`);
+  const textField = page.getByRole('textbox', { name: 'Text' }).first();
+  await textField.click();
+  await captureSheet(page, 'Turn into', 'page-turn-into');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await textField.press('ControlOrMeta+a');
+  await clickButton(page, 'Link');
+  await page.getByLabel('Address').fill('example.com/mira');
+  await clickButton(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await textField.press('ControlOrMeta+a');
+  await clickButton(page, 'Link');
+  await page.getByText('Remove link').waitFor();
+  await captureScreen(page, 'page-link-menu');
+});
+
+test('editor recorder sheet', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, `/pages/${await createPage(user)}`);
+  await clickButton(page, 'Record in this page');
+  await page
+    .getByRole('timer')
+    .getByText(/0:0[1-9]/)
+    .waitFor();
+  await captureScreen(page, 'page-recorder');
+});
+
+test('page history version group', async ({ page }) => {
+  const user = await createUser({ displayName: 'Ines Duarte' });
+  const pageId = await createPage(user);
+  for (const [index, line] of ['Salt', 'Salt on the rail', 'Salt on the railing'].entries()) {
+    await savePage(user, pageId, { baseVersion: index + 1, blocks: createTextBlocks({ line }) });
+  }
+  await openApp(page, user, `/pages/${pageId}/history`);
+  await clickButton(page, /^\d+ versions$/);
+  await page.getByText('Version 4').waitFor();
+  await captureScreen(page, 'page-history-versions');
 });

@@ -1,5 +1,5 @@
 import { createLaunch, createSale } from '../../test/support/sales';
-import { openApp, openWebPage, test } from '../support/preview';
+import { clickButton, openApp, openWebPage, test } from '../support/preview';
 import {
   captureScreen,
   captureScreenStates,
@@ -131,6 +131,22 @@ captureSheets('applications', findLaunchPath('camp', '/applications'), {
 });
 captureSheets('camp-templates', '/launches?segment=templates', {
   menu: [/^Options for/],
+  rename: [/^Options for/, 'Rename'],
   delete: [/^Options for/, 'Delete'],
 });
-captureSheets('product', '/studios/aiko/piano-sketches', { share: ['Share this page'] });
+captureSheets('product', '/studios/aiko/piano-sketches', {
+  share: ['Share this page'],
+  report: ['Report this page'],
+});
+captureSheets('launch-page-editor', findLaunchPath('ticket', '/page'), {
+  'block-menu': [/^Options for/],
+});
+
+test('application withdrawal', async ({ page }) => {
+  const { buyer, product, pagePath } = await createLaunch({ type: 'camp', seats: 8 });
+  await buyer.post(`/products/${product.id}/applications`, { message: 'I write toplines.' });
+  await openApp(page, buyer, pagePath);
+  await clickButton(page, 'Withdraw');
+  await page.getByText('Withdraw your application?').waitFor();
+  await captureScreen(page, 'product-withdraw');
+});

@@ -85,10 +85,26 @@ test('calendar agenda and sheets', async ({ page }) => {
   await pressControl('button', 'Create a private link');
   await page.getByText('This link is shown only once.').waitFor();
   await captureScreen(page, 'calendar-feed');
+  await pressControl('button', 'Turn off the link', 'calendar-feed-revoke');
 });
 
 captureSheets('session', createPathFinder(LIVE_SESSION_NAME), {
   extend: ['Session actions', 'Extend'],
   rename: ['Session actions', 'Rename'],
 });
-captureSheets('rooms', '/rooms', { new: ['New room'], menu: ['Home studio'] });
+captureSheets('session-booked', createPathFinder('Last Ferry harmonies'), {
+  start: [/^Start/],
+  cancel: ['Session actions', 'Cancel session'],
+});
+captureSheets('session-done', createPathFinder('EP pre-production'), {
+  delete: ['Session actions', 'Delete session'],
+});
+captureSheets('session-invited', createPathFinder('Last Ferry video'), { decline: [/^Decline/] });
+captureSheets('session-joined', createPathFinder('Last Ferry mix'), {
+  leave: ['Session actions', 'Leave session'],
+});
+captureSheets('rooms', '/rooms', {
+  new: ['New room'],
+  menu: ['Home studio'],
+  rename: ['Home studio', 'Rename'],
+});

@@ -35,3 +35,17 @@ for (const [name, path] of [
     await captureWebPage(page, name);
   });
 }
+
+test('web sign-in code and name steps', async ({ page }) => {
+  const email = createEmailAddress();
+  await openWebPage(page, '/web/sign-in');
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await page.getByLabel('Code').waitFor();
+  await captureWebPage(page, 'sign-in-code');
+
+  await page.getByLabel('Code').fill(await readLatestCode(email));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Name').waitFor();
+  await captureWebPage(page, 'sign-in-name');
+});

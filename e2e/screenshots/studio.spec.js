@@ -62,6 +62,11 @@ captureSheets('studio-builder', buildDraftPath(), {
   'block-remove': ['Options for Banner', 'Remove'],
   discard: ['Discard draft'],
 });
+captureSheets(
+  'studio-builder-designer',
+  async (user) => `/studio-drafts/${(await user.get('/studio-pages/aiko')).owner.id}`,
+  { leave: ['Stop designing this page'] }
+);
 captureSheets('designer', '/my-studio/permissions', {
   invite: ['Invite a designer'],
   menu: ['Options for Lea Marin'],
@@ -70,8 +75,10 @@ captureSheets('designer', '/my-studio/permissions', {
 captureSheets('post', findPostPath(), {
   menu: ['Post options'],
   delete: ['Post options', 'Delete'],
+  'comment-delete': ['Delete the comment by Noor Haddad'],
 });
 captureSheets('new-post', '/new-post', { type: ['Track or video'] });
 captureSheets('conversation', findConversationPath('jonas'), {
   'message-menu': [/print one tonight/],
+  report: [/print one tonight/, 'Report message'],
 });
