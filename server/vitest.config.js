@@ -9,6 +9,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.js',
     // Every file has its own database and server, so workers can keep their loaded modules.
     isolate: false,
+    // Node loads the server's own modules faster than Vite transforms them.
+    server: { deps: { external: [/\/server\/(src|dev)\//] } },
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     testTimeout: 120_000,
     hookTimeout: 60_000,

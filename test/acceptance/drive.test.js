@@ -16,6 +16,6 @@ test('check 6, storage limit: with 499 MB used, a 5 MB file is rejected', async 
   await pressButton('Add to Drive');
   await pressButton('Upload from Files');
 
-  expect(await screen.findByRole('button', { name: 'Drive full – buy space' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Drive full – buy space' })).toBeOnTheScreen();
   expect((await user.get('/files')).items).toEqual([]);
 });

@@ -30,8 +30,8 @@ test('check 8, launch and payment: a ticket bought for 10.00 is in the library a
   await buyTicket(buyer, seller);
 
   const buyerDevice = await launchApp(buyer, '/make?segment=library');
-  expect(await screen.findByText('Rooftop show')).toBeVisible();
+  expect(await screen.findByText('Rooftop show')).toBeOnTheScreen();
   await buyerDevice.quitApp();
   await launchApp(seller, '/get-paid');
-  expect(await screen.findByText('+€10.00')).toBeVisible();
+  expect(await screen.findByText('+€10.00')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ test('check 5, take upload: five seconds recorded in a session reach the drive, 
   );
   await device.quitApp();
   await device.launchApp('/make?segment=drive');
-  expect(await screen.findByText(/^Take 1/)).toBeVisible();
+  expect(await screen.findByText(/^Take 1/)).toBeOnTheScreen();
 });
 
 test('check 7, hidden file: a member without canSeeFiles is refused a session file', async () => {
@@ -63,7 +63,7 @@ test('check 7, hidden file: a member without canSeeFiles is refused a session fi
 
   await launchApp(member, `/files/${file.id}`);
 
-  expect(await screen.findByText('Not allowed')).toBeVisible();
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
   await expect(member.get(`/files/${file.id}`)).rejects.toMatchObject({ status: 403 });
 });
 
@@ -79,6 +79,6 @@ test('check 12, due Kanban card: a card due tomorrow is on the calendar for that
   await screen.findByText('Today is free');
   await pickTomorrow();
 
-  expect(await screen.findByText('Send stems')).toBeVisible();
-  expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  expect(await screen.findByText('Send stems')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
 });

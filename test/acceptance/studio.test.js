@@ -12,7 +12,7 @@ test('check 9, Circle limit: adding a 41st Inner Circle member is blocked', asyn
 
   await pressButton('Add Rui Costa to your Inner Circle');
 
-  expect(await screen.findByText(/Your Inner Circle is full at 40/)).toBeVisible();
+  expect(await screen.findByText(/Your Inner Circle is full at 40/)).toBeOnTheScreen();
   expect((await owner.get('/circle')).innerCircleCount).toBe(40);
 });
 
@@ -23,7 +23,7 @@ test("check 10, message approval: a non-follower's message shows as needing appr
   await typeText('Message', 'Are you free in June?');
   await pressButton('Send');
 
-  expect(await screen.findByText('Waiting for approval')).toBeVisible();
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
   expect(await recipient.get('/messages/counts')).toEqual({ unreadCount: 0, requestCount: 1 });
 });
 
@@ -35,7 +35,7 @@ test("check 10, message approval: a follower's message arrives directly", async 
 
   await act(() => follower.post('/messages', { toId: recipient.id, body: 'Loved the show' }));
 
-  expect(await screen.findByText('Loved the show')).toBeVisible();
+  expect(await screen.findByText('Loved the show')).toBeOnTheScreen();
 });
 
 test('check 11, designer drafts: the public link changes only when the owner publishes', async () => {

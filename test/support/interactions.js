@@ -1,9 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+// Each function queries again after waiting, because a response can remount the element meanwhile.
+
 /** Waits for an enabled control and presses it. Of several, the last is the one in the top sheet. */
 export async function pressControl(role, name) {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await fireEventAsync.press(controls.at(-1));
+  const options = { name, disabled: false };
+  await screen.findAllByRole(role, options);
+  await fireEventAsync.press(screen.getAllByRole(role, options).at(-1));
 }
 
 export function pressButton(name) {
@@ -11,6 +14,6 @@ export function pressButton(name) {
 }
 
 export async function typeText(label, text) {
-  const inputs = await screen.findAllByLabelText(label);
-  await fireEventAsync.changeText(inputs.at(-1), text);
+  await screen.findAllByLabelText(label);
+  await fireEventAsync.changeText(screen.getAllByLabelText(label).at(-1), text);
 }
