@@ -24,6 +24,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   maxWorkers: '100%',
+  // A worker with a large heap needs longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '300MB',
   testTimeout: 90_000,
   projects: [
     createProject('ios', ['<rootDir>/{src,test}/**/*.test.js']),
