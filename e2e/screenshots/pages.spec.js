@@ -5,6 +5,7 @@ import {
   captureScreen,
   captureScreenStates,
   captureSheets,
+  captureSheetStates,
   signInDemoUser,
 } from '../support/screenshots';
 
@@ -30,6 +31,7 @@ captureScreenStates('pages', '/draft');
 captureScreenStates('page', getSongPath(''));
 captureScreenStates('page-history', getSongPath('/history'));
 captureScreenStates('page-version', getSongPath('/history/2'));
+captureSheetStates('page-share', getSongPath(''), { buttonNames: ['Share'] });
 
 test('pages sheets', async ({ page }) => {
   await openApp(page, await signInDemoUser('mira'), '/draft');

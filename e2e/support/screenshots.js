@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createUser } from '../../test/support/serverApi';
-import { clickButtons, openApp, test } from './preview';
+import { enlargeText } from './largeText';
+import { clickButton, clickButtons, openApp, test } from './preview';
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -33,6 +34,10 @@ function waitUntilSettled(page) {
   });
 }
 
+function waitUntilLoaded(page) {
+  return expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
 async function saveScreenshots(page, name, { viewportNames, fullPage }) {
   for (const viewportName of viewportNames) {
     await page.setViewportSize(VIEWPORTS[viewportName]);
@@ -41,12 +46,17 @@ async function saveScreenshots(page, name, { viewportNames, fullPage }) {
   }
 }
 
-/** Saves what the app shows now, at 320 and 390 pt wide. */
+/** Saves what the app shows now, at 320 and 390 pt wide, and at 390 pt with 130% text. */
 export async function captureScreen(page, name, { isLoading = false } = {}) {
   if (!isLoading) {
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await waitUntilLoaded(page);
   }
   await saveScreenshots(page, name, { viewportNames: ['small', 'phone'] });
+
+  const restoreText = await enlargeText(page);
+  await waitUntilSettled(page);
+  await page.screenshot({ path: `screenshots/large-text/${name}.png` });
+  await restoreText();
 }
 
 export function captureLandscape(page, name) {
@@ -70,6 +80,14 @@ function failRequest(route) {
 
 function interceptRequests(page, handleRoute) {
   return page.route(`${process.env.TEST_API_URL}/**`, handleRoute);
+}
+
+async function captureLoadingAndFailed(page, name, pendingRoutes) {
+  await captureScreen(page, `${name}-loading`, { isLoading: true });
+
+  await interceptRequests(page, failRequest);
+  await Promise.all(pendingRoutes.map(failRequest));
+  await captureScreen(page, `${name}-failed`);
 }
 
 async function launchScreen(page, user, path) {
@@ -103,11 +121,7 @@ export function captureScreenStates(
     const pendingRoutes = [];
     await interceptRequests(page, (route) => pendingRoutes.push(route));
     await launchScreen(page, await signInDemoUser(handle), path);
-    await captureScreen(page, `${name}-loading`, { isLoading: true });
-
-    await interceptRequests(page, failRequest);
-    await Promise.all(pendingRoutes.map(failRequest));
-    await captureScreen(page, `${name}-failed`);
+    await captureLoadingAndFailed(page, name, pendingRoutes);
   });
 
   if (hasEmptyState) {
@@ -127,6 +141,33 @@ export function captureView(name, path, { buttonNames = [], handle = 'mira' } = 
       await page.getByRole('dialog').last().waitFor();
     }
     await captureScreen(page, name);
+  });
+}
+
+/**
+ * Declares tests that capture a sheet that fetches its own content: loading, failed and offline.
+ *
+ * @param {(string | RegExp)[]} options.buttonNames The presses that open the sheet.
+ */
+export function captureSheetStates(name, path, { buttonNames, handle = 'mira' }) {
+  async function openSheet(page, handleRoute) {
+    await launchScreen(page, await signInDemoUser(handle), path);
+    await clickButtons(page, buttonNames.slice(0, -1));
+    await waitUntilLoaded(page);
+    await interceptRequests(page, handleRoute);
+    await clickButton(page, buttonNames.at(-1));
+  }
+
+  test(`${name} loading and failed`, async ({ page }) => {
+    const pendingRoutes = [];
+    await openSheet(page, (route) => pendingRoutes.push(route));
+    await page.getByRole('dialog').last().waitFor();
+    await captureLoadingAndFailed(page, name, pendingRoutes);
+  });
+
+  test(`${name} offline`, async ({ page }) => {
+    await openSheet(page, (route) => route.abort());
+    await captureScreen(page, `${name}-offline`);
   });
 }
 
