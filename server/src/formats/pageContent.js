@@ -1,9 +1,9 @@
 import { HttpError, UnprocessableError } from '../http/errors.js';
 import { flattenBlocks, getBlockText } from './blocks.js';
+import { MAX_NAME_LENGTH } from './limits.js';
 
 export const MAX_BLOCK_DEPTH = 12;
 export const MAX_COLUMN_COUNT = 50;
-export const MAX_TITLE_LENGTH = 200;
 const MAX_BLOCK_COUNT = 10_000;
 const MAX_CONTENT_BYTES = 1.5 * 1024 * 1024;
 
@@ -94,7 +94,7 @@ export function serializeContent(content) {
 }
 
 export function isUsableTitle(title) {
-  return typeof title === 'string' && title.trim() !== '' && title.length <= MAX_TITLE_LENGTH;
+  return typeof title === 'string' && title.trim() !== '' && title.length <= MAX_NAME_LENGTH;
 }
 
 export function getTitleKey(title) {

@@ -2,8 +2,9 @@ import path from 'node:path';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { UnprocessableError } from '../http/errors.js';
 import { parseFountainPage } from './fountain.js';
+import { MAX_NAME_LENGTH } from './limits.js';
 import { parseMarkdownPage } from './markdown/pages.js';
-import { assertValidBlocks, MAX_TITLE_LENGTH } from './pageContent.js';
+import { assertValidBlocks } from './pageContent.js';
 
 const NOTION_ID_PATTERN = / [\da-f]{32}$/;
 
@@ -34,7 +35,7 @@ export function parseTextFile({ bytes, fileName }) {
     .replace(NOTION_ID_PATTERN, '')
     .normalize('NFC')
     .trim()
-    .slice(0, MAX_TITLE_LENGTH)
+    .slice(0, MAX_NAME_LENGTH)
     .toWellFormed();
   const parsePage = ext.toLowerCase() === '.fountain' ? parseFountainPage : parseMarkdownPage;
   const content = parsePage(text, { defaultTitle });

@@ -55,6 +55,27 @@ describe('Markdown', () => {
     expect(parseFile(renderMarkdownPage(page)).title).toBe('Bar: late');
   });
 
+  test.each([
+    { kind: 'lyrics', fontLook: null },
+    { kind: 'blank', fontLook: { font: 'caveat', size: 24, weight: 'bold', letterSpacing: -0.5 } },
+  ])('imports an exported page with %j', (appearance) => {
+    const page = { ...parseFile('A line'), ...appearance };
+
+    expect(parseFile(renderMarkdownPage(page))).toMatchObject({
+      ...appearance,
+      blocks: [{ text: 'A line' }],
+    });
+  });
+
+  test.each(['size=99', 'font=comic', 'colour=red', 'size'])(
+    'keeps a page directive with %s as text',
+    (entry) => {
+      const text = `<!-- roomtone:page ${entry} -->`;
+
+      expect(parseFile(text)).toMatchObject({ fontLook: null, blocks: [{ text }] });
+    }
+  );
+
   test('refuses a list that nests past the limit', () => {
     const lines = Array.from({ length: 60 }, (_, depth) => `${'  '.repeat(depth)}- item`);
 

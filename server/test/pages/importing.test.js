@@ -38,6 +38,18 @@ test('keeps the ids of unchanged and of edited blocks', async () => {
   expect(body.page.blocks.map((block) => block.id)).toEqual(['b', 'a']);
 });
 
+test.each([
+  ['without a font look keeps the page’s', '# Ferry', 20],
+  ['with a font look applies it', '# Ferry\n\n<!-- roomtone:page size=28 -->', 28],
+])('a file %s', async (_description, text, expectedSize) => {
+  const owner = await server.createUser();
+  await createPage(owner, { title: 'Ferry', fontLook: { size: 20 } });
+
+  const { body } = await importFile(owner, text);
+
+  expect(body.page.fontLook).toEqual({ size: expectedSize });
+});
+
 test('does not update a page that is only shared with the user', async () => {
   const owner = await server.createUser();
   const pageId = await createPage(owner, { title: 'Ferry' });

@@ -2,6 +2,7 @@ import { isMap, parseDocument } from 'yaml';
 import { sanitizeText } from '../../http/sanitizeText.js';
 import { createBlock, SCREENPLAY_TYPES } from '../blocks.js';
 import { createContent, isUsableTitle } from '../pageContent.js';
+import { parseAppearance, renderAppearance } from './appearance.js';
 import { parseBlocks, parseKanbanBlocks } from './parseBlocks.js';
 import { renderBlocks } from './renderBlocks.js';
 import { formatDirective } from './tokenizer.js';
@@ -39,9 +40,11 @@ export function parseMarkdownPage(fileText, { defaultTitle = '' } = {}) {
   const body = source.slice(frontMatter?.text.length ?? 0);
   const isObsidianBoard =
     frontMatter?.document.has('kanban-plugin') && !body.includes(formatDirective('kanban'));
-  const blocks = isObsidianBoard
+  const bodyBlocks = isObsidianBoard
     ? parseKanbanBlocks(body.replace(KANBAN_SETTINGS_PATTERN, ''))
     : parseBlocks(body);
+  const appearanceBlock = bodyBlocks.findLast(parseAppearance);
+  const blocks = bodyBlocks.filter((block) => block !== appearanceBlock);
 
   const hasTitleHeading =
     !frontMatter?.title &&
@@ -57,6 +60,7 @@ export function parseMarkdownPage(fileText, { defaultTitle = '' } = {}) {
     title: frontMatter?.title || heading?.text || defaultTitle,
     titleMarks: heading?.marks,
     kind: inferKind(blocks),
+    ...(appearanceBlock && parseAppearance(appearanceBlock)),
     blocks,
   });
 }
@@ -69,7 +73,8 @@ function renderFrontMatter({ text, document, title: storedTitle }, title) {
   return `---\n${document.toString({ verifyAliasOrder: false })}---`;
 }
 
-export function renderMarkdownPage({ title, titleMarks, blocks }) {
+export function renderMarkdownPage(content) {
+  const { title, titleMarks, kind, fontLook, blocks } = createContent(content);
   const [firstBlock] = blocks;
   const candidate =
     firstBlock?.type === 'raw' && !firstBlock.children?.length && parseFrontMatter(firstBlock.text);
@@ -84,6 +89,7 @@ export function renderMarkdownPage({ title, titleMarks, blocks }) {
     !frontMatter?.title &&
       renderBlocks([{ type: 'heading', level: 1, text: title, marks: titleMarks }]),
     renderBlocks(blocks.slice(frontMatter ? 1 : 0, endIndex)),
+    (fontLook || kind !== inferKind(blocks)) && renderAppearance({ kind, fontLook }),
   ];
   return `${sections.filter(Boolean).join('\n\n')}\n`;
 }

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
+import { MAX_NAME_LENGTH } from '../../formats/limits.js';
 import { renderMarkdownPage } from '../../formats/markdown/pages.js';
-import { MAX_TITLE_LENGTH } from '../../formats/pageContent.js';
 import { getFile, openFile } from '../files/service.js';
 import { storeFile } from '../files/uploads.js';
 import { getPage } from '../pages/service.js';
@@ -10,7 +10,7 @@ import { assertImportSize, importPage } from './service.js';
 const EXTENSION = '.md';
 
 function buildFileName(title) {
-  const baseName = title.replace(/[\s/\\]+/g, ' ').slice(0, MAX_TITLE_LENGTH - EXTENSION.length);
+  const baseName = title.replace(/[\s/\\]+/g, ' ').slice(0, MAX_NAME_LENGTH - EXTENSION.length);
   return (baseName.toWellFormed().trim() || 'Untitled') + EXTENSION;
 }
 

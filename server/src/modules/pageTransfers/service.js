@@ -31,7 +31,7 @@ async function findMatchingPageId(executor, { userId, title, pageId }) {
   return pageId ?? candidates[0]?.id;
 }
 
-/** Returns the version that the import replaced. A file holds no font look, so the page's stays. */
+/** Returns the version that the import replaced. A file without a font look keeps the page's. */
 async function replaceContent(transaction, { content, ...save }) {
   const page = await getPage(transaction, save);
   await savePage(transaction, {
@@ -40,7 +40,7 @@ async function replaceContent(transaction, { content, ...save }) {
     content: {
       ...content,
       kind: content.kind === 'screenplay' ? content.kind : page.kind,
-      fontLook: page.fontLook,
+      fontLook: content.fontLook ?? page.fontLook,
       blocks: reuseBlockIds(page.blocks, content.blocks),
     },
   });
