@@ -7,7 +7,7 @@ import { deleteDrive } from '../folders/service.js';
 import { eraseUserMixes } from '../mixes/service.js';
 import { refundOrder } from '../orders/refunds.js';
 import { cancelOrder } from '../orders/service.js';
-import { erasePage } from '../pages/service.js';
+import { erasePages } from '../pages/service.js';
 import { getPayoutAccount } from '../payouts/payoutAccounts.js';
 import { requestPayout } from '../payouts/service.js';
 import { deleteProduct } from '../products/service.js';
@@ -73,9 +73,7 @@ async function eraseContent(context, userId) {
   await eraseUserMixes(transaction, userId);
   await eraseUserSessions(transaction, context, userId);
   await eraseStudioAndCircle(transaction, userId);
-  for (const page of await queries.selectOwnedPages(transaction, userId)) {
-    await erasePage(transaction, page.id);
-  }
+  await erasePages(transaction, await queries.selectOwnedPageIds(transaction, userId));
   await deleteDrive(transaction, userId);
   // Space that the user was given goes back. Space that they gave away stays with its recipients.
   for (const { id, giverId } of await queries.selectReceivedAllocations(transaction, userId)) {

@@ -30,8 +30,9 @@ export function clearProductPages(transaction, userId) {
   `);
 }
 
-export function selectOwnedPages(executor, userId) {
-  return executor.queryRows(sql`SELECT id FROM pages WHERE owner_id = ${userId}`);
+export async function selectOwnedPageIds(executor, userId) {
+  const pages = await executor.queryRows(sql`SELECT id FROM pages WHERE owner_id = ${userId}`);
+  return pages.map((page) => page.id);
 }
 
 export function deleteAuthTokens(transaction, userId) {

@@ -3,17 +3,14 @@ import { createZipArchive } from '../../formats/zipArchive.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { getAvatarStream } from '../avatars/service.js';
 import { getVersionFileName } from '../files/versions.js';
-import { generateVersionContents, readVersionContent } from '../pages/versionStorage.js';
-import { openStoredObject } from '../storedObjects/service.js';
+import { generateVersions, readVersionContent } from '../pages/versionStorage.js';
 import * as queries from './exportQueries.js';
 
 const EXPORT_LIMIT = { name: 'account_exports', maxCount: 10, windowSeconds: 86_400 };
 
-async function* generateHistoryLines(database, pageId) {
-  const versions = await queries.selectPageVersions(database, pageId);
-  const contents = generateVersionContents(database, { pageId, lastVersion: versions.length });
-  for await (const content of contents) {
-    yield `${JSON.stringify({ ...versions.shift(), ...content })}\n`;
+async function* generateHistoryLines(database, { pageId, lastVersion }) {
+  for await (const pageVersion of generateVersions(database, { pageId, lastVersion })) {
+    yield `${JSON.stringify(pageVersion)}\n`;
   }
 }
 
@@ -27,13 +24,13 @@ async function listPageEntries({ database }, userId) {
     },
     {
       pathSegments: ['Page history', `${title || 'Untitled'}.jsonl`],
-      readContent: async () => generateHistoryLines(database, pageId),
+      readContent: async () => generateHistoryLines(database, { pageId, lastVersion: version }),
     },
   ]);
 }
 
-async function listFileEntries(context, userId) {
-  const fileVersions = await queries.selectFileVersions(context.database, userId);
+async function listFileEntries({ database, objectStore }, userId) {
+  const fileVersions = await queries.selectFileVersions(database, userId);
   return fileVersions.map(({ name, folderNames, isCurrent, sizeBytes, ...fileVersion }) => {
     const fileName = getVersionFileName(name, fileVersion);
     return {
@@ -41,7 +38,7 @@ async function listFileEntries(context, userId) {
         ? ['Drive', ...folderNames, fileName]
         : ['Drive history', ...folderNames, `v${fileVersion.version} ${fileName}`],
       sizeBytes,
-      readContent: () => openStoredObject(context, fileVersion.storedObjectId),
+      readContent: () => objectStore.getObjectStream(fileVersion.storageKey),
     };
   });
 }

@@ -67,15 +67,9 @@ export function selectPages(executor, userId) {
   `);
 }
 
-export function selectPageVersions(executor, pageId) {
-  return executor.queryRows(sql`
-    SELECT version, created_at FROM page_versions WHERE page_id = ${pageId} ORDER BY version
-  `);
-}
-
 export function selectFileVersions(executor, userId) {
   return executor.queryRows(sql`
-    SELECT name, uploaded_name, file_versions.version, file_versions.stored_object_id,
+    SELECT name, uploaded_name, file_versions.version, storage_key,
       file_versions.version = files.version AS is_current, size_bytes,
       ARRAY(
         SELECT ancestors.name FROM folders JOIN folders AS ancestors ON ancestors.id = ANY(folders.path_ids)

@@ -66,10 +66,10 @@ export function updateHidden(executor, { pageId, hidden }) {
   `);
 }
 
-/** Returns the `readerIds` that the page had, or undefined when it did not exist. */
-export function deletePage(executor, pageId) {
-  return executor.queryRow(sql`
-    DELETE FROM pages WHERE id = ${pageId} RETURNING ${PAGE_READER_IDS} AS reader_ids
+/** Returns the `id` of each deleted page and the `readerIds` that it had. */
+export function deletePages(executor, pageIds) {
+  return executor.queryRows(sql`
+    DELETE FROM pages WHERE id = ANY(${pageIds}) RETURNING id, ${PAGE_READER_IDS} AS reader_ids
   `);
 }
 

@@ -55,15 +55,16 @@ export async function setPageHidden({ database }, { userId, pageId, hidden }) {
   publishPageChange(database, pageId, [...page.readerIds, ...(updatedPage?.readerIds ?? [])]);
 }
 
-/** Deletes a page with its versions, comments and shares. The caller checks the permission. */
-export async function erasePage(executor, pageId) {
-  const page = await queries.deletePage(executor, pageId);
-  publishPageChange(executor, pageId, page?.readerIds ?? []);
+/** Deletes pages with their versions, comments and shares. The caller checks the permission. */
+export async function erasePages(executor, pageIds) {
+  for (const { id, readerIds } of await queries.deletePages(executor, pageIds)) {
+    publishPageChange(executor, id, readerIds);
+  }
 }
 
 export async function deletePage({ database }, { userId, pageId }) {
   await assertOwnsStandalonePage(database, { userId, pageId });
-  await erasePage(database, pageId);
+  await erasePages(database, [pageId]);
 }
 
 /** Records what the user has seen, and adds the choices in `foldState` to their earlier ones. */

@@ -31,7 +31,7 @@ export function selectVersionGroups(executor, { pageId, currentVersion, cursor, 
 
 export function selectVersionData(executor, { pageId, minVersion, maxVersion }) {
   return executor.queryRows(sql`
-    SELECT version, data FROM page_versions
+    SELECT version, created_at, data FROM page_versions
     WHERE page_id = ${pageId} AND version BETWEEN ${minVersion} AND ${maxVersion}
     ORDER BY version
   `);

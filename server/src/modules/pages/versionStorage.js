@@ -19,17 +19,20 @@ export function encodeVersion({ version, json, previousJson }) {
     : Buffer.from(createDelta(new TextEncoder().encode(previousJson), bytes));
 }
 
-/** Returns the JSON bytes of each version from the last snapshot up to `version`. */
+/** Returns `{ version, createdAt, jsonBytes }` for each version from the last snapshot on. */
 async function readVersionChain(executor, { pageId, version }) {
   const minVersion = getSnapshotVersion(version);
   const rows = await selectVersionData(executor, { pageId, minVersion, maxVersion: version });
   if (rows.at(-1)?.version !== version) {
     throw new NotFoundError(`pageId=${pageId} has no version=${version}`);
   }
-  const [snapshot, ...deltas] = rows;
-  const chain = [new Uint8Array(inflateSync(snapshot.data))];
-  for (const { data } of deltas) {
-    chain.push(applyDelta(chain.at(-1), new Uint8Array(data)));
+  const chain = [];
+  for (const { data, ...row } of rows) {
+    const jsonBytes =
+      row.version === minVersion
+        ? new Uint8Array(inflateSync(data))
+        : applyDelta(chain.at(-1).jsonBytes, new Uint8Array(data));
+    chain.push({ ...row, jsonBytes });
   }
   return chain;
 }
@@ -43,15 +46,15 @@ export async function readVersionContent(executor, { pageId, version }) {
   if (version === 0) {
     return createContent({});
   }
-  return parseContent((await readVersionChain(executor, { pageId, version })).at(-1));
+  return parseContent((await readVersionChain(executor, { pageId, version })).at(-1).jsonBytes);
 }
 
-/** Yields the content of versions 1 to `lastVersion`, with one query for each snapshot. */
-export async function* generateVersionContents(executor, { pageId, lastVersion }) {
+/** Yields versions 1 to `lastVersion` with their content, using one query for each snapshot. */
+export async function* generateVersions(executor, { pageId, lastVersion }) {
   for (let firstVersion = 1; firstVersion <= lastVersion; firstVersion += SNAPSHOT_INTERVAL) {
     const version = Math.min(firstVersion + SNAPSHOT_INTERVAL - 1, lastVersion);
-    for (const bytes of await readVersionChain(executor, { pageId, version })) {
-      yield parseContent(bytes);
+    for (const { jsonBytes, ...row } of await readVersionChain(executor, { pageId, version })) {
+      yield { ...row, ...parseContent(jsonBytes) };
     }
   }
 }

@@ -95,8 +95,13 @@ export async function incrementRevision(executor, sessionId) {
   await executor.execute(sql`UPDATE sessions SET revision = revision + 1 WHERE id = ${sessionId}`);
 }
 
-export async function deleteSession(executor, sessionId) {
-  await executor.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+/** Returns the `id` of each deleted session and the `participantIds` that it had. */
+export function deleteSessions(executor, sessionIds) {
+  return executor.queryRows(sql`
+    DELETE FROM sessions WHERE id = ANY(${sessionIds})
+    RETURNING id,
+      ARRAY(SELECT user_id FROM session_participants WHERE session_id = sessions.id) AS participant_ids
+  `);
 }
 
 export function selectOwnedSessions(executor, ownerId) {
