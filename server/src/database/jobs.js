@@ -1,5 +1,7 @@
+import { EventEmitter } from 'node:events';
 import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
 import sql from 'sql-template-tag';
+import { startHeartbeats } from './workerHeartbeats.js';
 
 const WORKER_CONCURRENCY = 4;
 
@@ -48,12 +50,13 @@ function createWorkerOptions(context, jobs) {
   };
 }
 
-function startWorkers(context, jobs) {
+function startWorkers(context, jobs, events) {
   const cronItems = jobs
     .filter((job) => job.schedule)
     .map((job) => ({ task: job.name, match: job.schedule, options: { maxAttempts: 1 } }));
   return run({
     ...createWorkerOptions(context, jobs),
+    events,
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
@@ -62,8 +65,18 @@ function startWorkers(context, jobs) {
 export async function startJobRunner(context, jobs) {
   const shortJobs = jobs.filter((job) => !job.isLongRunning);
   const longJobs = jobs.filter((job) => job.isLongRunning);
-  const runners = [await startWorkers(context, shortJobs), await startWorkers(context, longJobs)];
-  return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };
+  const poolIds = [];
+  const events = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+  const runners = [
+    await startWorkers(context, shortJobs, events),
+    await startWorkers(context, longJobs, events),
+  ];
+  const heartbeats = await startHeartbeats(context, poolIds);
+  return {
+    // The heartbeats go on while the running jobs finish.
+    stop: () => Promise.all(runners.map((runner) => runner.stop())).finally(heartbeats.stop),
+  };
 }
 
 /** Runs every job that is due, then resolves. */
