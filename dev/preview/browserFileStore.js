@@ -77,6 +77,7 @@ export function createBrowserFileStore() {
       writeFile(relativePath, await fetchBlob(url, headers)),
     deleteFile: deleteByPrefix,
     deleteDirectory: deleteByPrefix,
+    deletePickedFile: async (uri) => URL.revokeObjectURL(uri),
     deleteTemporaryFiles: async () => {},
   };
 }

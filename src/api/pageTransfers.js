@@ -19,10 +19,12 @@ export function useImportPage() {
       const detail = `sizeBytes=${sizeBytes} exceeds ${MAX_IMPORT_BYTES}`;
       throw new AppError({ status: 413, code: 'import_too_large', detail });
     }
-    return api.post('/pages/import', {
+    const result = await api.post('/pages/import', {
       params: { query: { fileName, pageId } },
       ...buildBinaryOptions(await deviceFileStore.readBytes(uri)),
     });
+    await deviceFileStore.deletePickedFile(uri);
+    return result;
   }
 
   return useApiMutation(async (api, { file, pageId }) => {

@@ -29,8 +29,11 @@ export function useUserSearch(query) {
 export function useSetAvatar() {
   const { deviceFileStore } = useServices();
   return useApiMutation(
-    async (api, uri) =>
-      api.put('/me/avatar', buildBinaryOptions(await deviceFileStore.readBytes(uri))),
+    async (api, uri) => {
+      const bytes = await deviceFileStore.readBytes(uri);
+      await deviceFileStore.deletePickedFile(uri);
+      return api.put('/me/avatar', buildBinaryOptions(bytes));
+    },
     { invalidates: ['me'] }
   );
 }

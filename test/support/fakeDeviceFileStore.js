@@ -48,6 +48,7 @@ export function createFakeDeviceFileStore(network) {
     writeLeadingBytes: async (uri, bytes) => (await readBytes(uri)).set(bytes),
     deleteFile: deleteByPrefix,
     deleteDirectory: deleteByPrefix,
+    deletePickedFile: async (uri) => fakeFileSystem.bytesByUri.delete(uri),
     deleteTemporaryFiles: async () => {},
 
     async importFile(uri, relativePath) {

@@ -1,13 +1,23 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 import { AppError } from '../../utils/errors';
 import { truncateFileName } from '../../utils/files';
 import { pickDocuments, pickFromCameraRoll } from './filePickers';
 
 // In code points. At four bytes each, this stays under the 255-byte limit of a file name.
 const MAX_SHARED_NAME_LENGTH = 63;
-const TEMPORARY_DIRECTORY_NAME = 'transfers';
+const TRANSFER_DIRECTORY_NAME = 'transfers';
+// In the cache directory. The others are those of expo-document-picker, expo-image-picker,
+// expo-print and the multipart bodies of expo-file-system on iOS.
+const TEMPORARY_DIRECTORY_NAMES = [
+  TRANSFER_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImagePicker',
+  'Print',
+  'uploads',
+];
 
 export function deleteIfPresent(entry) {
   if (entry.exists) {
@@ -26,7 +36,7 @@ function createTemporaryFile(name) {
     '_'
   );
   return createParentDirectory(
-    new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), safeName)
+    new File(Paths.cache, TRANSFER_DIRECTORY_NAME, randomUUID(), safeName)
   );
 }
 
@@ -89,9 +99,12 @@ export const deviceFileStore = {
   deleteFile: async (relativePath) => deleteIfPresent(new File(Paths.document, relativePath)),
   deleteDirectory: async (relativePath) =>
     deleteIfPresent(new Directory(Paths.document, relativePath)),
-  /** Another app may still be reading a shared file, so these are not deleted after each use. */
-  deleteTemporaryFiles: async () =>
-    deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)),
+  /** Deletes a picker's copy, which importFile would otherwise move. */
+  deletePickedFile: async (uri) => deleteIfPresent(new File(uri)),
+
+  async deleteTemporaryFiles() {
+    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+  },
 
   /** Streams a multipart request from disk, `fields` first. Resolves to `{ status, body }`. */
   uploadFile: ({ uri, url, headers, fields, onProgress, signal }) =>
@@ -123,5 +136,9 @@ export const deviceFileStore = {
       file.write(bytes);
     }
     await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+    // Android resolves while the receiving app may still be reading the file.
+    if (Platform.OS === 'ios') {
+      deleteIfPresent(file.parentDirectory);
+    }
   },
 };
