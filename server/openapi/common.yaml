@@ -30,6 +30,9 @@ schemas:
   Id:
     type: string
     pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+  ProcessingFailure:
+    type: boolean
+    description: True when FFmpeg rejected the audio or video, which then never gets a streaming copy.
   Instant:
     type: string
     description: ISO 8601 with an offset.

@@ -44,6 +44,8 @@ components:
   schemas:
     Id:
       $ref: common.yaml#/schemas/Id
+    ProcessingFailure:
+      $ref: common.yaml#/schemas/ProcessingFailure
     Instant:
       $ref: common.yaml#/schemas/Instant
     Date:

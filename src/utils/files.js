@@ -34,9 +34,17 @@ export function classifyPickedFile({ name, mimeType }) {
 
 /** Converts a drive file or a pending upload to what the player takes. */
 export function createFileTrack(file) {
-  const { id, name, versionId, streamPath, relativePath, peaks, durationMs } = file;
-  const title = removeExtension(name);
-  return { id, fileId: id, title, versionId, streamPath, relativePath, peaks, durationMs };
+  return {
+    id: file.id,
+    fileId: file.id,
+    title: removeExtension(file.name),
+    versionId: file.versionId,
+    streamPath: file.streamPath,
+    relativePath: file.relativePath,
+    peaks: file.peaks,
+    durationMs: file.durationMs,
+    hasProcessingFailed: file.hasProcessingFailed,
+  };
 }
 
 export function createVersionTrack({ id, name }, version) {

@@ -232,6 +232,7 @@ schemas:
       bitDepth: { type: integer, nullable: true }
       aspectRatio: { type: number, nullable: true }
       markersMs: { type: array, items: { type: integer } }
+      hasProcessingFailed: { $ref: '../common.yaml#/schemas/ProcessingFailure' }
       approverNames: { type: array, items: { type: string } }
       downloadPath: { type: string }
       streamPath: { type: string }

@@ -81,6 +81,7 @@ schemas:
           aspectRatio: { type: number, nullable: true }
           durationMs: { type: integer, nullable: true }
           peaks: { type: array, nullable: true, items: { type: number } }
+          hasProcessingFailed: { $ref: '../common.yaml#/schemas/ProcessingFailure' }
   LaunchPage:
     allOf:
       - { $ref: 'products.yaml#/schemas/Product' }

@@ -236,6 +236,7 @@ schemas:
       mediaType: { type: string }
       durationMs: { type: integer, nullable: true }
       peaks: { type: array, nullable: true, items: { type: number } }
+      hasProcessingFailed: { $ref: '../common.yaml#/schemas/ProcessingFailure' }
       aspectRatio: { type: number, nullable: true }
       streamPath:
         { type: string, nullable: true, description: Null until there is a streaming copy. }

@@ -242,6 +242,7 @@ schemas:
       path: { type: string }
       durationMs: { type: integer, nullable: true }
       peaks: { type: array, nullable: true, items: { type: number } }
+      hasProcessingFailed: { $ref: '../common.yaml#/schemas/ProcessingFailure' }
   StudioPage:
     type: object
     required:

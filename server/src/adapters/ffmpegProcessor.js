@@ -5,6 +5,8 @@ import { measureWaveform, PCM_CHANNEL_COUNT, PCM_SAMPLE_RATE } from './waveform.
 
 const DEFAULT_TIMEOUT_MS = 20 * 60_000;
 const MAX_LOG_LENGTH = 4000;
+// FFmpeg exits with this code after it has handled SIGINT or SIGTERM.
+const INTERRUPTED_EXIT_CODE = 255;
 // The gate of EBU R 128. FFmpeg reports this value for silence and for audio under 400 ms.
 const UNMEASURABLE_LUFS = -70;
 
@@ -37,6 +39,15 @@ const POSTER_ARGUMENTS = splitArguments(`
 /** FFmpeg rejected the input or exceeded its timeout, so a retry would fail too. */
 export class MediaProcessingError extends Error {}
 
+/** True when a shutdown, the kernel or a full disk ended the process, and not its input. */
+function isHostFailure({ exitCode, signal, log }) {
+  return (
+    exitCode === INTERRUPTED_EXIT_CODE ||
+    ['SIGINT', 'SIGTERM', 'SIGKILL'].includes(signal) ||
+    log.includes('No space left on device')
+  );
+}
+
 /**
  * Every method takes paths of local files.
  *
@@ -62,7 +73,10 @@ export function createFfmpegProcessor(logger, options) {
       readOutput(child.stdout),
     ]).finally(() => clearTimeout(timeoutTimer));
     if (exitCode !== 0) {
-      throw new MediaProcessingError(`${program} ended with exitCode=${exitCode} signal=${signal}`);
+      const message = `${program} ended with exitCode=${exitCode} signal=${signal}`;
+      const hasTimedOut = child.killed;
+      const canRetry = !hasTimedOut && isHostFailure({ exitCode, signal, log });
+      throw canRetry ? new Error(message) : new MediaProcessingError(message);
     }
     return { output, log };
   }

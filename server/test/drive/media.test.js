@@ -1,15 +1,17 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { encodeWav, synthesizeAudio } from '../../dev/synthesizeAudio.js';
 import { uploadFile } from '../../dev/uploads.js';
 import { createFfmpegProcessor, MediaProcessingError } from '../../src/adapters/ffmpegProcessor.js';
+import { queueUnprocessedMedia } from '../../src/modules/files/processing.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const IS_FFMPEG_MISSING = Boolean(spawnSync('ffmpeg', ['-version']).error);
+const UNDECODABLE_AUDIO = Buffer.from('RIFF0000WAVE and no chunks');
 
 const server = setUpTestServer();
 
@@ -41,6 +43,7 @@ async function createReviewPath(content) {
 function disableFfmpeg() {
   const spy = vi.spyOn(server.context.mediaProcessor, 'isAvailable').mockResolvedValue(false);
   onTestFinished(() => spy.mockRestore());
+  return spy;
 }
 
 const fetchMedia = (mediaPath) => server.anonymous.get(mediaPath).expect(200);
@@ -82,10 +85,64 @@ describe.skipIf(IS_FFMPEG_MISSING && !process.env.CI)('with FFmpeg', () => {
     expect((await fetchMedia(file.streamPath)).type).toBe('video/mp4');
   });
 
-  test('serves undecodable audio unchanged', async () => {
-    const file = await uploadAndProcess(Buffer.from('RIFF0000WAVE and no chunks'));
+  test('marks undecodable audio and serves it unchanged', async () => {
+    const file = await uploadAndProcess(UNDECODABLE_AUDIO);
 
-    expect(file).toMatchObject({ peaks: null, streamPath: file.downloadPath });
+    expect(file).toMatchObject({ hasProcessingFailed: true, streamPath: file.downloadPath });
+  });
+
+  test('notifies the owner of undecodable audio once', async () => {
+    const user = await server.createUser();
+    const { id } = await uploadFile(user, { content: UNDECODABLE_AUDIO });
+    await server.runQueuedJobs();
+
+    await queueUnprocessedMedia(server.context);
+    await server.runQueuedJobs();
+
+    const { body } = await user.get('/notifications');
+    expect(body.items).toMatchObject([{ linkPath: `/files/${id}` }]);
+  });
+
+  test('says on a review page that undecodable audio will not play', async () => {
+    const reviewPath = await createReviewPath(UNDECODABLE_AUDIO);
+
+    await server.runQueuedJobs();
+
+    expect((await server.anonymous.get(reviewPath)).text).toContain('can’t be played');
+  });
+
+  test('marks a post of undecodable audio', async () => {
+    const user = await server.createUser();
+    const { id: fileId } = await uploadFile(user, { content: UNDECODABLE_AUDIO });
+    await server.runQueuedJobs();
+
+    const { body } = await user.post('/posts', { fileId });
+
+    expect(body).toMatchObject({ hasProcessingFailed: true, streamPath: null });
+  });
+
+  test('says on a studio page that an undecodable soundtrack will not play', async () => {
+    const user = await server.createUser();
+    const { id: fileId } = await uploadFile(user, { content: UNDECODABLE_AUDIO });
+    const blocks = [{ id: 's1', type: 'soundtrack', fileId }];
+    await user.put(`/studios/${user.id}/draft`, { blocks, baseVersion: 0 });
+    await user.post(`/studios/${user.id}/publish`, { version: 1 });
+
+    await server.runQueuedJobs();
+
+    expect((await server.anonymous.get(`/@${user.handle}`)).text).toContain('can’t be played');
+  });
+
+  test('catches up on audio that was uploaded without FFmpeg', async () => {
+    const availabilitySpy = disableFfmpeg();
+    const reviewPath = await createReviewPath(synthesizeAudio());
+    await server.runQueuedJobs();
+    availabilitySpy.mockRestore();
+
+    await queueUnprocessedMedia(server.context);
+    await server.runQueuedJobs();
+
+    expect((await fetchMedia(`${reviewPath}/stream`)).type).toBe('audio/mp4');
   });
 
   test('streams through a review link only once there is a copy', async () => {
@@ -154,6 +211,20 @@ describe('without FFmpeg', () => {
       streamPath: file.downloadPath,
     });
   });
+});
+
+test('does not blame the input when FFmpeg is interrupted', async () => {
+  const programDirectory = createTemporaryPath('bin');
+  mkdirSync(programDirectory, { recursive: true });
+  writeFileSync(path.join(programDirectory, 'ffmpeg'), '#!/bin/sh\nexit 255\n', { mode: 0o755 });
+  const processor = createFfmpegProcessor(server.context.logger, {
+    environment: { PATH: programDirectory },
+  });
+
+  const error = await processor.analyzeAudio('input').catch((cause) => cause);
+
+  expect(error).toEqual(new Error('ffmpeg ended with exitCode=255 signal=null'));
+  expect(error).not.toBeInstanceOf(MediaProcessingError);
 });
 
 test('resizes a picture and removes its location', async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,9 @@ import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import SectionHeader from '../ui/SectionHeader';
 
+const PREPARING_CHIP = { icon: Hourglass, label: 'Preparing the stream', tint: COLORS.highlight };
+const FAILED_CHIP = { icon: CircleAlert, label: 'This file can’t be played', tint: COLORS.danger };
+
 export default function PostDetails({ post }) {
   const navigation = useNavigation();
   const { id: postId, author, listenerCount } = post;
@@ -31,9 +35,7 @@ export default function PostDetails({ post }) {
         {post.title}
       </AppText>
       <Chip label={describePostAudience(post)} tint={AREA_TINTS.studio} />
-      {playerType ? null : (
-        <Chip icon={Hourglass} label="Preparing the stream" tint={COLORS.highlight} />
-      )}
+      {playerType ? null : <Chip {...(post.hasProcessingFailed ? FAILED_CHIP : PREPARING_CHIP)} />}
       {playerType === 'audio' ? (
         <Card>
           <InlinePlayer track={createPostTrack(post)} />

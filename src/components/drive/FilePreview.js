@@ -3,8 +3,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import { COLORS } from '../../constants/theme';
 import { useExportFile } from '../../hooks/useExportFile';
 import { getExtension, removeExtension } from '../../utils/files';
+import { canEdit } from '../../utils/permissions';
 import FullPlayer from '../player/FullPlayer';
 import VideoPlayer from '../player/VideoPlayer';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
 import Chip from '../ui/Chip';
 import ChoicePills from '../ui/ChoicePills';
 import EmptyState from '../ui/EmptyState';
@@ -23,6 +26,19 @@ function VersionSwitcher({ versions, ...controlProps }) {
     <ChoicePills options={options} isScrollable {...controlProps} />
   ) : (
     <Segments options={options.reverse()} {...controlProps} />
+  );
+}
+
+function ProcessingFailureNotice({ file }) {
+  return (
+    <Card tint={COLORS.danger}>
+      <AppText variant="bodyStrong">This version may be damaged</AppText>
+      <AppText variant="caption">
+        {canEdit(file)
+          ? 'It won’t play on review links, posts or public pages. Export it again and add it as a new version.'
+          : `If it doesn’t play, ask ${file.owner.displayName} for a new one.`}
+      </AppText>
+    </Card>
   );
 }
 
@@ -90,6 +106,7 @@ export default function FilePreview({ file, playback, comments = [] }) {
           onChange={playback.selectVersion}
         />
       ) : null}
+      {version.hasProcessingFailed ? <ProcessingFailureNotice file={file} /> : null}
       <VersionContent file={file} playback={playback} comments={comments} />
     </>
   );

@@ -10,6 +10,7 @@ export default {
   recording_failed: 'Couldn’t record. Another app may be using the microphone.',
   too_many_markers: 'A take can have up to 200 markers.',
   playback_failed: 'Couldn’t play that. Check your connection and try again.',
+  media_undecodable: 'This file can’t be played. It may be damaged.',
   only_version: 'That’s the only version. Delete the file instead.',
   folder_too_deep: 'Folders can go 20 levels deep.',
   folder_cycle: 'A folder can’t go inside itself.',

@@ -25,6 +25,7 @@ const IDLE_STATE = {
  * @property {number} [durationMs]
  * @property {string} [fileId] The drive file that the mini player opens.
  * @property {string} [versionId]
+ * @property {boolean} [hasProcessingFailed] The server could not decode it.
  * @property {number} [volume] From 0 to 1.
  */
 
@@ -55,9 +56,10 @@ export function createPlayer({ getTrackUri, onError }) {
   }
 
   function handleFailure(cause) {
-    const detail = `Playing trackId=${store.getState().track?.id} failed`;
+    const { track } = store.getState();
+    const code = track.hasProcessingFailed ? 'media_undecodable' : 'playback_failed';
     stopPlayback();
-    onError(new AppError({ code: 'playback_failed', detail }, { cause }));
+    onError(new AppError({ code, detail: `Playing trackId=${track.id} failed` }, { cause }));
   }
 
   /** Brings a loaded native player to the store's position and playing state. */

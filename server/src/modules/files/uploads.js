@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { assertFileContainerAccess, assertFilePermission } from '../../access/files.js';
-import { addJob } from '../../database/jobs.js';
 import { ConflictError, HttpError, UnprocessableError } from '../../http/errors.js';
 import { findOrCreateRootFolder } from '../folders/service.js';
 import { consumeReservation, runWithReservation } from '../storage/quota.js';
 import { createStoredObject, writeObjectBytes } from '../storedObjects/service.js';
 import { lockUser } from '../users/service.js';
+import { queueMediaProcessing } from './processing.js';
 import { insertFile } from './queries.js';
 import { getFile } from './service.js';
 import { selectUploadedFileId } from './versionQueries.js';
@@ -57,7 +57,7 @@ async function commitUpload(transaction, { upload, object, ownerId }) {
   const fileId = upload.fileId ?? (await createFile(transaction, { ...upload, storedObjectId }));
   await appendVersion(transaction, { ...upload, fileId, storedObjectId, uploadedName: name });
   if (['audio', 'video'].includes(object.mediaType)) {
-    await addJob(transaction, 'processMedia', { storedObjectId });
+    await queueMediaProcessing(transaction, storedObjectId);
   }
   return fileId;
 }

@@ -5,6 +5,7 @@ import { queryList } from '../../http/pagination.js';
 export const VERSION_COLUMNS = sql`
   file_versions.id AS version_id, file_versions.version, markers_ms, content_type, media_type,
   duration_ms, peaks, loudness_lufs, sample_rate, bit_depth, aspect_ratio, variants,
+  has_processing_failed,
   ARRAY(
     SELECT guest_name FROM file_approvals WHERE version_id = file_versions.id ORDER BY created_at
   ) AS approver_names
@@ -43,11 +44,11 @@ export async function selectUploadedFileId(executor, upload) {
   return row?.fileId;
 }
 
-export async function selectFileIdsByObject(executor, storedObjectId) {
-  const rows = await executor.queryRows(sql`
-    SELECT file_id FROM file_versions WHERE stored_object_id = ${storedObjectId}
+export function selectFilesByObject(executor, storedObjectId) {
+  return executor.queryRows(sql`
+    SELECT id, owner_id, name FROM files
+    WHERE id IN (SELECT file_id FROM file_versions WHERE stored_object_id = ${storedObjectId})
   `);
-  return rows.map((row) => row.fileId);
 }
 
 /** Returns what the file is charged now, and the `storedBytes` that its versions take. */

@@ -11,7 +11,7 @@ function buildPostSelection({ userId, currentTime }) {
   return sql`
     SELECT posts.id, users.summary AS author, title, note, opens_at, posts.created_at,
       (opens_at <= ${currentTime}) IS TRUE AS is_open, media_type, duration_ms, peaks, aspect_ratio,
-      variants,
+      variants, has_processing_failed,
       EXISTS (SELECT FROM post_listens WHERE post_id = posts.id AND user_id = ${userId}) AS has_listened,
       (SELECT count(*) FROM post_comments WHERE post_id = posts.id) AS comment_count,
       CASE WHEN posts.author_id = ${userId}

@@ -45,7 +45,8 @@ export async function deleteProductFile(executor, productFileId) {
 export function selectMediaFiles(executor, fileIds) {
   return executor.queryRows(sql`
     SELECT files.id, files.name, stored_object_id, stored_objects.media_type,
-      stored_objects.duration_ms, stored_objects.peaks, stored_objects.aspect_ratio
+      stored_objects.duration_ms, stored_objects.peaks, stored_objects.aspect_ratio,
+      stored_objects.has_processing_failed
     FROM files JOIN stored_objects ON stored_objects.id = stored_object_id
     WHERE files.id = ANY(${fileIds})
   `);

@@ -44,7 +44,7 @@ export async function getPageBlocks(context, { product, userId }) {
     if (!file) {
       return block;
     }
-    const { id: fileId, name, durationMs, peaks, aspectRatio } = file;
+    const { id: fileId, name, durationMs, peaks, aspectRatio, hasProcessingFailed } = file;
     const path = buildMediaPath(context, { product, fileId, userId });
     return {
       ...block,
@@ -53,6 +53,7 @@ export async function getPageBlocks(context, { product, userId }) {
         durationMs,
         peaks,
         aspectRatio,
+        hasProcessingFailed,
         path,
       },
     };

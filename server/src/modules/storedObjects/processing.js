@@ -59,15 +59,20 @@ async function deriveMediaIfPossible(context, paths) {
     if (!(error instanceof MediaProcessingError)) {
       throw error;
     }
-    context.logger.info({ error }, 'The upload is not decodable and is served unchanged');
-    return {};
+    context.logger.info({ error }, 'FFmpeg rejected the upload, so it gets no streaming copy');
+    return { hasProcessingFailed: true };
   }
 }
 
-/** Adds duration, waveform, loudness, poster and streaming copy to an audio or video object. */
-export async function processStoredObject(context, storedObjectId) {
+/**
+ * Adds duration, waveform, loudness, poster and streaming copy to an audio or video object.
+ *
+ * @param {(transaction: object, properties: object) => Promise<void>} onStored Runs in the
+ *   transaction that stores the result.
+ */
+export async function processStoredObject(context, storedObjectId, onStored) {
   const object = await queries.selectStoredObject(context.database, storedObjectId);
-  if (!object) {
+  if (!object || object.hasProcessingFailed) {
     return;
   }
   const { storageKey } = object;
@@ -75,7 +80,10 @@ export async function processStoredObject(context, storedObjectId) {
     ...(await readHeaderProperties(inputPath)),
     ...(await deriveMediaIfPossible(context, { storageKey, inputPath })),
   }));
-  const isStored = await queries.updateMediaProperties(context.database, object.id, properties);
+  const isStored = await context.database.runTransaction(async (transaction) => {
+    await onStored(transaction, properties);
+    return queries.updateMediaProperties(transaction, object.id, properties);
+  });
   if (!isStored) {
     // The object was deleted while its variants were being written.
     await deleteObjectBytes(context, storageKey);

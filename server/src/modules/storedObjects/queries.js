@@ -3,7 +3,7 @@ import { buildAssignments } from '../../database/fragments.js';
 
 export function selectStoredObject(executor, storedObjectId) {
   return executor.queryRow(sql`
-    SELECT id, storage_key, size_bytes, content_type, media_type, variants
+    SELECT id, storage_key, size_bytes, content_type, media_type, variants, has_processing_failed
     FROM stored_objects WHERE id = ${storedObjectId}
   `);
 }
@@ -29,6 +29,7 @@ export async function updateMediaProperties(executor, storedObjectId, properties
     sample_rate: properties.sampleRate,
     bit_depth: properties.bitDepth,
     aspect_ratio: properties.aspectRatio,
+    has_processing_failed: properties.hasProcessingFailed,
     variants: JSON.stringify(properties.variants ?? {}),
   });
   const rowCount = await executor.execute(sql`
@@ -47,6 +48,14 @@ export async function selectIdsWithoutVersion(executor) {
   const rows = await executor.queryRows(sql`
     SELECT id FROM stored_objects
     WHERE NOT EXISTS (SELECT FROM file_versions WHERE stored_object_id = stored_objects.id)
+  `);
+  return rows.map((row) => row.id);
+}
+
+export async function selectUnprocessedIds(executor) {
+  const rows = await executor.queryRows(sql`
+    SELECT id FROM stored_objects
+    WHERE media_type IN ('audio', 'video') AND NOT variants ? 'stream' AND NOT has_processing_failed
   `);
   return rows.map((row) => row.id);
 }

@@ -3,7 +3,10 @@ import * as queries from './queries.js';
 import { deleteObjectBytes } from './variants.js';
 
 export { processStoredObject } from './processing.js';
-export { insertStoredObject as createStoredObject } from './queries.js';
+export {
+  insertStoredObject as createStoredObject,
+  selectUnprocessedIds as listUnprocessedObjectIds,
+} from './queries.js';
 export {
   canSendVariant,
   openStoredObject,

@@ -63,7 +63,8 @@ export async function selectCreditedDesigners(executor, designerIds) {
 
 export function selectMediaVersions(executor, versionIds) {
   return executor.queryRows(sql`
-    SELECT file_versions.id AS version_id, stored_object_id, media_type, duration_ms, peaks
+    SELECT file_versions.id AS version_id, stored_object_id, media_type, duration_ms, peaks,
+      has_processing_failed
     FROM file_versions JOIN stored_objects ON stored_objects.id = stored_object_id
     WHERE file_versions.id = ANY(${versionIds})
   `);

@@ -18,10 +18,10 @@ async function buildStudioPage(context, { studio, content, editorId }) {
     queries.selectCreditedDesigners(database, content.creditedDesignerIds),
     countFollowers(database, owner.id),
   ]);
-  const mediaEntries = versions.map(({ versionId, durationMs, peaks }) => {
+  const mediaEntries = versions.map(({ versionId, durationMs, peaks, hasProcessingFailed }) => {
     const path = `/studios/${owner.id}/media/${versionId}`;
     const signedPath = editorId && createSignedPath(context, { path, userId: editorId });
-    return [versionId, { path: signedPath ?? path, durationMs, peaks }];
+    return [versionId, { path: signedPath ?? path, durationMs, peaks, hasProcessingFailed }];
   });
   return {
     ...content,

@@ -10,6 +10,12 @@ import { getFormError, readField, readId } from '../forms.js';
 import { sendPage } from '../rendering.js';
 import { ERROR_MESSAGES, parseApproval, parseComment } from './feedbackForm.js';
 
+const CLOSED_LINK_MESSAGE = {
+  icon: 'timer',
+  title: 'This link no longer works',
+  text: 'It has expired or was turned off. Ask whoever sent it for a new one.',
+};
+
 function readForm(body) {
   return {
     name: readField(body, 'name'),
@@ -65,4 +71,12 @@ export default function registerReviewRoutes(router, context) {
       await sendStoredObject(context, request, response, { ...content, variant });
     });
   }
+
+  router.use('/web/reviews', (error, _request, response, next) => {
+    if (error.status === 404) {
+      sendPage(response.status(404), 'templates/message', CLOSED_LINK_MESSAGE);
+    } else {
+      next(error);
+    }
+  });
 }
