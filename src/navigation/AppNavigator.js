@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { createLinkingOptions } from './linking';
 import { NAVIGATION_THEME, STACK_SCREEN_OPTIONS } from './navigationTheme';
@@ -30,6 +31,10 @@ function AreaTabs() {
 export default function AppNavigator() {
   const services = useServices();
   const linking = useMemo(() => createLinkingOptions(services), [services]);
+
+  // Otherwise the last link would open again for the next account, or after a crash that it caused.
+  useEffect(() => clearInitialURL, []);
+
   return (
     <NavigationContainer theme={NAVIGATION_THEME} linking={linking} onReady={SplashScreen.hide}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>

@@ -1,4 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 function getPathsByName(routes) {
@@ -13,6 +14,8 @@ function convertWebPath(path) {
 export function createLinkingOptions({ apiUrl, appUrlPrefix }) {
   return {
     prefixes: [appUrlPrefix, apiUrl],
+    // Unlike the default, this also has a link that arrived while the user was signing in.
+    getInitialURL: getLinkingURL,
     config: {
       // Home is always under a linked screen, so that Back has somewhere to go.
       initialRouteName: 'Home',

@@ -1,10 +1,10 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import App from '../../App';
 import NativeRichTextInput from '../../src/services/device/NativeRichTextInput';
 import { inactivePushGateway } from '../../src/services/device/pushGateway';
 import { createTestMediaServices } from './createTestMediaServices';
 import { createFakeBilling } from './fakeBilling';
+import { receiveLink } from './fakeLinking';
 import { createFakeNetwork } from './fakeNetwork';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
@@ -46,9 +46,7 @@ export function createDevice(user, serviceOverrides) {
     network,
     /** Renders the app, opened at the deep link `path` when one is given. */
     async launchApp(path) {
-      jest
-        .mocked(Linking.getInitialURL)
-        .mockResolvedValue(path ? APP_URL_PREFIX + path.slice(1) : null);
+      receiveLink(path ? APP_URL_PREFIX + path.slice(1) : null);
       await renderAsync(<App services={services} />);
     },
     quitApp: () => screen.unmountAsync(),

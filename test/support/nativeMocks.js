@@ -11,6 +11,7 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-linking', () => require('./fakeLinking').fakeLinking);
 
 // FlashList mounts only what fits its measured size, and nothing has a size in Jest.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -23,11 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// @react-navigation/stack reads the deprecated InteractionManager when it is imported.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
-  const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
-  return {
-    __esModule: true,
-    default: (key, message) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
-  };
-});
+// The preset reports version 1000, on which @react-navigation/stack uses a deprecated API.
+const { Platform, ReactNativeVersion } = require('react-native');
+Platform.constants.reactNativeVersion = ReactNativeVersion;
