@@ -14,6 +14,15 @@ captureScreenStates('account-passkeys', '/account/passkeys', { hasEmptyState: fa
 captureScreenStates('account-devices', '/account/devices', { hasEmptyState: false });
 captureScreenStates('account-delete', '/account/delete');
 
+test('account with a long name', async ({ page }) => {
+  const displayName = 'Maximiliane-Henriette von und zu Oberwiesenthal-Lichtenstein';
+  await openApp(page, await createUser({ displayName }));
+  await page.getByText('Wallet').waitFor();
+  await captureScreen(page, 'home-long-name');
+  await clickButtons(page, ['Account']);
+  await captureScreen(page, 'account-long-name');
+});
+
 test('account with a passkey', async ({ page }) => {
   const items = [{ id: crypto.randomUUID(), deviceName: 'Mira’s phone', createdAt: new Date() }];
   await stubRoute(page, '/auth/passkeys', { json: { items, nextCursor: null } });

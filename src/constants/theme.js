@@ -61,6 +61,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const RADII = { sm: 8, md: 12, lg: 16, card: 20, sheet: 24, pill: 999 };
 
+/** The most that the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const TOUCH_TARGET_SIZE = 44;
 
 export const FONTS = {

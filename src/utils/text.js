@@ -15,6 +15,17 @@ export function foldText(text) {
     .toLowerCase();
 }
 
+const MAX_HANDLE_LENGTH = 30;
+
+/** Returns "ana-reis" for "Ana Reis", and an empty string for a name without Latin letters. */
+export function suggestHandle(displayName) {
+  const words =
+    foldText(displayName)
+      .slice(0, MAX_HANDLE_LENGTH)
+      .match(/[a-z0-9]+/g) ?? [];
+  return words.join('-');
+}
+
 export function matchesSearch(text, query) {
   return foldText(text).includes(foldText(query.trim()));
 }

@@ -1,7 +1,7 @@
 // Arranges and inspects data on the server that the Jest and Playwright runs start.
 
 /** Returns methods such as `post(path, body)` that resolve to the response body or throw. */
-function createRequestMethods(token) {
+export function createRequestMethods(token) {
   async function sendRequest(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${process.env.TEST_API_URL}${path}`, {

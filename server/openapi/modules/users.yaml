@@ -65,6 +65,7 @@ schemas:
       displayName: { type: string }
       bio: { type: string }
       avatarPath: { type: string, nullable: true }
+      hasDisplayName: { type: boolean, description: False while displayName is the default. }
       hasCompletedProfile: { type: boolean }
       storageQuotaBytes: { type: integer }
       storageUsedBytes: { type: integer }

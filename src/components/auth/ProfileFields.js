@@ -5,7 +5,7 @@ import FormTextField from '../ui/FormTextField';
 
 export const PROFILE_FIELDS_BY_ERROR_CODE = { invalid_handle: 'handle', handle_taken: 'handle' };
 
-export default function ProfileFields({ form }) {
+export default function ProfileFields({ form, onNameChange }) {
   return (
     <>
       <FormTextField
@@ -13,7 +13,10 @@ export default function ProfileFields({ form }) {
         name="displayName"
         label="Name"
         icon={UserRound}
-        rules={requireText('Enter the name people know you by.')}
+        rules={{
+          ...requireText('Enter the name people know you by.'),
+          onChange: ({ target }) => onNameChange?.(target.value),
+        }}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"

@@ -5,16 +5,19 @@ import { COLORS } from '../../constants/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useSheet } from '../../hooks/useSheet';
 import { getErrorMessage } from '../../utils/errors';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import ConfirmSheet from '../ui/ConfirmSheet';
 import Stack from '../ui/Stack';
 
 function RejectedChange({ entry }) {
   const { mutationQueue } = useAccount();
   const { showToast, showError } = useToast();
   const copyText = useCopyText();
+  const discardSheet = useSheet();
   const title = `Not sent: ${entry.label}`;
 
   // Home is always mounted, so the toast reaches the user on any screen.
@@ -27,7 +30,7 @@ function RejectedChange({ entry }) {
         {getErrorMessage(entry.problem)}
       </AppText>
       {entry.userText ? <AppText numberOfLines={4}>{entry.userText}</AppText> : null}
-      <Stack isRow gap="xl">
+      <Stack isRow isWrapping gap="xl">
         <Button
           variant="link"
           label="Try again"
@@ -36,12 +39,16 @@ function RejectedChange({ entry }) {
         {entry.userText ? (
           <Button variant="link" label="Copy text" onPress={() => copyText(entry.userText)} />
         ) : null}
-        <Button
-          variant="link"
-          label="Discard"
-          onPress={() => mutationQueue.removeEntry(entry.id)}
-        />
+        <Button variant="link" label="Discard" onPress={discardSheet.open} />
       </Stack>
+      <ConfirmSheet
+        {...discardSheet.props}
+        title="Discard this?"
+        message={`${entry.label} wasn’t sent, and is only on this phone.`}
+        confirmLabel="Discard it"
+        cancelLabel="Keep it"
+        onConfirm={() => mutationQueue.removeEntry(entry.id)}
+      />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { COLORS, TYPOGRAPHY } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
 
 /**
  * @param {keyof typeof TYPOGRAPHY} [props.variant]
@@ -15,7 +15,7 @@ export default function AppText({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

@@ -11,9 +11,9 @@ import Stack from './Stack';
 export default function ChoicePills({ options, value, onChange, isScrollable }) {
   const pills = (
     <Stack role="radiogroup" isRow isWrapping={!isScrollable} gap="sm">
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Button
-          key={option.label}
+          key={index}
           role="radio"
           aria-checked={option.value === value}
           label={option.label}

@@ -7,11 +7,11 @@ import Touchable from './Touchable';
 export default function Segments({ options, value, onChange }) {
   return (
     <View role="tablist" style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={index}
             role="tab"
             label={option.label}
             aria-selected={isSelected}

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '../../constants/theme';
 
 /** What every TextInput of the app is given. */
 export const TEXT_INPUT_PROPS = {
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   placeholderTextColor: COLORS.textMuted,
   ...Platform.select({
     ios: {

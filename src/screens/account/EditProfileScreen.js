@@ -3,17 +3,15 @@ import { useMe, useUpdateProfile } from '../../api/users';
 import AvatarEditor from '../../components/account/AvatarEditor';
 import ProfileFields, { PROFILE_FIELDS_BY_ERROR_CODE } from '../../components/auth/ProfileFields';
 import AppText from '../../components/ui/AppText';
-import Button from '../../components/ui/Button';
-import DiscardGuard from '../../components/ui/DiscardGuard';
-import ErrorText from '../../components/ui/ErrorText';
+import FormScreen from '../../components/ui/FormScreen';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import FormTextField from '../../components/ui/FormTextField';
-import Header from '../../components/ui/Header';
-import QueryView from '../../components/ui/QueryView';
-import Screen from '../../components/ui/Screen';
-import ScrollContent from '../../components/ui/ScrollContent';
+import QueryScreen from '../../components/ui/QueryScreen';
 import { MAX_BIO_LENGTH } from '../../constants/limits';
 import { COLORS } from '../../constants/theme';
 import { useApiForm } from '../../hooks/useApiForm';
+
+const TITLE = 'Edit profile';
 
 function ProfileForm({ account }) {
   const navigation = useNavigation();
@@ -28,7 +26,7 @@ function ProfileForm({ account }) {
   });
 
   return (
-    <>
+    <FormScreen form={form} title={TITLE} submitLabel="Save">
       <AvatarEditor account={account} />
       <ProfileFields form={form} />
       {form.formState.dirtyFields.handle ? (
@@ -44,20 +42,14 @@ function ProfileForm({ account }) {
         maxLength={MAX_BIO_LENGTH}
         multiline
       />
-      <ErrorText message={form.errorMessage} />
-      <Button label="Save" requiresConnection isLoading={form.isSubmitting} onPress={form.submit} />
-      <DiscardGuard hasUnsavedInput={form.isDirty} />
-    </>
+    </FormScreen>
   );
 }
 
 export default function EditProfileScreen() {
-  const meQuery = useMe();
   return (
-    <Screen header={<Header title="Edit profile" />}>
-      <ScrollContent>
-        <QueryView query={meQuery}>{(account) => <ProfileForm account={account} />}</QueryView>
-      </ScrollContent>
-    </Screen>
+    <QueryScreen query={useMe()} title={TITLE} skeleton={<FormSkeleton />}>
+      {(account) => <ProfileForm account={account} />}
+    </QueryScreen>
   );
 }

@@ -3,9 +3,12 @@ import { buildBlockedCondition } from '../../access/users.js';
 import { buildAssignments, buildContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
 
+// An active account is searchable, so its name must not be derived from its address.
+const DEFAULT_DISPLAY_NAME = 'New member';
 const ACCOUNT_COLUMNS = sql`
   id, email, handle, display_name, bio, summary->>'avatarPath' AS avatar_path,
-  has_completed_profile, storage_quota_bytes, storage_used_bytes, ai_credits, created_at
+  has_completed_profile, storage_quota_bytes, storage_used_bytes, ai_credits, created_at,
+  display_name <> ${DEFAULT_DISPLAY_NAME} AS has_display_name
 `;
 const IS_ACTIVE = sql`activated_at IS NOT NULL AND deleted_at IS NULL`;
 
@@ -37,9 +40,9 @@ export async function upsertUser(executor, { email, handle, displayName }) {
   return row.summary;
 }
 
-export async function updateActivation(executor, { userId, displayName }) {
+export async function updateActivation(executor, userId) {
   await executor.execute(sql`
-    UPDATE users SET activated_at = now(), display_name = ${displayName}
+    UPDATE users SET activated_at = now(), display_name = ${DEFAULT_DISPLAY_NAME}
     WHERE id = ${userId} AND activated_at IS NULL
   `);
 }

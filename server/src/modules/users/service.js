@@ -10,8 +10,6 @@ export { lockUser } from './queries.js';
 
 const HANDLE_PATTERN = /^[a-z0-9][a-z0-9_-]{1,29}$/;
 const EMAIL_INVITATION_LIMIT = { name: 'email_invitations', maxCount: 200, windowSeconds: 86_400 };
-// An active account is searchable, so its name must not be derived from its address.
-const DEFAULT_DISPLAY_NAME = 'New member';
 
 function normalizeHandle(text) {
   return text.trim().replace(/^@/, '').toLowerCase();
@@ -23,10 +21,6 @@ function findOrCreateUser(executor, email) {
     handle: `member-${randomBytes(6).toString('hex')}`,
     displayName: email.split('@')[0],
   });
-}
-
-export function hasDefaultDisplayName(user) {
-  return user.displayName === DEFAULT_DISPLAY_NAME;
 }
 
 export function getAccount(executor, userId) {
@@ -57,7 +51,7 @@ export async function getProfileByHandle(executor, handle) {
 /** Returns the account of a verified address, creating it on first use. */
 export async function activateAccount(executor, email) {
   const { id: userId } = await findOrCreateUser(executor, email);
-  await queries.updateActivation(executor, { userId, displayName: DEFAULT_DISPLAY_NAME });
+  await queries.updateActivation(executor, userId);
   return queries.selectAccount(executor, userId);
 }
 

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../formats/limits.js';
 import { revokeAuthToken, signInWithCode } from '../../modules/auth/authTokens.js';
 import { sendEmailCode } from '../../modules/auth/emailCodes.js';
-import { hasDefaultDisplayName, updateProfile } from '../../modules/users/service.js';
+import { updateProfile } from '../../modules/users/service.js';
 import { clearAuthCookie, requireSignIn, setAuthCookie } from '../authCookie.js';
 import { getFormError, readField } from '../forms.js';
 import { sendPage } from '../rendering.js';
@@ -47,7 +47,7 @@ export default function registerSignInRoutes(router, context) {
       });
       setAuthCookie(response, context.settings, token);
       const namePath = `/web/sign-in/name?next=${encodeURIComponent(form.next)}`;
-      response.redirect(303, hasDefaultDisplayName(user) ? namePath : form.next);
+      response.redirect(303, user.hasDisplayName ? form.next : namePath);
     } catch (error) {
       const errorMessage = getFormError(error, ERROR_MESSAGES);
       sendPage(response.status(error.status), 'signIn/code', { ...form, errorMessage });
