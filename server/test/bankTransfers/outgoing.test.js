@@ -1,5 +1,4 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { TEST_BANK_VARIABLES, TEST_PAYER_IBAN } from '../../dev/payments/statements.js';
 import { convertToUuid } from '../../src/formats/sepa/identifiers.js';
@@ -9,6 +8,7 @@ import {
   createAccountHolder,
   createOperator,
   createTransferOrder,
+  createXmlPath,
   exportPayout,
   OTHER_ACCOUNT,
   requestPayout,
@@ -36,10 +36,6 @@ async function getPayoutStatus(seller) {
   return (await listItems(seller, '/wallet/entries?type=payout'))[0].transferStatus;
 }
 
-function createOutputPath() {
-  return path.join(server.context.settings.storageDirectory, `${crypto.randomUUID()}.xml`);
-}
-
 describe('exporting', () => {
   test('puts a transfer into one file when operators export in parallel', async () => {
     await requestPayout(server);
@@ -60,7 +56,7 @@ describe('exporting', () => {
 
   test('claims no transfer when outputPath exists', async () => {
     await createAccountHolder(server);
-    const outputPath = createOutputPath();
+    const outputPath = createXmlPath(server);
     await writeFile(outputPath, 'An earlier export');
 
     await expect(runCommand('export-transfers', outputPath)).rejects.toThrow('EEXIST');
@@ -70,7 +66,7 @@ describe('exporting', () => {
 
   test('rewrites a lost file with the same content', async () => {
     await createAccountHolder(server);
-    const [firstPath, secondPath] = [createOutputPath(), createOutputPath()];
+    const [firstPath, secondPath] = [createXmlPath(server), createXmlPath(server)];
     const [, fileId] = (await runCommand('export-transfers', firstPath)).match(/File: (.+)/);
 
     await runCommand('rewrite-file', fileId, secondPath);
@@ -82,7 +78,7 @@ describe('exporting', () => {
     const { payout } = await exportPayout(server);
     await importEntries([buildDebit(payout)]);
 
-    await expect(runCommand('rewrite-file', payout.batchId, createOutputPath())).rejects.toThrow(
+    await expect(runCommand('rewrite-file', payout.batchId, createXmlPath(server))).rejects.toThrow(
       'already executed'
     );
   });

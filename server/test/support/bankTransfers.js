@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { buildOrderCredit, buildStatement } from '../../dev/payments/statements.js';
 import { parseDecimalAmount } from '../../src/formats/money.js';
@@ -30,6 +31,10 @@ export function buildDebit({ endToEndId, amountMinor }) {
 
 export function buildReturn({ endToEndId, amountMinor }) {
   return { endToEndId, amountMinor, isReturn: true };
+}
+
+export function createXmlPath(server) {
+  return path.join(server.context.settings.storageDirectory, `${crypto.randomUUID()}.xml`);
 }
 
 /** Returns the operator's actions on a server from setUpTestServer. */

@@ -8,6 +8,7 @@ import {
   returnCredit,
 } from './openEntries.js';
 import { listOpenTransfers, rejectTransfer, resendTransfer } from './outgoingTransfers.js';
+import { listRepeatableEntries } from './repeatedEntries.js';
 import { formatEntry, formatEuros, formatOrder, formatTransfer } from './reports.js';
 
 function buildListResult(records, formatRecord) {
@@ -31,6 +32,12 @@ export default [
     parameters: [],
     description: 'Lists the statement entries that matched no order or transfer.',
     run: async (context) => buildListResult(await listOpenEntries(context), formatEntry),
+  },
+  {
+    name: 'list-repeats',
+    parameters: [],
+    description: 'Lists the entries that the bank may have booked twice, by the closing balances.',
+    run: async (context) => buildListResult(await listRepeatableEntries(context), formatEntry),
   },
   {
     name: 'find-orders',

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { buildAssignments } from '../../database/fragments.js';
+import { BALANCE_PERIODS } from './queries.js';
 
 /** Returns undefined when the transaction has been imported before. */
 export function insertEntry(executor, entry) {
@@ -54,6 +55,17 @@ export function selectOpenEntries(executor) {
     LEFT JOIN orders ON orders.id = order_id
     LEFT JOIN users ON users.id = user_id
     WHERE entries.status = 'open'
+    ORDER BY booking_date, entries.id
+  `);
+}
+
+/** Returns the entries without a bank reference whose amount is missing from their period. */
+export function selectRepeatableEntries(executor) {
+  return executor.queryRows(sql`
+    SELECT entries.* FROM ${BALANCE_PERIODS} AS periods
+    JOIN bank_entries AS entries ON booking_date > previous_date AND booking_date <= date
+    WHERE bank_reference IS NULL AND currency = 'EUR'
+      AND amount_minor BETWEEN SYMMETRIC 0 AND change_minor - entry_sum_minor
     ORDER BY booking_date, entries.id
   `);
 }

@@ -1,17 +1,27 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { sumAmounts } from '../../formats/money.js';
 import { StartupError } from '../../startupErrors.js';
-import { formatEuros, formatOutcomes } from './reports.js';
+import { addRepeatedEntry } from './repeatedEntries.js';
+import { formatEntry, formatEuros, formatOutcomes } from './reports.js';
 import { importStatement } from './statements.js';
 import { createTransferFile, getTransferFile } from './transferFiles.js';
 
 const OWNER_ONLY_MODE = 0o600;
 
-async function importStatementFile(context, inputPath) {
-  const bytes = await readFile(inputPath).catch((error) => {
+function readStatementFile(inputPath) {
+  return readFile(inputPath).catch((error) => {
     throw new StartupError(`Cannot read inputPath=${inputPath}: ${error.code}`);
   });
+}
+
+async function importStatementFile(context, inputPath) {
+  const bytes = await readStatementFile(inputPath);
   return { output: formatOutcomes(await importStatement(context, bytes)) };
+}
+
+async function addRepeatFromFile(context, entryId, inputPath) {
+  const bytes = await readStatementFile(inputPath);
+  return { output: formatEntry(await addRepeatedEntry(context, { entryId, bytes })) };
 }
 
 /**
@@ -47,6 +57,12 @@ export default [
     parameters: ['inputPath'],
     description: 'Reads a camt.053 statement: confirms orders, and settles or returns transfers.',
     run: importStatementFile,
+  },
+  {
+    name: 'add-repeat',
+    parameters: ['entryId', 'inputPath'],
+    description: 'Adds the second booking of an entry from list-repeats, read from its statement.',
+    run: addRepeatFromFile,
   },
   {
     name: 'export-transfers',

@@ -9,6 +9,19 @@ const HAS_PAYMENT = sql`(
   payment_ref IS NOT NULL OR EXISTS (SELECT FROM bank_payments WHERE order_id = orders.id)
 )`;
 
+/** The periods between closing balances, each with the balance's change and the sum of its entries. */
+export const BALANCE_PERIODS = sql`(
+  SELECT *, (
+    SELECT coalesce(sum(amount_minor), 0) FROM bank_entries
+    WHERE booking_date > previous_date AND booking_date <= date AND currency = 'EUR'
+  ) AS entry_sum_minor
+  FROM (
+    SELECT date, lag(date) OVER (ORDER BY date) AS previous_date,
+      amount_minor - lag(amount_minor) OVER (ORDER BY date) AS change_minor
+    FROM bank_balances
+  ) AS balance_changes
+)`;
+
 /** Waits for as long as another operator's command runs. */
 export async function lockLedger(transaction) {
   await transaction.execute(sql`SET LOCAL lock_timeout = 0`);
@@ -126,15 +139,8 @@ export function selectBankDiscrepancies(executor) {
       FROM bank_transfers WHERE is_owed
       UNION ALL
       SELECT 'bank entries between the closing balances of', previous_date || ' and ' || date,
-        change_minor, (
-          SELECT coalesce(sum(amount_minor), 0) FROM bank_entries
-          WHERE booking_date > previous_date AND booking_date <= date AND currency = 'EUR'
-        )
-      FROM (
-        SELECT date, lag(date) OVER (ORDER BY date) AS previous_date,
-          amount_minor - lag(amount_minor) OVER (ORDER BY date) AS change_minor
-        FROM bank_balances
-      ) AS periods
+        change_minor, entry_sum_minor
+      FROM ${BALANCE_PERIODS} AS periods
     ) AS comparisons
     WHERE expected <> actual
   `);

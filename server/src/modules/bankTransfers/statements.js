@@ -12,9 +12,13 @@ import { matchEntry } from './matching.js';
 import { upsertBalance } from './queries.js';
 import { runWithLedgerLock } from './service.js';
 
+export function buildFingerprint(identity, occurrenceNumber) {
+  return hash('sha256', identity + occurrenceNumber);
+}
+
 /**
- * Adds `references` and `fingerprint` to one statement's entries. Stored fingerprints depend on
- * these fields: changing them would import old transactions again.
+ * Adds `references`, `identity` and `fingerprint` to one statement's entries. Stored fingerprints
+ * depend on these fields: changing them would import old transactions again.
  */
 function identifyEntries(entries) {
   const countsByIdentity = new Map();
@@ -34,22 +38,27 @@ function identifyEntries(entries) {
     // Equal transactions within one statement are separate payments.
     const occurrenceCount = (countsByIdentity.get(identity) ?? 0) + 1;
     countsByIdentity.set(identity, occurrenceCount);
-    return { ...entry, references, fingerprint: hash('sha256', identity + occurrenceCount) };
+    const fingerprint = buildFingerprint(identity, occurrenceCount);
+    return { ...entry, references, identity, fingerprint };
   });
 }
 
-function selectOwnStatements(statements, { iban }) {
+/** Returns the statements of the operator's account, with their entries identified. */
+export function selectOwnStatements(statements, { iban }) {
   const ownStatements = statements.filter((statement) => statement.iban === iban);
   if (ownStatements.length === 0) {
     const detail = `The statement is for account=${statements[0].iban}, expected BANK_IBAN=${iban}`;
     throw new UnprocessableError('invalid_statement', detail);
   }
-  return ownStatements;
+  return ownStatements.map((statement) => ({
+    ...statement,
+    entries: identifyEntries(statement.entries),
+  }));
 }
 
 async function recordStatements(transaction, { statements, clock }) {
   const results = [];
-  for (const entry of statements.flatMap(({ entries }) => identifyEntries(entries))) {
+  for (const entry of statements.flatMap(({ entries }) => entries)) {
     const newRow = await insertEntry(transaction, entry);
     results.push(
       newRow
