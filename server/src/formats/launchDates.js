@@ -6,6 +6,11 @@ export function formatLaunchDay({ date, timeZone }) {
   return format(new TZDate(date, timeZone), 'EEEE d MMMM yyyy');
 }
 
+/** Returns "6 Feb 2031". */
+export function formatShortLaunchDay({ date, timeZone }) {
+  return format(new TZDate(date, timeZone), 'd MMM yyyy');
+}
+
 /** Returns "20:00, Berlin time". */
 export function formatLaunchTime({ date, timeZone }) {
   const cityName = timeZone.split('/').at(-1).replaceAll('_', ' ');

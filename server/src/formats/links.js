@@ -22,3 +22,8 @@ export function parseLinkUrl(text) {
     url.protocol === 'mailto:' ? url.pathname.includes('@') : url.hostname.includes('.');
   return isComplete ? url.href : null;
 }
+
+/** Returns "example.com/ada" for https://www.example.com/ada/. */
+export function formatLinkUrl(url) {
+  return url.replace(/^(https?:\/\/(www\.)?|mailto:)|\/$/g, '');
+}

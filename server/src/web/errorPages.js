@@ -10,6 +10,8 @@ const MESSAGES_BY_STATUS = {
     icon: 'search-x',
     title: 'Nothing here',
     text: 'This page was moved or taken down. Check the link with whoever sent it.',
+    // A purchase outlives its launch page.
+    secondaryAction: { label: 'Bought it? Open your library', url: '/web/library' },
   },
   429: { icon: 'timer', title: 'Too many tries', text: 'Wait a few minutes, then try again.' },
 };

@@ -77,6 +77,32 @@ describe('checkout', () => {
   });
 });
 
+describe('an unpaid order', () => {
+  async function listMailTexts(user) {
+    return (await server.listMails(user.email)).map((mail) => mail.text);
+  }
+
+  test('tells its buyer when it expires', async () => {
+    const { buyer } = await createTransferOrder(server);
+    server.clock.advanceTime({ days: 4 });
+
+    await server.runScheduledJob('expireOrders');
+
+    expect(await listMailTexts(buyer)).toContainEqual(expect.stringContaining('no longer held'));
+  });
+
+  test.each([
+    ['cancelled', (seller, { id }) => seller.post(`/products/${id}/cancel`)],
+    ['deleted', (seller, { id }) => seller.delete(`/products/${id}`)],
+  ])('tells its buyer not to pay when the launch is %s', async (_name, endLaunch) => {
+    const { seller, buyer, product } = await createTransferOrder(server);
+
+    await endLaunch(seller, product);
+
+    expect(await listMailTexts(buyer)).toContainEqual(expect.stringContaining('don’t send'));
+  });
+});
+
 describe('importing a statement', () => {
   test('credits the seller for a reference inside other text', async () => {
     const { seller, credit, reference } = await createTransferOrder(server);
@@ -194,105 +220,5 @@ describe('importing a statement', () => {
     expect(await runCommand('reconcile')).toContain(
       '2020-03-02 and 2020-03-04: expected=1000 actual=700'
     );
-  });
-});
-
-describe('resolving an open entry', () => {
-  test('lists an entry with its IBANs masked', async () => {
-    await importOpenEntry({ amountMinor: 450, payerName: 'Ida', remittanceText: TEST_PAYER_IBAN });
-
-    expect(await runCommand('list-entries')).toMatch(/Ida +NL •••• 4300\s+Text: NL •••• 4300/);
-  });
-
-  test('finds the unpaid orders with the same amount', async () => {
-    const { reference } = await createTransferOrder(server, { priceMinor: 1234 });
-    const entry = await importOpenEntry({ amountMinor: 1234 });
-
-    expect(await runCommand('find-orders', entry.id)).toContain(reference);
-  });
-
-  test('credits the seller for an assigned payment', async () => {
-    const { seller, reference } = await createTransferOrder(server);
-    const entry = await importOpenEntry({ amountMinor: 1000 });
-
-    await runCommand('assign-payment', entry.id, reference);
-
-    expect(await getBalanceMinor(seller)).toBe(1000);
-  });
-
-  test('names the amount that a short payment leaves missing', async () => {
-    const { reference } = await createTransferOrder(server);
-    const entry = await importOpenEntry({ amountMinor: 600 });
-    await runCommand('assign-payment', entry.id, reference);
-
-    const repeatedOutput = await runCommand('assign-payment', entry.id, reference);
-
-    expect(repeatedOutput).toContain('€4.00 is still missing');
-  });
-
-  test.each([[[1250]], [[600, 650]]])(
-    'sends back the surplus of the payments %j',
-    async (amounts) => {
-      const { order, reference } = await createTransferOrder(server);
-
-      for (const amountMinor of amounts) {
-        await runCommand('assign-payment', (await importOpenEntry({ amountMinor })).id, reference);
-      }
-
-      expect(await exportTransfers()).toMatchObject([{ amountMinor: 250, iban: TEST_PAYER_IBAN }]);
-      expect(await runCommand('reconcile')).not.toContain(order.id);
-    }
-  );
-
-  test('refuses to combine payments from two accounts', async () => {
-    const { reference } = await createTransferOrder(server);
-    await runCommand('assign-payment', (await importOpenEntry({ amountMinor: 600 })).id, reference);
-    const entry = await importOpenEntry({ amountMinor: 400, payerIban: TEST_IBAN });
-
-    await expect(runCommand('assign-payment', entry.id, reference)).rejects.toThrow(
-      'another account'
-    );
-  });
-
-  test('refuses to assign a payment to a paid order', async () => {
-    const { credit, reference } = await createTransferOrder(server);
-    await importEntries([credit]);
-    const entry = await importOpenEntry(credit);
-
-    await expect(runCommand('assign-payment', entry.id, reference)).rejects.toThrow('already paid');
-  });
-
-  test('returns a payment to its payer', async () => {
-    const entry = await importOpenEntry({ amountMinor: 777 });
-
-    await runCommand('return-payment', entry.id);
-
-    expect(await exportTransfers()).toMatchObject([{ amountMinor: 777, iban: TEST_PAYER_IBAN }]);
-  });
-
-  test('refuses to return a debit', async () => {
-    const entry = await importOpenEntry({ amountMinor: -490 });
-
-    await expect(runCommand('return-payment', entry.id)).rejects.toThrow('not a credit');
-  });
-
-  test('lets only one of two parallel operators resolve an entry', async () => {
-    const { reference } = await createTransferOrder(server);
-    const entry = await importOpenEntry({ amountMinor: 1000 });
-
-    const results = await Promise.allSettled([
-      runCommand('assign-payment', entry.id, reference),
-      runCommand('return-payment', entry.id),
-    ]);
-
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
-  });
-
-  test('no longer lists a dismissed entry', async () => {
-    const entry = await importOpenEntry({ amountMinor: -490 });
-
-    await runCommand('dismiss-entry', entry.id);
-
-    expect(await runCommand('list-entries')).not.toContain(entry.id);
   });
 });

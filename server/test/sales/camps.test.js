@@ -11,6 +11,7 @@ import {
 } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createUsers } from '../support/users.js';
+import { createWebVisitor } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -56,6 +57,14 @@ describe('applications', () => {
     await setStatus(seller, status);
 
     expect(await server.listMails(buyer.email)).toMatchObject([{ subject }]);
+  });
+
+  test('lists an application in the web library', async () => {
+    const { buyer } = await createApplication();
+
+    const page = await createWebVisitor(server, buyer).get('/web/library');
+
+    expect(page.text).toMatch(/Lyric Camp.*Application sent/s);
   });
 
   test('refuses a second application of the same person', async () => {
@@ -124,6 +133,15 @@ describe('paying for a seat', () => {
     await buyProduct(server, buyer, product);
 
     expect(await listLibraryItems(buyer)).toMatchObject([{ productId: product.id }]);
+  });
+
+  test('starts from the link in the acceptance mail', async () => {
+    const { buyer } = await createAcceptedApplication();
+    const [{ text }] = await server.listMails(buyer.email);
+
+    const page = await createWebVisitor(server, buyer).get(text.split(server.url).at(-1));
+
+    expect(page.text).toContain('Pay €10.00');
   });
 
   test('is refused before acceptance', async () => {

@@ -12,6 +12,7 @@ import {
   listLibraryItems,
 } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createWebVisitor } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -120,6 +121,16 @@ describe('attendees', () => {
     const response = await seller.post(`/products/${product.id}/tickets`, { userId: buyer.id });
 
     expect(response.body.code).toBe('sold_out');
+  });
+
+  test('gives an attendee the event as a calendar file', async () => {
+    const { buyer, product } = await createSale(server, { date: '2061-02-06T20:00:00+01:00' });
+
+    const response = await createWebVisitor(server, buyer).get(
+      `/web/library/${product.id}/event.ics`
+    );
+
+    expect(response.text).toContain('DTSTART:20610206T190000Z');
   });
 
   test('mails a message to everyone', async () => {

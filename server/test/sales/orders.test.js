@@ -212,7 +212,7 @@ describe('confirming', () => {
     expect(await getBalanceMinor(seller)).toBe(1000);
   });
 
-  test('mails a receipt with one QR code for each seat', async () => {
+  test('mails a receipt with one QR code for each seat and a calendar file', async () => {
     const { buyer, product } = await createLaunch(server);
 
     await buyProduct(server, buyer, product, { quantity: 2 });
@@ -220,7 +220,11 @@ describe('confirming', () => {
     expect(await server.listMails(buyer.email)).toMatchObject([
       {
         text: expect.stringContaining('Total: €20.00'),
-        attachments: [{ filename: 'ticket-1.png' }, { filename: 'ticket-2.png' }],
+        attachments: [
+          { filename: 'ticket-1.png' },
+          { filename: 'ticket-2.png' },
+          { filename: 'event.ics' },
+        ],
       },
     ]);
   });

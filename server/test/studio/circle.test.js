@@ -14,6 +14,7 @@ import { countStatuses, listItems } from '../support/requests.js';
 import { applyToCamp, createLaunch, createSale, getFutureDate } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createUsers } from '../support/users.js';
+import { createWebVisitor, markAsWebOnly } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -141,6 +142,23 @@ describe('early access posts', () => {
     ]);
   });
 
+  test('plays on the web for the Inner Circle', async () => {
+    const { member, post } = await createAudience();
+    await createPostStream(server, post);
+
+    const page = await createWebVisitor(server, member).get(`/web/posts/${post.id}`);
+
+    expect(page.text).toContain(`src="/posts/${post.id}/media/stream?`);
+  });
+
+  test('refuses the web page to other followers', async () => {
+    const { follower, post } = await createAudience();
+
+    const page = await createWebVisitor(server, follower).get(`/web/posts/${post.id}`);
+
+    expect(page.status).toBe(403);
+  });
+
   test('refuses a file that is neither audio nor video', async () => {
     const author = await server.createUser();
     const { id: fileId } = await uploadFile(author);
@@ -154,6 +172,24 @@ describe('notifications', () => {
     const { member, post } = await createAudience();
 
     expect(await listNotificationPaths(member)).toContain(`/posts/${post.id}`);
+  });
+
+  test('a post is mailed to a member who has only used the web', async () => {
+    const author = await server.createUser();
+    const member = await createInnerCircleMember(server, author);
+    await markAsWebOnly(server, member);
+
+    const post = await createPost(author);
+
+    expect(await server.listMails(member.email)).toMatchObject([
+      { text: expect.stringContaining(`/web/posts/${post.id}`) },
+    ]);
+  });
+
+  test('a post is not mailed to a user of the app', async () => {
+    const { member } = await createAudience();
+
+    expect(await server.listMails(member.email)).toEqual([]);
   });
 
   test('a post notifies the other followers once, on its date', async () => {

@@ -1,10 +1,10 @@
-import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createFollower, sendMessage } from '../support/circle.js';
 import { listItems } from '../support/requests.js';
 import { createSale } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createUsers } from '../support/users.js';
+import { markAsWebOnly } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -17,12 +17,6 @@ async function createRequest() {
   return { sender, recipient, message: await sendMessage(sender, recipient) };
 }
 
-function markAsWebOnly(user) {
-  return server.context.database.execute(sql`
-    UPDATE users SET has_completed_profile = false WHERE id = ${user.id}
-  `);
-}
-
 async function listMessageMails(user) {
   const mails = await server.listMails(user.email);
   return mails.filter(({ subject }) => subject.endsWith('sent you a message'));
@@ -30,7 +24,7 @@ async function listMessageMails(user) {
 
 test("mails a seller's message to a buyer who has only used the web", async () => {
   const { seller, buyer } = await createSale(server, { type: 'service' });
-  await markAsWebOnly(buyer);
+  await markAsWebOnly(server, buyer);
 
   await sendMessage(seller, buyer, { body: 'Does Tuesday suit you?' });
 
@@ -41,7 +35,7 @@ test("mails a seller's message to a buyer who has only used the web", async () =
 
 test('mails no message that needs approval', async () => {
   const [sender, recipient] = await createUsers(server, 2);
-  await markAsWebOnly(recipient);
+  await markAsWebOnly(server, recipient);
 
   await sendMessage(sender, recipient);
 

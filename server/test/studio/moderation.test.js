@@ -11,8 +11,8 @@ import { runOperatorCommand } from '../support/commands.js';
 import { listItems } from '../support/requests.js';
 import { createLaunch } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createWebVisitor } from '../support/webVisitors.js';
 import { createUsers } from '../support/users.js';
+import { createWebVisitor } from '../support/webVisitors.js';
 
 const server = setUpTestServer();
 
@@ -93,7 +93,7 @@ describe('reports from the web', () => {
 
   test('lists a reported launch page for the operator', async () => {
     const { seller, product } = await createLaunch(server);
-    const [visitor] = await createUsers(server, 1);
+    const visitor = await server.createUser();
     const page = `${seller.handle}/${product.slug}`;
 
     await createWebVisitor(server, visitor)

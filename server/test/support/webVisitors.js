@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import supertest from 'supertest';
 
 /** Returns request methods for the web pages, signed in by cookie when `user` is given. */
@@ -8,4 +9,11 @@ export function createWebVisitor(server, user) {
     postForm: (path, fields) =>
       supertest(server.url).post(path).set(headers).type('form').send(fields),
   };
+}
+
+/** Makes `user` someone who has never signed in to the app. */
+export function markAsWebOnly(server, user) {
+  return server.context.database.execute(sql`
+    UPDATE users SET has_completed_profile = false WHERE id = ${user.id}
+  `);
 }

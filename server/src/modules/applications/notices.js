@@ -5,13 +5,15 @@ import { queueMail } from '../mail/service.js';
 import { notifyUsers } from '../notifications/service.js';
 import { buildLaunchPath } from '../products/links.js';
 
-function describeStatus(product, { status, paymentDueAt }) {
-  const { title, seller, priceMinor, currency, timeZone } = product;
+function describeStatus({ publicUrl }, product, { status, paymentDueAt }) {
+  const { title, seller, slug, priceMinor, currency, timeZone } = product;
   if (status === 'accepted') {
     const deadline = formatLaunchDate({ date: paymentDueAt, timeZone });
+    // To a visitor who is not signed in, the launch page offers no way to pay.
+    const checkoutUrl = `${publicUrl}/web/checkout/${seller.handle}/${slug}`;
     return {
       subject: `You’re accepted to “${title}”`,
-      text: `Your seat is reserved. To keep it, pay ${formatMoney(priceMinor, currency)} by ${deadline}.`,
+      text: `Your seat is reserved. To keep it, pay ${formatMoney(priceMinor, currency)} by ${deadline}.\n\nSign in with this address to pay:\n${checkoutUrl}`,
     };
   }
   if (status === 'rejected') {
@@ -22,7 +24,7 @@ function describeStatus(product, { status, paymentDueAt }) {
   }
   return {
     subject: `Your seat at “${title}” was released`,
-    text: 'The payment deadline has passed. You can apply again while there are seats.',
+    text: `The payment deadline has passed. You can apply again while there are seats:\n${publicUrl}${buildLaunchPath(product)}`,
   };
 }
 
@@ -34,9 +36,8 @@ function publishApplicationChange(executor, { product, application }) {
 /** Tells the applicant that the application was accepted, was rejected or has expired. */
 export async function notifyApplicant(executor, settings, { product, application }) {
   const { userId } = application;
-  const { subject, text } = describeStatus(product, application);
-  const launchUrl = settings.publicUrl + buildLaunchPath(product);
-  await queueMail(executor, { userId, subject, text: `${subject}.\n\n${text}\n\n${launchUrl}` });
+  const { subject, text } = describeStatus(settings, product, application);
+  await queueMail(executor, { userId, subject, text: `${subject}.\n\n${text}` });
   const linkPath = `/studios/${product.seller.handle}/${product.slug}`;
   await notifyUsers(executor, { userIds: [userId], text: subject, linkPath });
   publishApplicationChange(executor, { product, application });

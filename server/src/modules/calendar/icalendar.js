@@ -28,6 +28,12 @@ export function renderFeed(settings, items) {
   }).toString();
 }
 
+/** Renders one item as a file to add to a calendar. It links to the web page at `item.url`. */
+export function renderEvent(settings, item) {
+  const event = { ...buildEvent(settings, item), url: item.url };
+  return createCalendar({ prodId: PRODUCT_ID, events: [event] }).toString();
+}
+
 /**
  * Renders a session as an iTIP message for `email`. The organizer's address is the server's sender,
  * so the owner's address stays private.

@@ -94,6 +94,14 @@ export async function selectFollowerIds(executor, { followeeId, isInner }) {
   return rows.map((row) => row.followerId);
 }
 
+/** Returns those of `followerIds` who have signed in only on the web. */
+export async function selectWebOnlyFollowerIds(executor, followerIds) {
+  const rows = await executor.queryRows(sql`
+    SELECT id FROM users WHERE id = ANY(${followerIds}) AND NOT has_completed_profile
+  `);
+  return rows.map((row) => row.id);
+}
+
 export function selectFollow(executor, { followerId, followeeId }) {
   return executor.queryRow(sql`
     SELECT follower_id, followee_id, is_inner AS inner FROM follows

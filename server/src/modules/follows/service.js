@@ -12,6 +12,7 @@ export {
   deleteUserFollows as eraseFollows,
   selectFollowerIds as listFollowerIds,
   selectRelationship as getRelationship,
+  selectWebOnlyFollowerIds as listWebOnlyFollowerIds,
 } from './queries.js';
 
 const MAX_INNER_CIRCLE_MEMBERS = 40;

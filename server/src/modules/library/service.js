@@ -1,5 +1,6 @@
 import { assertCanReadPurchasedFile, assertOwnsPurchase } from '../../access/library.js';
 import { createSignedPath } from '../../http/signedPaths.js';
+import { renderEvent } from '../calendar/icalendar.js';
 import { publishChange } from '../events/service.js';
 import { buildVariantPaths } from '../files/mediaPaths.js';
 import { queueMail } from '../mail/service.js';
@@ -14,9 +15,19 @@ export function buildLibraryUrl({ publicUrl }, productId) {
   return `${publicUrl}/web/library/${productId}`;
 }
 
+export function renderCalendarFile(settings, { id, title, date, venue }) {
+  const url = buildLibraryUrl(settings, id);
+  return renderEvent(settings, { id, title, startAt: date, location: venue, url });
+}
+
+function convertToLibraryItem(context, row, userId) {
+  const hasDatePassed = row.date <= context.clock.getCurrentTime();
+  return { ...addProductLinks(context, row, userId), hasDatePassed };
+}
+
 export async function listLibraryItems(context, options) {
   const list = await queries.selectItems(context.database, options);
-  const items = list.items.map((item) => addProductLinks(context, item, options.userId));
+  const items = list.items.map((row) => convertToLibraryItem(context, row, options.userId));
   return { ...list, items };
 }
 
@@ -32,8 +43,7 @@ export async function getLibraryItem(context, { userId, productId }) {
   await assertOwnsPurchase(database, { userId, productId });
   const files = await queries.selectUnlockedFiles(database, { userId, productId, currentTime });
   return {
-    ...addProductLinks(context, item, userId),
-    hasDatePassed: item.date <= currentTime,
+    ...convertToLibraryItem(context, item, userId),
     files: files.map((file) => addFilePaths(context, file, userId)),
   };
 }

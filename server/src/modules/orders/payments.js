@@ -5,8 +5,8 @@ import { UnprocessableError } from '../../http/errors.js';
 import { notifyUsers } from '../notifications/service.js';
 import { canFulfilOrder } from './eligibility.js';
 import { fulfilOrder } from './fulfilment.js';
-import { getOrder, publishOrderChange, runWithOrderLock, saveOrderChanges } from './orderState.js';
-import { markExpiredOrdersFailed, selectPayableOrders } from './queries.js';
+import { getOrder, runWithOrderLock, saveOrderChanges } from './orderState.js';
+import { selectPayableOrders } from './queries.js';
 import { returnPayment } from './refunds.js';
 import { getOwnOrder } from './service.js';
 
@@ -108,14 +108,4 @@ export async function pollRecentOrders({ database, clock }) {
   for (const { id } of await selectPayableOrders(database, cutoffTime)) {
     await queuePaymentSync(database, id);
   }
-}
-
-/** Each expired order gets one more check, which is retried until the provider answers. */
-export function expireOrders({ database, clock }) {
-  return database.runTransaction(async (transaction) => {
-    for (const order of await markExpiredOrdersFailed(transaction, clock.getCurrentTime())) {
-      publishOrderChange(transaction, order);
-      await queuePaymentSync(transaction, order.id);
-    }
-  });
 }

@@ -56,9 +56,9 @@ export function selectSales(executor, { productId, cursor, limit }) {
   return queryList(executor, statement, { sortColumn: 'paid_at', cursor, limit });
 }
 
-export function selectActiveOrders(executor, productId) {
+export function selectPaidOrders(executor, productId) {
   return executor.queryRows(sql`
-    SELECT id FROM orders WHERE product_id = ${productId} AND status IN ('pending', 'paid')
+    SELECT id FROM orders WHERE product_id = ${productId} AND status = 'paid'
   `);
 }
 
@@ -97,6 +97,13 @@ export function updateOrder(executor, orderId, { status, paymentRef, paidAt, che
 export function markExpiredOrdersFailed(executor, currentTime) {
   return executor.queryRows(sql`
     UPDATE orders SET status = 'failed' WHERE status = 'pending' AND expires_at <= ${currentTime}
+    RETURNING ${ORDER_COLUMNS}
+  `);
+}
+
+export function markPendingOrdersFailed(executor, productId) {
+  return executor.queryRows(sql`
+    UPDATE orders SET status = 'failed' WHERE status = 'pending' AND product_id = ${productId}
     RETURNING ${ORDER_COLUMNS}
   `);
 }

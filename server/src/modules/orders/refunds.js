@@ -9,7 +9,7 @@ import { addToSoldCount } from '../products/availability.js';
 import { queueTransfer } from '../transfers/service.js';
 import { addWalletEntry } from '../wallet/service.js';
 import { runWithOrderLock, saveOrderChanges } from './orderState.js';
-import { selectActiveOrders } from './queries.js';
+import { selectPaidOrders } from './queries.js';
 
 async function notifyBuyer(transaction, { buyerId }, { subject, text }) {
   await queueMail(transaction, { userId: buyerId, subject, text: `${subject}.\n\n${text}` });
@@ -72,15 +72,13 @@ export function refundOrder(context, { userId, orderId }) {
   });
 }
 
-/** Ends every order of a cancelled product. Each commits alone, so a retry continues the work. */
+/** Refunds a cancelled product's orders. Each commits alone, so a retry continues the work. */
 export async function refundProductOrders(context, { productId }) {
-  for (const { id } of await selectActiveOrders(context.database, productId)) {
+  for (const { id } of await selectPaidOrders(context.database, productId)) {
     await runWithOrderLock(context, id, async (transaction, { order, product, currentTime }) => {
       if (order.status === 'paid') {
         const reason = `“${product.title}” is cancelled.`;
         await reverseOrder(transaction, { order, reason, currentTime });
-      } else if (order.status === 'pending') {
-        await saveOrderChanges(transaction, id, { status: 'failed' });
       }
     });
   }

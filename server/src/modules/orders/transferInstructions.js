@@ -3,8 +3,8 @@ import { formatMoney } from '../../formats/money.js';
 import { formatIdentifier } from '../../formats/sepa/identifiers.js';
 import { queueMail } from '../mail/service.js';
 import { getProduct } from '../products/availability.js';
+import { createQrCodeAttachment } from './attachments.js';
 import { getOrder } from './orderState.js';
-import { createQrCodeAttachment } from './receipts.js';
 
 async function formatDeadline({ database, clock }, { packId, productId, expiresAt }) {
   const { timeZone } = packId

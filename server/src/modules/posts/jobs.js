@@ -1,3 +1,3 @@
-import { announceOpenedPosts } from './service.js';
+import { announceOpenedPosts } from './announcements.js';
 
 export default [{ name: 'announceOpenedPosts', run: announceOpenedPosts, schedule: '* * * * *' }];

@@ -4,9 +4,8 @@ import { NotFoundError, UnprocessableError } from '../../http/errors.js';
 import { createSignedPath } from '../../http/signedPaths.js';
 import { publishChange } from '../events/service.js';
 import { listFollowerIds } from '../follows/service.js';
-import { notifyUsers } from '../notifications/service.js';
 import { canSendVariant } from '../storedObjects/service.js';
-import { getUserSummary } from '../users/service.js';
+import { announcePost } from './announcements.js';
 import * as queries from './queries.js';
 
 export { deleteUserPosts as erasePosts } from './queries.js';
@@ -23,18 +22,6 @@ async function addPostPaths(context, userId, { variants, ...post }) {
 export async function publishPostChange(executor, authorId) {
   const memberIds = await listFollowerIds(executor, { followeeId: authorId, isInner: true });
   publishChange(executor, { userIds: [authorId, ...memberIds], resource: 'posts' });
-}
-
-async function announcePost(transaction, { id, authorId, title }, { isInner }) {
-  const author = await getUserSummary(transaction, authorId);
-  const userIds = await listFollowerIds(transaction, { followeeId: authorId, isInner });
-  await notifyUsers(transaction, {
-    userIds,
-    actorId: authorId,
-    text: `${author.displayName} shared “${title}” with their ${isInner ? 'Inner Circle' : 'followers'}`,
-    linkPath: `/posts/${id}`,
-  });
-  publishChange(transaction, { userIds: [authorId, ...userIds], resource: 'posts' });
 }
 
 export async function getPost(context, { userId, postId }) {
@@ -65,7 +52,7 @@ export async function createPost(context, { userId, fileId, title, note = '', op
   const fields = { authorId: userId, fileId, title: title ?? file.name, note, opensAt };
   const postId = await database.runTransaction(async (transaction) => {
     const post = await queries.insertPost(transaction, fields);
-    await announcePost(transaction, post, { isInner: true });
+    await announcePost(transaction, context.settings, { post, isInner: true });
     return post.id;
   });
   return getPost(context, { userId, postId });
@@ -102,12 +89,4 @@ export async function openPostMedia(context, { userId, postId, variant }) {
 export async function listListeners(context, options) {
   await assertPostPermission(context, { ...options, permission: 'owner' });
   return queries.selectListeners(context.database, options);
-}
-
-export function announceOpenedPosts({ database, clock }) {
-  return database.runTransaction(async (transaction) => {
-    for (const post of await queries.markOpeningsAnnounced(transaction, clock.getCurrentTime())) {
-      await announcePost(transaction, post, { isInner: false });
-    }
-  });
 }

@@ -143,6 +143,12 @@ export async function updateProduct(context, { userId, productId, ...fields }) {
   return getManagedProduct(context, { userId, productId });
 }
 
+/** Ends the orders and applications that are not paid yet, after the transaction commits. */
+async function queueUnpaidRequestClosure(transaction, productId) {
+  await addJob(transaction, 'failPendingOrders', { productId });
+  await addJob(transaction, 'closeApplications', { productId });
+}
+
 /** Closes the product for good. Jobs then refund every buyer and tell every applicant. */
 export async function cancelProduct(context, { userId, productId }) {
   await assertCanManageProduct(context.database, { userId, productId });
@@ -154,7 +160,7 @@ export async function cancelProduct(context, { userId, productId }) {
     const status = product.isPublic ? 'closed' : 'draft';
     await saveChanges(transaction, product, { status, cancelledAt: currentTime });
     await addJob(transaction, 'refundProductOrders', { productId });
-    await addJob(transaction, 'closeApplications', { productId });
+    await queueUnpaidRequestClosure(transaction, productId);
   });
   return getManagedProduct(context, { userId, productId });
 }
@@ -181,6 +187,6 @@ export async function deleteProduct(context, { userId, productId }) {
       );
     }
     await saveChanges(transaction, product, { status: 'closed', deletedAt: currentTime });
-    await addJob(transaction, 'closeApplications', { productId });
+    await queueUnpaidRequestClosure(transaction, productId);
   });
 }

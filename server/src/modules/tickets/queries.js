@@ -3,7 +3,7 @@ import { buildContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
 
 // A guest did not go through checkout, so their address is not shown to the organiser.
-const SELECT_TICKETS = sql`
+const TICKET_SELECTION = sql`
   SELECT tickets.id, tickets.product_id, order_id, number, orders.quantity, checked_in_at,
     tickets.created_at, orders.amount_minor, orders.currency,
     orders.status = 'refunded' AS is_refunded, orders.amount_minor = 0 AS is_complimentary,
@@ -14,7 +14,7 @@ const SELECT_TICKETS = sql`
 `;
 
 export function selectTicket(executor, ticketId) {
-  return executor.queryRow(sql`${SELECT_TICKETS} WHERE tickets.id = ${ticketId}`);
+  return executor.queryRow(sql`${TICKET_SELECTION} WHERE tickets.id = ${ticketId}`);
 }
 
 /** The first condition lets the search index of `users` narrow a large event down. */
@@ -27,7 +27,7 @@ function buildNameCondition(query) {
 
 export function selectTickets(executor, { productId, query, cursor, limit }) {
   const statement = sql`
-    ${SELECT_TICKETS}
+    ${TICKET_SELECTION}
     WHERE tickets.product_id = ${productId} AND ${query ? buildNameCondition(query) : sql`TRUE`}
   `;
   const options = { sortColumn: 'created_at', isAscending: true, cursor, limit };

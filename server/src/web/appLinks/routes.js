@@ -18,6 +18,7 @@ export default function registerAppLinkRoutes(router, { settings }) {
       title: 'Roomtone',
       text: 'From the first line to the first sale. No subscription, no cut, and your work stays yours.',
       action: { label: 'Open the app', url: APP_URL_PREFIX },
+      secondaryAction: { label: 'Find your tickets and music', url: '/web/library' },
     });
   });
 

@@ -6,6 +6,7 @@ import { requireSignIn } from '../authCookie.js';
 import { getFormError, readField } from '../forms.js';
 import { describeOffer } from '../launches/offers.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
+import { sendPage } from '../rendering.js';
 
 const ERROR_MESSAGES = {
   applications_closed: 'Applications have closed. They open again if a seat is freed.',
@@ -50,7 +51,13 @@ export default function registerWebApplicationRoutes(router, context) {
     .route('/web/withdraw/:handle/:slug')
     .all(requireSignIn, loadLaunchPage)
     .get(({ product }, response) => {
-      sendSalesPage(response, 'applications/withdraw', { title: 'Withdraw', product });
+      sendPage(response, 'templates/confirmation', {
+        icon: 'tent',
+        title: 'Withdraw your application?',
+        text: `Any seat that’s reserved for you at “${product.title}” goes to someone else.`,
+        confirmLabel: 'Withdraw',
+        cancelAction: { label: 'Keep it', url: buildLaunchPath(product) },
+      });
     })
     .post(async ({ userId, product }, response) => {
       if (describeOffer(product).canWithdraw) {

@@ -107,6 +107,15 @@ body:has(.form-page, .message) {
 .small {
   font-size: 13px;
 }
+.overline {
+  color: var(--text-muted);
+  font-family: inherit;
+  font-size: 12px;
+  font-weight: 600;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+}
+
 .prose {
   white-space: pre-wrap;
 }

@@ -15,10 +15,10 @@
   text-decoration: none;
   cursor: pointer;
 }
-.button:hover {
+.button:not(:disabled):hover {
   filter: brightness(1.12);
 }
-.button:active {
+.button:not(:disabled):active {
   transform: scale(0.97);
 }
 .button.secondary,
@@ -28,6 +28,22 @@
 .button:disabled {
   color: var(--text-muted);
   cursor: default;
+}
+
+.text-link {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary-text);
+  font: inherit;
+  font-size: 14px;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
 }
 
 .field {
@@ -47,6 +63,14 @@
   font: inherit;
   font-size: 16px;
 }
+.field :focus-visible {
+  outline-offset: -1px;
+}
+
+.field textarea {
+  resize: vertical;
+}
+
 .form-error {
   color: var(--danger);
   font-size: 14px;

@@ -7,6 +7,11 @@
 .cover {
   aspect-ratio: 6 / 5;
 }
+/* Cover art is square, and often has lettering near its edges. */
+.cover:has(img) {
+  aspect-ratio: 1;
+}
+
 .thumbnail {
   flex: none;
   width: 56px;
@@ -18,22 +23,6 @@
   min-height: 44px;
   font-size: 14px;
 }
-.text-link {
-  display: inline-flex;
-  align-items: center;
-  justify-content: center;
-  min-height: 44px;
-  padding: 0;
-  border: 0;
-  background: none;
-  color: var(--primary-text);
-  font: inherit;
-  font-size: 14px;
-  font-weight: 600;
-  text-decoration: none;
-  cursor: pointer;
-}
-
 .launch {
   gap: 8px;
   padding-bottom: 0;
@@ -93,6 +82,7 @@
   text-align: center;
 }
 .stepper button {
+  touch-action: manipulation;
   display: grid;
   place-items: center;
   background: var(--border);
@@ -142,7 +132,13 @@
   text-align: right;
 }
 
-.purchased-video {
+.release-cover {
+  align-self: center;
+  width: min(100%, 360px);
+  aspect-ratio: 1;
+}
+
+.video {
   width: 100%;
   border-radius: 12px;
 }
@@ -151,6 +147,7 @@
 }
 .qr-code svg {
   display: block;
+  max-width: 100%;
   width: 232px;
   border-radius: 16px;
 }

@@ -50,7 +50,7 @@
   font-size: 17px;
 }
 
-.studio-header form {
+.studio-header > :is(form, .button) {
   flex: none;
 }
 

@@ -11,6 +11,7 @@ import { requireSignIn } from '../authCookie.js';
 import { getFormError, readField, readId } from '../forms.js';
 import { describeOffer } from '../launches/offers.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
+import { sendPage } from '../rendering.js';
 
 const ERROR_MESSAGES = {
   sold_out: 'There aren’t that many left any more. You haven’t been charged.',
@@ -24,17 +25,17 @@ const ERROR_MESSAGES = {
   payments_unavailable: 'Payments aren’t set up here yet. You haven’t been charged.',
 };
 
-function readQuantity(fields) {
+function readQuantity(fields, maxQuantity) {
   const quantity = Number.parseInt(readField(fields, 'quantity'), 10) || 1;
-  return Math.min(Math.max(quantity, 1), MAX_TICKET_QUANTITY);
+  return Math.min(Math.max(quantity, 1), maxQuantity);
 }
 
-async function getReturnPath({ database, clock }, { packId, productId }) {
-  if (packId) {
-    return '/';
-  }
-  const currentTime = clock.getCurrentTime();
-  return buildLaunchPath(await getProduct(database, { productId, currentTime }));
+async function getReturnAction({ database, clock }, { packId, productId }) {
+  const lookup = { productId, currentTime: clock.getCurrentTime() };
+  const product = packId ? null : await getProduct(database, lookup);
+  return product?.isPublic
+    ? { label: 'Back to the page', url: buildLaunchPath(product) }
+    : { label: 'Your library', url: '/web/library' };
 }
 
 async function sendTransferPage(context, response, order) {
@@ -66,15 +67,17 @@ export default function registerCheckoutRoutes(router, context) {
     .all(requireSignIn)
     .get(async ({ userId, params, query }, response) => {
       const product = await getLaunchPage(context, { ...params, userId });
-      if (describeOffer(product).step === 'checkout') {
-        await sendCheckoutPage(response, { userId, product, quantity: readQuantity(query) });
+      const { step, maxQuantity = 1 } = describeOffer(product);
+      if (step === 'checkout') {
+        const quantity = readQuantity(query, maxQuantity);
+        await sendCheckoutPage(response, { userId, product, quantity });
       } else {
         response.redirect(303, buildLaunchPath(product));
       }
     })
     .post(async ({ userId, params, body }, response) => {
       const product = await getLaunchPage(context, { ...params, userId });
-      const quantity = readQuantity(body);
+      const quantity = readQuantity(body, MAX_TICKET_QUANTITY);
       try {
         const order = await createOrder(context, {
           userId,
@@ -103,12 +106,25 @@ export default function registerCheckoutRoutes(router, context) {
       await sendTransferPage(context, response, order);
       return;
     }
-    const returnPath = await getReturnPath(context, order);
-    sendSalesPage(response, 'checkout/order', { title: 'Your order', order, returnPath });
+    const returnAction = await getReturnAction(context, order);
+    sendSalesPage(response, 'checkout/order', { title: 'Your order', order, returnAction });
   });
 
-  router.post('/web/orders/:id/cancel', requireSignIn, async ({ userId, params }, response) => {
-    const order = await cancelOrder(context, { userId, orderId: readId(params) });
-    response.redirect(303, await getReturnPath(context, order));
-  });
+  router
+    .route('/web/orders/:id/cancel')
+    .all(requireSignIn)
+    .get(async ({ userId, params }, response) => {
+      const order = await getOwnOrder(context, { userId, orderId: readId(params) });
+      sendPage(response, 'templates/confirmation', {
+        icon: 'receipt-text',
+        title: 'Cancel this order?',
+        text: `“${order.title}” will no longer be held for you. If you’ve already sent the money, keep the order.`,
+        confirmLabel: 'Cancel order',
+        cancelAction: { label: 'Keep it', url: `/web/orders/${order.id}` },
+      });
+    })
+    .post(async ({ userId, params }, response) => {
+      const order = await cancelOrder(context, { userId, orderId: readId(params) });
+      response.redirect(303, `/web/orders/${order.id}`);
+    });
 }

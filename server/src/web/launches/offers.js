@@ -32,10 +32,11 @@ function describeCampOffer({ availability, application }) {
 }
 
 /**
- * Returns what the visitor can do on a launch page. Without a `step`, the button is disabled.
+ * Returns what the visitor can do on a launch page. Without a `step` or a `url`, the button is
+ * disabled.
  *
- * @returns {{ label: string, step?: 'checkout' | 'apply', note?: string, canWithdraw?: boolean,
- *   maxQuantity?: number }}
+ * @returns {{ label: string, step?: 'checkout' | 'apply', url?: string, note?: string,
+ *   canWithdraw?: boolean, maxQuantity?: number }}
  */
 export function describeOffer(page) {
   const { type, availability, seatsLeft } = page;
@@ -46,10 +47,11 @@ export function describeOffer(page) {
     return { label: 'This is your launch' };
   }
   if (page.transferOrderId) {
-    return { label: 'Awaiting your payment' };
+    const url = `/web/orders/${page.transferOrderId}`;
+    return { label: 'Show payment details', url, note: 'Your order is awaiting payment.' };
   }
   if (page.isOwned && ['preorder', 'camp'].includes(type)) {
-    return { label: 'You have this' };
+    return { label: 'Open in your library', url: `/web/library/${page.id}` };
   }
   if (type === 'camp') {
     return describeApplication(page) ?? describeCampOffer(page);

@@ -1,4 +1,8 @@
-import { formatLaunchDay, formatLaunchTime } from '../../formats/launchDates.js';
+import {
+  formatLaunchDay,
+  formatLaunchTime,
+  formatShortLaunchDay,
+} from '../../formats/launchDates.js';
 import { formatMoney } from '../../formats/money.js';
 import { buildLaunchPath } from '../../modules/products/links.js';
 import { sendPage } from '../rendering.js';
@@ -10,15 +14,24 @@ export function formatProductDay(product) {
   return (DATE_PREFIXES[product.type] ?? '') + formatLaunchDay(product);
 }
 
+/** Returns "Ticket · 6 Feb 2031". */
+function summarizeProduct(product) {
+  const { type, hasDatePassed } = product;
+  const day = formatShortLaunchDay(product);
+  return type === 'preorder' && hasDatePassed
+    ? `Released ${day}`
+    : `${TYPE_LABELS[type]} · ${DATE_PREFIXES[type] ?? ''}${day}`;
+}
+
 /** Renders a launch, checkout or library page with the styles and helpers that they share. */
 export function sendSalesPage(response, templatePath, data) {
   sendPage(response, templatePath, {
     ...data,
     stylesheets: ['assets/audioPlayer.css', 'assets/launches.css', ...(data.stylesheets ?? [])],
-    typeLabels: TYPE_LABELS,
     buildLaunchPath,
     formatLaunchTime,
     formatMoney,
     formatProductDay,
+    summarizeProduct,
   });
 }

@@ -15,15 +15,29 @@ const ERROR_MESSAGES = {
   code_attempts_exceeded: 'Too many wrong tries. Ask for a new code.',
 };
 
+// By the second segment of the path that the visitor is on the way to.
+const PURPOSE_TEXTS = new Map([
+  ['checkout', 'Your receipt goes there, and it’s how you find your purchase again.'],
+  ['apply', 'The answer to your application goes there.'],
+  ['follow', 'It’s how you hear about new work.'],
+  ['library', 'Use the one that you bought with.'],
+  ['orders', 'Use the one that you ordered with.'],
+]);
+
 /** Accepts only this server's web pages, so that sign-in cannot redirect to another site. */
 function readNextPath(fields) {
   const nextPath = readField(fields, 'next');
   return /^\/(@|web\/)/.test(nextPath) ? nextPath : '/';
 }
 
+function sendEmailForm(response, form) {
+  const purposeText = PURPOSE_TEXTS.get(form.next.split('/')[2]);
+  sendPage(response, 'signIn/email', { ...form, purposeText });
+}
+
 export default function registerSignInRoutes(router, context) {
   router.get('/web/sign-in', ({ query }, response) => {
-    sendPage(response, 'signIn/email', { title: 'Sign in', next: readNextPath(query), email: '' });
+    sendEmailForm(response, { title: 'Sign in', next: readNextPath(query), email: '' });
   });
 
   router.post('/web/sign-in', async ({ body, ip }, response) => {
@@ -33,7 +47,7 @@ export default function registerSignInRoutes(router, context) {
       sendPage(response, 'signIn/code', form);
     } catch (error) {
       const errorMessage = getFormError(error, ERROR_MESSAGES);
-      sendPage(response.status(error.status), 'signIn/email', { ...form, errorMessage });
+      sendEmailForm(response.status(error.status), { ...form, errorMessage });
     }
   });
 

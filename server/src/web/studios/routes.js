@@ -1,5 +1,7 @@
+import { formatLinkUrl } from '../../formats/links.js';
 import { followUser, removeFollow } from '../../modules/follows/service.js';
 import { getStudioPage } from '../../modules/studios/service.js';
+import { getProfileByHandle } from '../../modules/users/service.js';
 import { requireSignIn } from '../authCookie.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
 import { sendPage } from '../rendering.js';
@@ -28,6 +30,12 @@ export default function registerWebStudioRoutes(router, context) {
     next();
   }
 
+  // Unlike loadStudioPage, it also finds the owner of a studio that was taken down.
+  async function loadFollowee(request, _response, next) {
+    request.followee = await getProfileByHandle(context.database, request.params.handle);
+    next();
+  }
+
   router.get('/@:handle', loadStudioPage, ({ userId, studio }, response) => {
     sendSalesPage(response, 'studios/studio', {
       title: studio.owner.displayName,
@@ -38,6 +46,7 @@ export default function registerWebStudioRoutes(router, context) {
       bodyClass: `studio-body accent-${studio.accent} font-${studio.font}`,
       studio,
       isOwner: userId === studio.owner.id,
+      formatLinkUrl,
     });
   });
 
@@ -45,22 +54,38 @@ export default function registerWebStudioRoutes(router, context) {
     .route('/web/follow/:handle')
     .all(requireSignIn, loadStudioPage)
     // Sign-in returns here with a GET, which any site can link to, so it only asks.
-    .get(({ userId, studio }, response) => {
-      if (studio.relationship.isFollowed || userId === studio.owner.id) {
-        response.redirect(303, `/@${studio.owner.handle}`);
-      } else {
-        sendPage(response, 'studios/follow', { title: 'Follow', owner: studio.owner });
+    .get(({ userId, studio: { owner, relationship } }, response) => {
+      if (relationship.isFollowed || userId === owner.id) {
+        response.redirect(303, `/@${owner.handle}`);
+        return;
       }
+      sendPage(response, 'templates/confirmation', {
+        icon: 'users',
+        title: `Follow ${owner.displayName}?`,
+        text: 'We’ll tell you when they share a first listen with you. They’ll see your name, not your email address.',
+        confirmLabel: 'Follow',
+        cancelAction: { label: 'Not now', url: `/@${owner.handle}` },
+      });
     })
     .post(async ({ userId, studio: { owner } }, response) => {
       await followUser(context, { userId, followeeId: owner.id });
       response.redirect(303, `/@${owner.handle}`);
     });
 
-  router.post('/web/unfollow/:handle', loadStudioPage, async ({ userId, studio }, response) => {
-    if (userId) {
-      await removeFollow(context.database, { followerId: userId, followeeId: studio.owner.id });
-    }
-    response.redirect(303, `/@${studio.owner.handle}`);
-  });
+  router
+    .route('/web/unfollow/:handle')
+    .all(requireSignIn, loadFollowee)
+    .get(({ followee }, response) => {
+      sendPage(response, 'templates/confirmation', {
+        icon: 'user-minus',
+        title: `Unfollow ${followee.displayName}?`,
+        text: 'Their first listens stop, and you give up any seat in their Inner Circle.',
+        confirmLabel: 'Unfollow',
+        cancelAction: { label: 'Keep following', url: `/@${followee.handle}` },
+      });
+    })
+    .post(async ({ userId, followee }, response) => {
+      await removeFollow(context.database, { followerId: userId, followeeId: followee.id });
+      response.redirect(303, `/@${followee.handle}`);
+    });
 }
