@@ -6,7 +6,7 @@ export async function createFileStream({ context }, file) {
   const { storedObjectId } = await context.database.queryRow(sql`
     SELECT stored_object_id FROM files WHERE id = ${file.id}
   `);
-  await processStoredObject(context, storedObjectId);
+  await processStoredObject(context, storedObjectId, async () => {});
 }
 
 export async function createPostStream(server, post) {
