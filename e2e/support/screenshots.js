@@ -126,7 +126,7 @@ export function captureScreenStates(
 
   if (hasEmptyState) {
     test(`${name} empty`, async ({ page }) => {
-      await launchScreen(page, await createUser(), path);
+      await launchScreen(page, await createUser({ displayName: 'Ines Duarte' }), path);
       await captureScreen(page, `${name}-empty`);
     });
   }

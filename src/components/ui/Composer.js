@@ -18,7 +18,6 @@ export default function Composer({
   accessibilityLabel = placeholder,
   onSend,
   isDisabled,
-  requiresConnection,
   ...fieldProps
 }) {
   const [text, setText] = useState('');
@@ -52,7 +51,6 @@ export default function Composer({
           variant="plain"
           color={COLORS.primaryText}
           isDisabled={isDisabled || isTooLong || text.trim() === ''}
-          requiresConnection={requiresConnection}
           onPress={sendText}
         />
       }

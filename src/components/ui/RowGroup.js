@@ -5,6 +5,9 @@ import RowFrame from './RowFrame';
 /** A card of a few rows with dividers. A list that can grow belongs in PagedList. */
 export default function RowGroup({ children }) {
   const rows = Children.toArray(children);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <View>
       {rows.map((row, index) => (

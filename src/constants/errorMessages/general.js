@@ -1,4 +1,9 @@
+const SERVER_FAULT_MESSAGE = 'The problem is on our side. Try again in a moment.';
+
 export default {
+  internal_error: SERVER_FAULT_MESSAGE,
+  database_unavailable: SERVER_FAULT_MESSAGE,
+  unexpected_response: 'Roomtone can’t be reached. Check your connection, then try again.',
   network_unreachable: 'You’re offline. Try again when you’re connected.',
   request_timeout: 'The server is taking too long. Try again.',
   unauthorized: 'Sign in again to continue.',

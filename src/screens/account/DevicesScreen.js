@@ -21,7 +21,9 @@ export default function DevicesScreen() {
       icon={Smartphone}
       tint={COLORS.blue}
       title={authToken.deviceName}
-      subtitle={`Last active · ${formatDay(authToken.lastUsedAt)}`}
+      subtitle={
+        authToken.isCurrent ? 'Active now' : `Last active · ${formatDay(authToken.lastUsedAt)}`
+      }
       action={
         authToken.isCurrent ? (
           <Chip label="This device" tint={COLORS.success} />

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useHome } from '../../api/home';
 import { useLibraryItems } from '../../api/library';
 import AreaTiles from '../../components/home/AreaTiles';
@@ -8,6 +9,7 @@ import NextSessionCard from '../../components/home/NextSessionCard';
 import NextStepHero from '../../components/home/NextStepHero';
 import RejectedChanges from '../../components/home/RejectedChanges';
 import MiniPlayer from '../../components/player/MiniPlayer';
+import Card from '../../components/ui/Card';
 import QueryView from '../../components/ui/QueryView';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
@@ -33,6 +35,7 @@ export default function HomeScreen({ navigation }) {
     >
       <ScrollContent onRefresh={refetch}>
         <RejectedChanges />
+        {homeQuery.isPending ? <Card style={styles.heroSkeleton} /> : null}
         {home?.nextSession ? <NextSessionCard session={home.nextSession} /> : null}
         {home?.nextStep ? (
           <NextStepHero step={home.nextStep} isSecondary={Boolean(home.nextSession)} />
@@ -50,3 +53,8 @@ export default function HomeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the tiles from moving under the user's thumb when the first response arrives.
+  heroSkeleton: { height: 103, borderWidth: 0 },
+});

@@ -82,11 +82,12 @@ export function selectExpiredReservations(executor, currentTime) {
 
 export function selectAllocations(executor, { userId, cursor, limit }) {
   const statement = sql`
-    SELECT allocations.id, size_bytes, allocations.created_at, giver_id = ${userId} AS is_given,
-      users.summary AS user
-    FROM storage_allocations AS allocations
-    JOIN users ON users.id = CASE WHEN giver_id = ${userId} THEN recipient_id ELSE giver_id END
-    WHERE giver_id = ${userId} OR recipient_id = ${userId}
+    SELECT id, size_bytes, created_at, giver_id = ${userId} AS is_given,
+      (
+        SELECT summary FROM users
+        WHERE id = CASE WHEN giver_id = ${userId} THEN recipient_id ELSE giver_id END
+      ) AS user
+    FROM storage_allocations WHERE giver_id = ${userId} OR recipient_id = ${userId}
   `;
   return queryList(executor, statement, { sortColumn: 'created_at', cursor, limit });
 }
