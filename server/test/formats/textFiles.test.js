@@ -26,6 +26,12 @@ describe('Markdown', () => {
     expect(renderMarkdownPage(parseFile(content))).toBe(CLEAN_FILE);
   });
 
+  test('reads headings and lists with no-break spaces like the clean ones', () => {
+    const source = '# Low tide\n\n- [x] Two takes\n  - One more\n\n1. First verse\n';
+
+    expect(renderMarkdownPage(parseFile(source.replaceAll(' ', '\u00a0')))).toBe(source);
+  });
+
   test('keeps line breaks, stanzas and the spaces that align chords', () => {
     const stanzas = ['      G       D/F#\nDown by the ferry\n  Em\nwe wait', 'Second\nstanza'];
 

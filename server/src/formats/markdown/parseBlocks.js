@@ -7,6 +7,8 @@ import { parseDirective, tokenizeBlocks } from './tokenizer.js';
 const CHECKBOX_PATTERN = /^\[([ xX])\](?:[ \t]+|$)/;
 const FILE_LINK_PATTERN =
   /^(\[Audio|!\[Image)\]\(roomtone:\/\/files\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\)$/i;
+// Text copied from a web page has no-break spaces, after which Markdown sees no marker.
+const COPIED_LINE_PATTERN = /^\s*(?:#{1,6}|[-*+>]|\d+[.)])\u00a0/;
 const CHART_TYPES = ['bar', 'line', 'pie'];
 
 const getInlineSource = (node) => node.nodes[0].token.content;
@@ -160,6 +162,8 @@ function convertNodes(nodes, lines) {
 
 /** Converts Markdown without front matter to blocks with new ids. */
 export function parseBlocks(source) {
-  const lines = source.split(/\r\n?|\n/);
+  const lines = source
+    .split(/\r\n?|\n/)
+    .map((line) => (COPIED_LINE_PATTERN.test(line) ? line.replaceAll('\u00a0', ' ') : line));
   return convertNodes(tokenizeBlocks(lines.join('\n')), lines);
 }
