@@ -9,7 +9,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { REFINABLE_TYPES } from '../../constants/blockTypes';
 import { AREA_TINTS } from '../../constants/theme';
-import { useToast } from '../../contexts/ToastContext';
 import {
   addBlock,
   deleteBlock,
@@ -21,15 +20,16 @@ import { getBlockLabel } from '../../utils/pages/blocks';
 import { findBlock } from '../../utils/pages/blockTree';
 import MenuSheet from '../ui/MenuSheet';
 import { useEditor } from './EditorContext';
+import { useUndoToast } from './useUndoToast';
 
 export default function BlockMenu({ blockId, ...sheetProps }) {
   const { editor, canEdit, openComments, openAssistant } = useEditor();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const block = findBlock(editor.getState().content.blocks, blockId);
 
   function deleteWithUndo() {
     deleteBlock(editor, blockId);
-    showToast('Block deleted', { label: 'Undo', onPress: editor.undo });
+    showUndoToast('Block deleted');
   }
 
   const editingItems = [

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { usePageReaders } from '../../api/pages';
 import { COLORS } from '../../constants/theme';
-import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
 import { updateBlock } from '../../services/pages/blockCommands';
 import { removeItem, updateItem } from '../../utils/arrays';
 import { listColumnCards, moveCard } from '../../utils/pages/kanban';
 import { useEditor } from '../editor/EditorContext';
+import { useUndoToast } from '../editor/useUndoToast';
 import Button from '../ui/Button';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';
@@ -24,7 +24,7 @@ import CardChoices from './CardChoices';
 /** Every change is applied to the page at once, so closing the sheet loses nothing. */
 export default function CardForm({ board, card, onDeleted }) {
   const { editor, pageId } = useEditor();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const readersQuery = usePageReaders(pageId);
   const labelPrompt = useSheet();
   const boardLabels = [...new Set(board.cards.flatMap(({ labels = [] }) => labels))].sort();
@@ -39,7 +39,7 @@ export default function CardForm({ board, card, onDeleted }) {
   function deleteWithUndo() {
     onDeleted();
     changeCards((cards) => removeItem(cards, card.id));
-    showToast('Card deleted', { label: 'Undo', onPress: editor.undo });
+    showUndoToast('Card deleted');
   }
 
   function renderMoveButton(label, icon, step) {

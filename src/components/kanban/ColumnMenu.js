@@ -2,16 +2,16 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
 import { moveItem, removeItem, updateItem } from '../../utils/arrays';
 import { useEditor } from '../editor/EditorContext';
+import { useUndoToast } from '../editor/useUndoToast';
 import MenuSheet from '../ui/MenuSheet';
 import PromptSheet from '../ui/PromptSheet';
 
 export default function ColumnMenu({ board, columnId, onChangeBoard, ...sheetProps }) {
   const { editor } = useEditor();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const renamePrompt = useSheet();
   const fromIndex = board.columns.findIndex((column) => column.id === columnId);
   const title = board.columns[fromIndex]?.title;
@@ -33,7 +33,7 @@ export default function ColumnMenu({ board, columnId, onChangeBoard, ...sheetPro
       columns: removeItem(columns, columnId),
       cards: cards.filter((card) => card.column !== columnId),
     }));
-    showToast(`“${title}” and its cards deleted`, { label: 'Undo', onPress: editor.undo });
+    showUndoToast(`“${title}” and its cards deleted`);
   }
 
   return (

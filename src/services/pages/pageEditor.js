@@ -4,6 +4,7 @@ import { findBlock, locateBlock } from '../../utils/pages/blockTree';
 import { isSameField, readField } from '../../utils/pages/fields';
 import { buildRows } from '../../utils/pages/outline';
 import { findTextEdit } from '../../utils/pages/richText';
+import { removeConflictingSteps, revertStep } from '../../utils/pages/undoSteps';
 
 const MAX_UNDO_COUNT = 200;
 const UNDO_GROUP_GAP_MS = 1000;
@@ -58,6 +59,7 @@ export function createPageEditor(pageStore, pageId) {
     scrollRequest: null,
     /** The marks for the next typed text, after one was toggled at a cursor. */
     typingMarks: undefined,
+    /** UndoSteps, each with the `selection` from before it. */
     undoStack: [],
     redoStack: [],
   }));
@@ -76,8 +78,10 @@ export function createPageEditor(pageStore, pageId) {
       const focusRequest = state.isFocused && selection !== state.selection ? selection : null;
       const rows = deriveRows(content.blocks, foldState);
       lastEdit = {};
-      // An older snapshot would also undo the other person's edit.
-      setState({ content, foldState, rows, selection, focusRequest, undoStack: [], redoStack: [] });
+      const remoteEdit = { before: state.content, after: content };
+      const undoStack = removeConflictingSteps(state.undoStack, remoteEdit);
+      const redoStack = removeConflictingSteps(state.redoStack, remoteEdit);
+      setState({ content, foldState, rows, selection, focusRequest, undoStack, redoStack });
     } else if (foldState !== state.foldState) {
       setState({ foldState, rows: deriveRows(content.blocks, foldState) });
     }
@@ -117,20 +121,22 @@ export function createPageEditor(pageStore, pageId) {
     pageStore.editPage(pageId, content);
   }
 
-  /** Restores the top of `sourceName` and puts the present state on `targetName`. */
-  function restoreSnapshot(sourceName, targetName) {
+  /** Reverts the last step of the stack `sourceName`, and adds that change to `targetName`. */
+  function revertLastStep(sourceName, targetName) {
     const { content, selection, isFocused, ...stacks } = getState();
-    const snapshot = stacks[sourceName].at(-1);
-    if (!snapshot) {
+    const step = stacks[sourceName].at(-1);
+    if (!step) {
       return;
     }
     lastEdit = {};
-    writeContent(snapshot.content, {
+    const nextContent = revertStep(content, step);
+    writeContent(nextContent, {
       [sourceName]: stacks[sourceName].slice(0, -1),
-      [targetName]: [...stacks[targetName], { content, selection }],
+      [targetName]: [...stacks[targetName], { before: content, after: nextContent, selection }],
     });
-    if (isFocused && snapshot.selection) {
-      requestFocus(snapshot.selection);
+    const nextSelection = mapSelection(step.selection, step.before, nextContent);
+    if (isFocused && nextSelection) {
+      requestFocus(nextSelection);
     }
   }
 
@@ -140,8 +146,8 @@ export function createPageEditor(pageStore, pageId) {
     requestFocus,
     revealBlock,
     setFolded,
-    undo: () => restoreSnapshot('undoStack', 'redoStack'),
-    redo: () => restoreSnapshot('redoStack', 'undoStack'),
+    undo: () => revertLastStep('undoStack', 'redoStack'),
+    redo: () => revertLastStep('redoStack', 'undoStack'),
     completeFocusRequest: () =>
       setState(({ selection, focusRequest }) => ({
         selection: focusRequest ?? selection,
@@ -157,15 +163,18 @@ export function createPageEditor(pageStore, pageId) {
      */
     applyEdit(changes, { undoKey, keepsRows } = {}) {
       const { content, selection, undoStack } = getState();
-      if (shallow(content, { ...content, ...changes })) {
+      const nextContent = { ...content, ...changes };
+      if (shallow(content, nextContent)) {
         return;
       }
-      const continuesGroup =
+      const continuesStep =
         undoKey && undoKey === lastEdit.undoKey && Date.now() - lastEdit.time < UNDO_GROUP_GAP_MS;
       lastEdit = { undoKey, time: Date.now() };
-      const snapshots = continuesGroup ? undoStack : [...undoStack, { content, selection }];
-      const history = { undoStack: snapshots.slice(-MAX_UNDO_COUNT), redoStack: [] };
-      writeContent({ ...content, ...changes }, { ...history, keepsRows });
+      const steps = continuesStep
+        ? [...undoStack.slice(0, -1), { ...undoStack.at(-1), after: nextContent }]
+        : [...undoStack, { before: content, after: nextContent, selection }];
+      const history = { undoStack: steps.slice(-MAX_UNDO_COUNT), redoStack: [] };
+      writeContent(nextContent, { ...history, keepsRows });
     },
 
     /** Records where a focused input reports its selection to be. */
@@ -199,7 +208,8 @@ export function createPageEditor(pageStore, pageId) {
       const unsubscribe = pageStore.store.subscribe(adoptCurrentRecord);
       return () => {
         unsubscribe();
-        // A toast's Undo can outlive the editor, whose snapshots are stale from here on.
+        lastEdit = {};
+        // A toast's Undo can outlive the editor, whose steps are stale from here on.
         setState({ undoStack: [], redoStack: [] });
         pageStore.flushPage(pageId);
       };
