@@ -41,6 +41,11 @@ export function createAccountStorage(keyValueStore, userId) {
       return JSON.parse(await keyValueStore.getItem(getFullKey(key)));
     },
 
+    async listKeys(prefix) {
+      const fullKeys = await listFullKeys(prefix);
+      return fullKeys.map((fullKey) => fullKey.slice(getFullKey('').length));
+    },
+
     async readAll(prefix) {
       const fullKeys = await listFullKeys(prefix);
       const pairs = fullKeys.length > 0 ? await keyValueStore.multiGet(fullKeys) : [];

@@ -69,8 +69,13 @@ export async function createPersistedQueryClient(storage) {
   });
   await restoreQueries(queryClient, storage);
 
-  const stopPersisting = queryClient.getQueryCache().subscribe(({ query, action }) => {
-    if (['success', 'error'].includes(action?.type) && !query.meta?.isTransient) {
+  const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query, action }) => {
+    if (query.meta?.isTransient) {
+      return;
+    }
+    if (type === 'removed') {
+      Promise.allSettled([storage.remove(QUERY_PREFIX + query.queryHash)]);
+    } else if (['success', 'error'].includes(action?.type)) {
       storeQuery(storage, query).catch(() => {
         // The result stays in memory and is fetched again at the next launch.
       });
