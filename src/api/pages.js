@@ -10,7 +10,12 @@ export function usePageList() {
     queryKey: ['pageList'],
     queryFn: () => refreshPageList().then(() => true),
   });
-  return { query, pages: usePageState(listPageSummaries) };
+  // The query's result is restored from an earlier launch before the pages are.
+  const isLoaded = usePageState((state) => state.isLoaded);
+  return {
+    query: isLoaded ? query : { isPending: true, refetch: query.refetch },
+    pages: usePageState(listPageSummaries),
+  };
 }
 
 /** False for a new page until its first save is acknowledged. */

@@ -9,11 +9,20 @@ import { useOpenedResource } from './useOpenedResource';
 
 const PagesContext = createContext(null);
 
+function LoadErrorCheck() {
+  const loadError = usePageState((state) => state.loadError);
+  if (loadError) {
+    throw loadError;
+  }
+  return null;
+}
+
+/** Renders its children without waiting for the stored pages. A failed read goes to the error boundary. */
 export function PagesProvider({ children }) {
   const account = useAccount();
   const { showToast } = useToast();
 
-  const openStore = useCallback(() => {
+  const openStore = useCallback(async () => {
     const onPageCopied = (content) =>
       showToast(
         `You can’t edit “${getPageTitle(content)}” any more. Your changes are in a private copy.`
@@ -22,7 +31,14 @@ export function PagesProvider({ children }) {
   }, [account, showToast]);
   const pageStore = useOpenedResource(openStore);
 
-  return pageStore && <PagesContext value={pageStore}>{children}</PagesContext>;
+  return (
+    pageStore && (
+      <PagesContext value={pageStore}>
+        <LoadErrorCheck />
+        {children}
+      </PagesContext>
+    )
+  );
 }
 
 /** @returns {Awaited<ReturnType<typeof openPageStore>>} */

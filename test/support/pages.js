@@ -25,3 +25,8 @@ export function sharePage(owner, pageId, { user, permission }) {
 export async function readBlocks(user, pageId) {
   return (await user.get(`/pages/${pageId}`)).blocks;
 }
+
+/** Returns everything in a device's key-value store as one text. */
+export async function readStoredText({ services: { keyValueStore } }) {
+  return (await keyValueStore.multiGet(await keyValueStore.getAllKeys())).join('\n');
+}

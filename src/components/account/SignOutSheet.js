@@ -28,7 +28,9 @@ function useUnsentWork() {
     .map(([noun, count]) => formatCount(count, noun));
 }
 
-export default function SignOutSheet(sheetProps) {
+export default function SignOutSheet({ isOpen, ...sheetProps }) {
+  // Unsent pages cannot be counted before the stored ones are read.
+  const arePagesLoaded = usePageState((state) => state.isLoaded);
   const signOut = useSignOut();
   const unsentWork = useUnsentWork();
   const wording =
@@ -44,6 +46,12 @@ export default function SignOutSheet(sheetProps) {
           confirmLabel: 'Sign out',
         };
   return (
-    <ConfirmSheet {...sheetProps} {...wording} cancelLabel="Stay signed in" onConfirm={signOut} />
+    <ConfirmSheet
+      {...sheetProps}
+      isOpen={isOpen && arePagesLoaded}
+      {...wording}
+      cancelLabel="Stay signed in"
+      onConfirm={signOut}
+    />
   );
 }

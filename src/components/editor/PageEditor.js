@@ -106,7 +106,7 @@ function LoadedEditor({ pageId, cardId, shouldOpenAssistant, mainAction, ...list
  * @param {boolean} [props.hasTitle]
  */
 export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) {
-  const { refreshPage } = usePageStore();
+  const { refreshPage, retryFetch } = usePageStore();
   const [areFontsLoaded, fontError] = useFonts(PAGE_FONT_ASSETS);
   const hasContent = usePageRecord(pageId, (record) => record.content !== null);
   const error = usePageState((state) => state.fetchErrors[pageId]);
@@ -122,7 +122,7 @@ export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) 
       <ScrollContent>
         {editorProps.header}
         {error && !hasContent ? (
-          <ErrorState error={error} onRetry={() => refreshPage(pageId)} />
+          <ErrorState error={error} onRetry={() => retryFetch(pageId)} />
         ) : (
           <Skeleton cardHeights={[48, 140, 140]} rowCount={0} />
         )}

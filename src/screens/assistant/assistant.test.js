@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createProjectOwner, formatEvents, setCreditCount } from '../../../test/support/assistant';
 import { createDevice, launchApp } from '../../../test/support/devices';
 import { pressButton, pressControl, typeText } from '../../../test/support/interactions';
-import { readBlocks, sharePage } from '../../../test/support/pages';
+import { readBlocks, readStoredText, sharePage } from '../../../test/support/pages';
 import { createUser } from '../../../test/support/serverApi';
 
 const MESSAGES_ROUTE = 'POST /assistant/messages';
@@ -121,6 +121,19 @@ test('hides a cached reply as soon as its page is deleted offline', async () => 
 
   await screen.findByText('The assistant needs a connection');
   expect(screen.queryByText(SCRIPTED_REPLY)).not.toBeOnTheScreen();
+});
+
+test('erases the stored copy of a reply when its page is deleted on another device', async () => {
+  const { user, pageId, project } = await createProjectOwner();
+  await user.post('/assistant/messages', { text: 'Is it done?', projectId: project.id });
+  const device = await launchApp(user, '/assistant');
+  await waitFor(async () => expect(await readStoredText(device)).toMatch(SCRIPTED_REPLY));
+  await device.quitApp();
+  await user.delete(`/pages/${pageId}`);
+
+  await device.launchApp();
+
+  await waitFor(async () => expect(await readStoredText(device)).not.toMatch(SCRIPTED_REPLY));
 });
 
 test('Undo in the editor’s panel restores a refined page', async () => {

@@ -7,6 +7,7 @@ import {
   createPage,
   createTextBlocks,
   readBlocks,
+  readStoredText,
   savePage,
   sharePage,
 } from '../../../test/support/pages';
@@ -39,6 +40,55 @@ async function createSharedPage(permission, blocks = VERSE) {
   await sharePage(owner, pageId, { user, permission });
   return { owner, user, pageId };
 }
+
+describe('while the stored pages are being read', () => {
+  /** Launches with an unsent edit on the device. Page reads wait for the returned `finishReading`. */
+  async function relaunchWithSlowStorage() {
+    const fixture = await openOwnPage(VERSE);
+    const { device } = fixture;
+    await device.setIsOnline(false);
+    await typeText('Text', 'Unsent');
+    await screen.findByText('Offline – saved on device');
+    await device.quitApp();
+
+    const { keyValueStore } = device.services;
+    const { getItem } = keyValueStore;
+    let finishReading;
+    const readPromise = new Promise((resolve) => {
+      finishReading = resolve;
+    });
+    keyValueStore.getItem = (key) =>
+      key.includes(':page:') ? readPromise.then(() => getItem(key)) : getItem(key);
+    await device.setIsOnline(true);
+    await device.launchApp();
+    return { ...fixture, finishReading };
+  }
+
+  test('Home shows', async () => {
+    await relaunchWithSlowStorage();
+
+    expect(await screen.findByText('0 of 500 MB')).toBeVisible();
+  });
+
+  test('the server’s copy does not replace an unsent edit', async () => {
+    const { finishReading, waitForBlocks } = await relaunchWithSlowStorage();
+    await screen.findByText('0 of 500 MB');
+
+    finishReading();
+
+    await waitForBlocks([{ text: 'Unsent' }]);
+  });
+});
+
+test('erases the stored versions of a deleted page', async () => {
+  const { owner, user, pageId } = await createSharedPage('view');
+  const device = await launchApp(user, `/pages/${pageId}/history/1`);
+  await screen.findByText('Salt air');
+
+  await owner.delete(`/pages/${pageId}`);
+
+  await waitFor(async () => expect(await readStoredText(device)).not.toContain('Salt air'));
+});
 
 describe('the pages list', () => {
   test('clears the updated mark once the page has been opened', async () => {

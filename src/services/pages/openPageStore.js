@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { getPageTitle } from '../../utils/pages/pageLabels';
+import { removeCachedPageData } from './cachedPageData';
 import { createPageFetcher } from './pageFetcher';
-import { hasUnsentChange, hasUnsentContent, loadPageRecords } from './pageRecords';
+import { createPageRecords, hasUnsentChange, hasUnsentContent } from './pageRecords';
 import { searchPages } from './pageSearch';
 import { createPageSender } from './pageSender';
 
@@ -14,9 +15,12 @@ const MAX_WRITE_DELAY_MS = 2000;
  *
  * @param {(content: object) => void} options.onPageCopied Unsent edits have become a new page.
  */
-export async function openPageStore({ account, onPageCopied }) {
-  const { userId, api, storage, mutationQueue, changeStream } = account;
-  const records = await loadPageRecords(storage);
+export function openPageStore({ account, onPageCopied }) {
+  const { userId, api, storage, queryClient, mutationQueue, changeStream } = account;
+  const records = createPageRecords({
+    storage,
+    onRemove: (pageId) => removeCachedPageData(queryClient, pageId),
+  });
   const { store, getRecord, listRecords, updateRecord } = records;
   const fetcher = createPageFetcher({ api, records });
   const sendPage = createPageSender({ api, records, fetcher, onAccessLost: replaceWithCopy });
@@ -93,9 +97,13 @@ export async function openPageStore({ account, onPageCopied }) {
   }
 
   mutationQueue.registerHandler('page', ({ pageId }) => sendPage(pageId));
-  for (const record of listRecords().filter(hasUnsentChange)) {
-    queuePage(record.id);
-  }
+  store.subscribe(({ isLoaded }, previousState) => {
+    if (isLoaded && !previousState.isLoaded) {
+      listRecords()
+        .filter(hasUnsentChange)
+        .forEach((record) => queuePage(record.id));
+    }
+  });
 
   // A failure is retried when the event stream next opens.
   const refreshInBackground = () => Promise.allSettled([fetcher.refreshPageList()]);
@@ -114,7 +122,7 @@ export async function openPageStore({ account, onPageCopied }) {
   refreshInBackground();
 
   return {
-    /** A zustand store of `{ records, fetchErrors, copyIds }`, each by page id. */
+    /** The zustand store of createPageRecords. */
     store,
     getRecord,
     createPage,
@@ -125,7 +133,6 @@ export async function openPageStore({ account, onPageCopied }) {
     refreshPageList: fetcher.refreshPageList,
     searchPages: (query) => searchPages(store.getState(), query),
     hasUnsentContent: () => listRecords().some(hasUnsentContent),
-    deletePage: (pageId) => saveRecord(pageId, { isDeleted: true }),
     dismissConflict: (pageId) => saveRecord(pageId, { conflictVersion: undefined }),
 
     /** Resolves once the server has the page as it is now. Call it before the server reads it. */
@@ -136,9 +143,21 @@ export async function openPageStore({ account, onPageCopied }) {
 
     /** Like sendPage for every page, except that a failure is left to the queue. */
     async sendAllPages() {
+      await records.waitUntilLoaded();
       await flushAllPages();
       const unsentRecords = listRecords().filter(hasUnsentChange);
       await Promise.allSettled(unsentRecords.map((record) => sendPage(record.id)));
+    },
+
+    /** Like refreshPage, but the last failure stops showing meanwhile. */
+    retryFetch(pageId) {
+      records.setFetchError(pageId, undefined);
+      fetcher.refreshPage(pageId);
+    },
+
+    deletePage(pageId) {
+      removeCachedPageData(queryClient, pageId);
+      return saveRecord(pageId, { isDeleted: true });
     },
 
     setFolded(pageId, blockId, isFolded) {

@@ -47,17 +47,22 @@ export function createPageFetcher({ api, records }) {
     });
   }
 
-  /** Never rejects: a failure shows in the store's `fetchErrors`. */
-  const refreshPage = coalesceCalls(async (pageId) => {
+  async function fetchPage(pageId) {
+    await records.waitUntilLoaded();
     const record = records.getRecord(pageId);
     if (hasUnsentContent(record)) {
       deferredPageIds.add(pageId);
       return;
     }
     deferredPageIds.delete(pageId);
+    const params = { path: { id: pageId }, query: { knownVersion: record?.baseVersion } };
+    receivePage(await api.get('/pages/{id}', { params }));
+  }
+
+  /** Never rejects: a failure shows in the store's `fetchErrors`. */
+  const refreshPage = coalesceCalls(async (pageId) => {
     try {
-      const params = { path: { id: pageId }, query: { knownVersion: record?.baseVersion } };
-      receivePage(await api.get('/pages/{id}', { params }));
+      await fetchPage(pageId);
     } catch (error) {
       records.setFetchError(pageId, error);
       if (isAccessError(error) && !hasUnsentContent(records.getRecord(pageId))) {
@@ -78,6 +83,7 @@ export function createPageFetcher({ api, records }) {
 
   /** Resolves once the list is current. Content goes on downloading in the background. */
   const refreshPageList = coalesceCalls(async () => {
+    await records.waitUntilLoaded();
     const unlistedIds = new Set(records.listRecords().map((record) => record.id));
     let cursor;
     do {

@@ -4,6 +4,8 @@ import { AppError } from '../../utils/errors';
 const KEY_PREFIX = 'page:';
 // Android cannot read back a value of 2 MB.
 const MAX_RECORD_BYTES = 2_000_000;
+// Rendering and other storage reads get their turn between batches.
+const LOAD_BATCH_SIZE = 20;
 
 /**
  * Everything that the device knows about a page. It is stored under one key, so that one write
@@ -77,15 +79,39 @@ function assertStorableSize(packedRecord) {
   }
 }
 
-/** Loads the account's page records into a zustand store. */
-export async function loadPageRecords(storage) {
-  const storedRecords = await storage.readAll(KEY_PREFIX);
+async function readStoredRecords(storage) {
+  const keys = await storage.listKeys(KEY_PREFIX);
+  const recordsById = {};
+  while (keys.length > 0) {
+    const batch = await Promise.all(
+      keys.splice(0, LOAD_BATCH_SIZE).map((key) => storage.read(key))
+    );
+    for (const record of batch.filter(Boolean)) {
+      recordsById[record.id] = unpackRecord(record);
+    }
+  }
+  return recordsById;
+}
+
+/**
+ * Returns the account's page records in a zustand store, and loads the stored ones in the
+ * background. Only a new page's record may be used before `waitUntilLoaded` resolves.
+ *
+ * @param {(pageId: string) => void} options.onRemove
+ */
+export function createPageRecords({ storage, onRemove }) {
   const store = createStore(() => ({
-    records: Object.fromEntries(storedRecords.map((record) => [record.id, unpackRecord(record)])),
+    records: {},
+    isLoaded: false,
+    loadError: null,
     // By page id: why its last fetch failed, and the private copy that has replaced it.
     fetchErrors: {},
     copyIds: {},
   }));
+  const loadPromise = readStoredRecords(storage).then((storedRecords) =>
+    store.setState(({ records }) => ({ records: { ...storedRecords, ...records }, isLoaded: true }))
+  );
+  loadPromise.catch((loadError) => store.setState({ loadError }));
   let lastWrite = Promise.resolve();
   let isClosed = false;
 
@@ -142,6 +168,7 @@ export async function loadPageRecords(storage) {
 
   return {
     store,
+    waitUntilLoaded: () => loadPromise,
     getRecord,
     listRecords,
     updateRecord,
@@ -149,6 +176,7 @@ export async function loadPageRecords(storage) {
     setFetchError: (pageId, error) => setEntry('fetchErrors', pageId, error),
     setCopyId: (pageId, copyId) => setEntry('copyIds', pageId, copyId),
     removeRecord(pageId) {
+      onRemove(pageId);
       store.setState(({ records: { [pageId]: _removed, ...records } }) => ({ records }));
       return writeRecord(pageId);
     },

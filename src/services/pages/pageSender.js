@@ -85,6 +85,7 @@ export function createPageSender({ api, records, fetcher, onAccessLost }) {
   }
 
   return coalesceCalls(async (pageId) => {
+    await records.waitUntilLoaded();
     if (getRecord(pageId)?.isDeleted) {
       await api.delete('/pages/{id}', { params: getParams(pageId) }).catch(ignoreAccessError);
       await records.removeRecord(pageId);

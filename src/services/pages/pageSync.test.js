@@ -43,7 +43,10 @@ async function launchClient(user, pageId) {
         connectivity: createConnectivityStore(),
         credentials: user.credentials,
       });
-      client.pages = await openPageStore({ account, onPageCopied() {} });
+      client.pages = openPageStore({ account, onPageCopied() {} });
+      await waitFor(() => expect(client.pages.store.getState().isLoaded).toBe(true), {
+        interval: 1,
+      });
     },
     quit() {
       client.pages.close();
