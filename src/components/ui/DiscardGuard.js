@@ -4,8 +4,11 @@ import ConfirmSheet from './ConfirmSheet';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Asks before the user goes back from a form with unsaved input. `replace` and `popTo` pass. */
-export default function DiscardGuard({ hasUnsavedInput }) {
+/**
+ * Asks before the user goes back from a form with unsaved input. `replace` and `popTo` pass. Other
+ * props replace the ConfirmSheet's text.
+ */
+export default function DiscardGuard({ hasUnsavedInput, ...sheetProps }) {
   const navigation = useNavigation();
   const sheet = useSheet();
 
@@ -24,6 +27,7 @@ export default function DiscardGuard({ hasUnsavedInput }) {
       message="What you entered here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
+      {...sheetProps}
       onConfirm={() => navigation.dispatch(sheet.value)}
     />
   );

@@ -13,7 +13,7 @@ import IconButton from '../ui/IconButton';
 import Stack from '../ui/Stack';
 import Touchable from '../ui/Touchable';
 import ToggleButton from './ToggleButton';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useMixContent, useWorkstation } from './WorkstationContext';
 
 const PLAY_BUTTONS_BY_STATUS = {

@@ -13,7 +13,7 @@ import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import Header from '../ui/Header';
 import IconButton from '../ui/IconButton';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useMixContent, useWorkstation } from './WorkstationContext';
 
 function SaveNotice() {

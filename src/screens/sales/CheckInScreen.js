@@ -1,44 +1,41 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useProduct } from '../../api/products';
-import { useCheckInTicket, useUndoCheckIn } from '../../api/tickets';
-import CheckInResult from '../../components/attendees/CheckInResult';
+import { useUndoCheckIn } from '../../api/tickets';
+import ScanResults from '../../components/attendees/ScanResults';
 import TicketList from '../../components/attendees/TicketList';
 import TicketRow from '../../components/attendees/TicketRow';
 import TicketScanner from '../../components/attendees/TicketScanner';
 import LaunchHeader from '../../components/sales/LaunchHeader';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
+import Chip from '../../components/ui/Chip';
+import DiscardGuard from '../../components/ui/DiscardGuard';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import { COLORS } from '../../constants/theme';
-import { playHaptic } from '../../services/device/haptics';
+import { useIsOnline } from '../../contexts/ConnectivityContext';
+import { useTicketScans } from '../../hooks/useTicketScans';
 
 export default function CheckInScreen({ route }) {
   const { productId } = route.params;
   const { data: event } = useProduct(productId);
-  const checkIn = useCheckInTicket(productId);
+  const isOnline = useIsOnline();
+  const { scans, submitCode, removeScan } = useTicketScans(productId);
   const undoCheckIn = useUndoCheckIn(productId);
   const [searchText, setSearchText] = useState('');
-
-  function admitTicket(code) {
-    checkIn.mutate(code, {
-      onSuccess: () => playHaptic('success'),
-      onError: () => playHaptic('error'),
-    });
-  }
 
   function renderAction({ id, attendee, checkedInAt }) {
     const { label, ...buttonProps } = checkedInAt
       ? {
           label: 'Undo',
           variant: 'link',
-          onPress: () => undoCheckIn.mutate(id, { onSuccess: checkIn.reset }),
+          onPress: () => undoCheckIn.mutate(id, { onSuccess: () => removeScan(id) }),
         }
       : {
           label: 'Check in',
           variant: 'secondary',
-          isDisabled: checkIn.isPending,
-          onPress: () => admitTicket(id),
+          onPress: () => submitCode(id),
         };
     return (
       <Button
@@ -62,22 +59,39 @@ export default function CheckInScreen({ route }) {
           ) : null}
         </LaunchHeader>
       }
+      hasOfflineNotice={false}
       controls={
-        <SearchField placeholder="Search by name" value={searchText} onChangeText={setSearchText} />
+        <>
+          {isOnline ? null : (
+            <Chip
+              icon={CloudOff}
+              label="Offline · check-in needs a connection"
+              tint={COLORS.highlight}
+            />
+          )}
+          <SearchField
+            placeholder="Search by name"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </>
       }
-      footer={
-        checkIn.data || checkIn.error ? (
-          <CheckInResult ticket={checkIn.data} error={checkIn.error} />
-        ) : null
-      }
+      footer={scans.length > 0 ? <ScanResults scans={scans} onRetry={submitCode} /> : null}
     >
       <TicketList
         productId={productId}
         searchText={searchText}
-        header={searchText === '' ? <TicketScanner onScan={admitTicket} /> : null}
+        header={searchText === '' ? <TicketScanner onScan={submitCode} /> : null}
         renderItem={(ticket) => (
           <TicketRow ticket={ticket} action={ticket.isRefunded ? null : renderAction(ticket)} />
         )}
+      />
+      <DiscardGuard
+        hasUnsavedInput={scans.some(({ status }) => status === 'failed')}
+        title="Leave without these scans?"
+        message="Scans that got no answer are lost, and their tickets can still be used."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
       />
     </Screen>
   );
