@@ -2,7 +2,7 @@ import { createPendingOrder } from '../../test/support/bankTransfers';
 import { createLaunch } from '../../test/support/sales';
 import { anonymous, createUser } from '../../test/support/serverApi';
 import { orderOnWeb, setUpBankTransferServer } from '../support/bankTransfers';
-import { clickButton, openApp, openWebPage, test } from '../support/preview';
+import { clickButton, clickControl, openApp, openWebPage, test } from '../support/preview';
 import { captureScreen, captureScreenStates, captureWebPage } from '../support/screenshots';
 
 setUpBankTransferServer();
@@ -68,4 +68,11 @@ test('web bank transfer', async ({ page }) => {
   await captureWebPage(page, 'library-awaiting-payment');
   await page.goto(product.publicUrl);
   await captureWebPage(page, 'launch-awaiting-payment');
+  await clickControl(page, 'link', 'Show payment details');
+  await clickControl(page, 'link', 'Cancel this order');
+  await page.getByText('Keep it').waitFor();
+  await captureWebPage(page, 'order-cancel');
+  await clickButton(page, 'Cancel order');
+  await page.getByText('This order has ended').waitFor();
+  await captureWebPage(page, 'order-ended');
 });

@@ -1,13 +1,14 @@
-import { createLaunch, createSale } from '../../test/support/sales';
-import { clickButton, openApp, openWebPage, test } from '../support/preview';
+import { buyProduct, createLaunch, createSale } from '../../test/support/sales';
+import { createUser } from '../../test/support/serverApi';
+import { createLongNameSales } from '../support/longNames';
+import { clickButton, openApp, stubRoute, test } from '../support/preview';
+import { captureScreenSeries } from '../support/screenSeries';
 import {
   captureScreen,
   captureScreenStates,
   captureSheets,
   captureView,
-  captureWebPage,
 } from '../support/screenshots';
-import { signUpOnWeb } from '../support/webSignIn';
 
 function createPathFinder(listPath, type, buildPath) {
   return async (user) =>
@@ -37,6 +38,7 @@ captureScreenStates('applications', findLaunchPath('camp', '/applications'));
 captureScreenStates('library-ticket', findPurchasePath('ticket'));
 captureScreenStates('product', async () => '/studios/mira/release-show', { handle: 'lea' });
 
+captureView('event-manager-past', '/launches?segment=past', { handle: 'aiko' });
 captureView('launch-types', '/new-launch');
 captureView('packs-credits', '/packs/credits');
 captureView('launch-preorder', findLaunchPath('preorder'));
@@ -55,61 +57,88 @@ captureView('product-apply', '/studios/mira/topline-camp', {
 captureView('test-payment', '/packs/credits', { handle: 'tomas', buttonNames: ['Buy 100'] });
 captureView('launch-add-block', findLaunchPath('camp', '/page'), { buttonNames: ['Add a block'] });
 captureView('launch-edit-block', findLaunchPath('ticket', '/page'), { buttonNames: [/^Line-up/] });
-captureView('refund', findLaunchPath('preorder', '/sales'), { buttonNames: ['Refund'] });
 captureView('payout-account', '/wallet/payout', { buttonNames: ['Change'] });
 
-test('check-in result view', async ({ page }) => {
-  const { seller, product } = await createSale();
+test('check-in results', async ({ page }) => {
+  const { seller, buyer, product } = await createLaunch();
+  await buyProduct(buyer, product, { quantity: 2 });
+  const checkInPath = `/products/${product.id}/check-ins`;
   await openApp(page, seller, `/launches/${product.id}/check-in`);
-  await page.getByRole('button', { name: 'Check in:' }).click();
-  await page.getByText('1 of 1 in').waitFor();
+  await clickButton(page, /^Check in:/);
+  await page.getByText('1 of 2 in').waitFor();
   await captureScreen(page, 'check-in-result');
+
+  const problem = { status: 409, code: 'ticket_used', attendee: buyer, checkedInAt: new Date() };
+  await stubRoute(page, checkInPath, { status: 409, json: problem });
+  await clickButton(page, /^Check in:/);
+  await page.getByText('Already checked in').waitFor();
+  await captureScreen(page, 'check-in-refused');
+
+  await page.route(process.env.TEST_API_URL + checkInPath, (route) => route.abort());
+  await clickButton(page, /^Check in:/);
+  await page.getByText('Not checked in').waitFor();
+  await captureScreen(page, 'check-in-unanswered');
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'check-in-leave');
 });
 
-test('web launch pages', async ({ page }) => {
-  await openWebPage(page, '/@mira/release-show');
-  await captureWebPage(page, 'launch');
-  await openWebPage(page, '/@mira/last-ferry-ep');
-  await captureWebPage(page, 'launch-preorder');
-  await page.goto((await createSale({ seats: 1 })).product.publicUrl);
-  await captureWebPage(page, 'launch-sold-out');
+test('a launch without sales', async ({ page }) => {
+  const { seller: user, product } = await createLaunch({ type: 'camp', status: 'draft' });
+  await captureScreenSeries(
+    page,
+    { user, path: `/launches/${product.id}` },
+    {
+      'launch-draft': [],
+      'applications-empty': ['Publish', /^Applications/],
+      'attendees-empty': ['Back', 'Attendees'],
+      'check-in-empty': ['Back', 'Check-in'],
+      'launch-sales-empty': ['Back', 'Sales and refunds'],
+      'launch-page-editor-empty': ['Back', /^Cover and blocks/],
+    }
+  );
 });
 
-test('web checkout and library', async ({ page }) => {
-  const pressButton = (name) => page.getByRole('button', { name }).click();
-  await page.goto((await createLaunch({ venue: 'Roof of Block C' })).product.publicUrl);
-  await pressButton('More tickets');
-  await pressButton('Get ticket');
-  await signUpOnWeb(page, 'Rui Costa');
-  await page.getByText('Sold by').waitFor();
-  await captureWebPage(page, 'checkout');
+test('long names of a seller', async ({ page }) => {
+  test.slow();
+  const { seller: user } = await createLongNameSales();
+  await captureScreenSeries(
+    page,
+    { user, path: '/get-paid' },
+    {
+      'get-paid-long': [],
+      'wallet-long': ['See all'],
+      'event-manager-long': ['Back', 'Event manager'],
+      'applications-long': [/1 to review/, /^Applications/],
+      'launch-long': ['Back', 'Back', /10 of/],
+      'check-in-long': ['Check-in', /^Check in:/],
+      'launch-sales-long': ['Back', 'Sales and refunds'],
+    }
+  );
+});
 
-  await pressButton('Pay €20.00');
-  await pressButton('Fail');
-  await page.getByText('Not paid yet').waitFor();
-  await captureWebPage(page, 'order-unpaid');
+test('long names of a buyer', async ({ page }) => {
+  const { buyer: user, event } = await createLongNameSales();
+  await user.post('/orders', { productId: event.id, quantity: 10 });
+  await captureScreenSeries(
+    page,
+    { user, path: '/make?segment=library' },
+    {
+      'library-long': [],
+      'order-card-long': [/Awaiting payment/],
+      'library-ticket-long': ['Back', /10 tickets/],
+      'product-long': [/^Winter/],
+    }
+  );
+});
 
-  await page.getByRole('link', { name: 'Pay €20.00' }).click();
-  await pressButton('Pay');
-  await page.getByText('Ticket 1 of 2').waitFor();
-  await captureWebPage(page, 'library-ticket');
-
-  await openWebPage(page, '/web/checkout/aiko/piano-sketches');
-  await pressButton('Pay €6.00');
-  await pressButton(/^Pay$/);
-  await page.getByText('Thank you').waitFor();
-  await captureWebPage(page, 'library-preorder');
-
-  await openWebPage(page, '/web/library');
-  await captureWebPage(page, 'library');
-  await openWebPage(page, '/web/apply/mira/topline-camp');
-  await captureWebPage(page, 'apply');
-  await openWebPage(page, '/web/withdraw/mira/topline-camp');
-  await captureWebPage(page, 'withdraw');
-  await openWebPage(page, '/web/follow/mira');
-  await captureWebPage(page, 'follow');
-  await openWebPage(page, '/web/report/mira');
-  await captureWebPage(page, 'report');
+test('a launch that is sold out, then deleted', async ({ page }) => {
+  const { seller, product, pagePath } = await createSale({ type: 'service', seats: 1 });
+  const launch = { user: await createUser(), path: pagePath };
+  await captureScreenSeries(page, launch, { 'product-sold-out': [] });
+  await seller.delete(`/products/${product.id}`);
+  await page.reload();
+  await page.getByText('Nothing here').waitFor();
+  await captureScreen(page, 'product-deleted');
 });
 
 captureSheets('launch', findLaunchPath('camp'), {
@@ -125,6 +154,7 @@ captureSheets('new-launch', '/new-launch?type=ticket', { date: ['Date'], time: [
 captureSheets('attendees', findLaunchPath('ticket', '/attendees'), {
   guest: ['Add a guest'],
   menu: [/^Elif Kaya/],
+  refund: [/^Chiara Russo/, 'Refund order'],
 });
 captureSheets('applications', findLaunchPath('camp', '/applications'), {
   reject: ['Reject Mateo Silva'],

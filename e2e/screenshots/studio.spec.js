@@ -1,9 +1,12 @@
-import { openWebPage, test } from '../support/preview';
+import { createUser } from '../../test/support/serverApi';
+import { createLongNameStudio } from '../support/longNames';
+import { clickButton, openApp, test } from '../support/preview';
+import { captureScreenSeries } from '../support/screenSeries';
 import {
+  captureScreen,
   captureScreenStates,
   captureSheets,
   captureView,
-  captureWebPage,
 } from '../support/screenshots';
 
 const buildDraftPath =
@@ -14,6 +17,8 @@ const findPostPath =
   (suffix = '') =>
   async (user) =>
     `/posts/${(await user.get('/posts?scope=own')).items[0].id}${suffix}`;
+const findDraftPath = (handle) => async (user) =>
+  `/studio-drafts/${(await user.get(`/studio-pages/${handle}`)).owner.id}`;
 const findConversationPath = (handle) => async (user) =>
   `/conversations/${(await user.get(`/studio-pages/${handle}`)).owner.id}`;
 
@@ -42,11 +47,43 @@ captureView('edit-post', findPostPath('/edit'));
 captureView('new-message', '/conversations', { buttonNames: ['New message'] });
 captureView('message-request', findConversationPath('ravi'));
 
-test('public studio pages view', async ({ page }) => {
-  for (const handle of ['mira', 'lea', 'tomas']) {
-    await openWebPage(page, `/@${handle}`);
-    await captureWebPage(page, `studio-${handle}`);
-  }
+captureView('following', '/circle/following');
+captureView('inner-circle', '/circle/innerCircle');
+captureView('message-requests', '/conversations?segment=requests');
+captureView('conversation-empty', findConversationPath('jonas'), { handle: 'noor' });
+captureView('studio-builder-new', buildDraftPath(), { handle: 'tomas' });
+captureView('studio-builder-not-allowed', findDraftPath('jonas'));
+
+test('long names in a studio', async ({ page }) => {
+  const { owner: user } = await createLongNameStudio();
+  await captureScreenSeries(
+    page,
+    { user, path: '/my-studio' },
+    {
+      'my-studio-long': [],
+      'studio-builder-long': ['Edit page'],
+      'studio-long': ['Back', 'View live page'],
+      'conversations-long': ['Back', /^Messages/],
+      'conversation-long': [/1 new/],
+    }
+  );
+  await captureScreenSeries(
+    page,
+    { user, path: '/my-studio?segment=circle' },
+    {
+      'circle-long': [],
+      'followers-long': ['See all followers'],
+      'post-long': ['Back', /^Winter/],
+    }
+  );
+});
+
+test('a studio that has just been published', async ({ page }) => {
+  const user = await createUser({ displayName: 'Ines Duarte' });
+  await openApp(page, user, `/studio-drafts/${user.id}/preview`);
+  await clickButton(page, 'Publish this version');
+  await page.getByRole('button', { name: 'Copy link' }).waitFor();
+  await captureScreen(page, 'studio-preview-published');
 });
 
 captureSheets('studio', '/studios/aiko', {
@@ -62,11 +99,9 @@ captureSheets('studio-builder', buildDraftPath(), {
   'block-remove': ['Options for Banner', 'Remove'],
   discard: ['Discard draft'],
 });
-captureSheets(
-  'studio-builder-designer',
-  async (user) => `/studio-drafts/${(await user.get('/studio-pages/aiko')).owner.id}`,
-  { leave: ['Stop designing this page'] }
-);
+captureSheets('studio-builder-designer', findDraftPath('aiko'), {
+  leave: ['Stop designing this page'],
+});
 captureSheets('designer', '/my-studio/permissions', {
   invite: ['Invite a designer'],
   menu: ['Options for Lea Marin'],

@@ -11,3 +11,10 @@ export async function signUpOnWeb(page, name) {
   await page.getByLabel('Name').fill(name);
   await page.getByRole('button', { name: 'Continue' }).click();
 }
+
+/** Signs the browser in to the public pages as a user of serverApi.js. */
+export function setWebUser(page, { token }) {
+  return page
+    .context()
+    .addCookies([{ name: 'roomtone_token', value: token, url: process.env.TEST_API_URL }]);
+}

@@ -1,5 +1,5 @@
 import { MAX_TICKET_QUANTITY, PRODUCT_TYPES } from '../constants/productTypes';
-import { formatDayAndTime } from './dates';
+import { formatLongDay, formatTime } from './dates';
 
 const UNAVAILABLE_LABELS = { sold_out: 'Sold out', closed: 'Sales closed', ended: 'Sales ended' };
 
@@ -9,7 +9,7 @@ function describeCampOffer({ availability, application }) {
     return {
       step: 'checkout',
       label: PRODUCT_TYPES.camp.buyLabel,
-      note: `You’re accepted. Payment deadline: ${formatDayAndTime(paymentDueAt)}.`,
+      note: `You’re accepted. Pay by ${formatLongDay(paymentDueAt)}, ${formatTime(paymentDueAt)} to keep your seat.`,
       canWithdraw: true,
     };
   }

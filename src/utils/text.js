@@ -34,6 +34,11 @@ export function isEmailAddress(text) {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text.trim());
 }
 
+/** Returns "example.com/ada" for https://www.example.com/ada/. */
+export function formatUrl(url) {
+  return url.replace(/^(https?:\/\/(www\.)?|mailto:)|\/$/g, '');
+}
+
 export function formatLengthLimit(maxLength) {
   return `Keep it to ${formatCount(maxLength, 'character')}.`;
 }

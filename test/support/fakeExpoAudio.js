@@ -68,7 +68,9 @@ function createAudioPlayer({ uri }) {
     play: () => player.emitStatus({ playing: true }),
     pause: () => player.emitStatus({ playing: false }),
     seekTo: async (currentTime) => player.emitStatus({ currentTime }),
+    replace: (source) => Object.assign(player, source, { playing: false, currentTime: 0 }),
     setActiveForLockScreen() {},
+    updateLockScreenMetadata() {},
     clearLockScreenControls() {},
     remove() {},
     release() {

@@ -2,13 +2,8 @@ import { anonymous, createUser } from './serverApi';
 
 const LEAD_TIME_MS = 30 * 86_400_000;
 
-/** Returns a new seller, their live product, its app path and a second account. */
-export async function createLaunch(overrides) {
-  const [seller, buyer] = await Promise.all([
-    createUser({ displayName: 'Ines Duarte' }),
-    createUser({ displayName: 'Ben Okafor' }),
-  ]);
-  const product = await seller.post('/products', {
+export function launchProduct(seller, overrides) {
+  return seller.post('/products', {
     type: 'ticket',
     title: 'Rooftop show',
     priceMinor: 1000,
@@ -16,11 +11,20 @@ export async function createLaunch(overrides) {
     status: 'live',
     ...overrides,
   });
+}
+
+/** Returns a new seller, their live product, its app path and a second account. */
+export async function createLaunch(overrides) {
+  const [seller, buyer] = await Promise.all([
+    createUser({ displayName: 'Ines Duarte' }),
+    createUser({ displayName: 'Ben Okafor' }),
+  ]);
+  const product = await launchProduct(seller, overrides);
   return { seller, buyer, product, pagePath: `/studios/${seller.handle}/${product.slug}` };
 }
 
-async function buyProduct(buyer, product) {
-  const order = await buyer.post('/orders', { productId: product.id });
+export async function buyProduct(buyer, product, fields) {
+  const order = await buyer.post('/orders', { productId: product.id, ...fields });
   const { paymentRef } = await anonymous.post('/dev/payments', { orderId: order.id });
   return buyer.post(`/orders/${order.id}/confirm`, { paymentRef });
 }

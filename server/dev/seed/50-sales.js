@@ -85,18 +85,23 @@ export default async function seedSales({ mira, jonas, lea, aiko, noor }, server
     )
   );
 
+  await Promise.all(fans.map((fan) => fan.post('/follows', { followeeId: mira.id }).expect(201)));
+
   const show = await launchProduct(context, mira, LAUNCHES.show);
   for (const [index, quantity] of TICKETS_PER_DAY.entries()) {
     // The fraction spreads the sales over the hours of the day.
     const daysAgo = TICKETS_PER_DAY.length - index + (index % 5) * 0.037;
     await buyProduct(context, {
-      buyer: fans[index % fans.length],
+      buyer: fans[index],
       product: show,
       quantity,
       daysAgo,
     });
   }
-  await seedCamp(context, { organiser: mira, applicants: fans });
+  await seedCamp(context, {
+    organiser: mira,
+    applicants: fans.slice(0, APPLICATION_MESSAGES.length),
+  });
   await seedPayout(context, mira);
 
   const record = await launchPreorder(context, mira, {

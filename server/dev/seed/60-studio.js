@@ -140,6 +140,13 @@ async function seedMessages({ mira, jonas, lea, noor, tomas }, server) {
     mira,
     'Hi Mira, I book a small festival in Ghent. Are you free in June?'
   );
+  await publishStudio(promoter, {
+    accent: 'blue',
+    blocks: [
+      { type: 'banner', title: 'Quay Days', text: 'A small festival in Ghent' },
+      { type: 'circle' },
+    ],
+  });
   await tomas.put(`/blocked-users/${promoter.id}`).expect(204);
   await promoter.post('/auth/sign-out').expect(204);
 }

@@ -81,6 +81,13 @@ export const FAN_NAMES = [
   'Mateo Silva',
   'Freya Lind',
   'Kofi Mensah',
+  'Hanna Vogt',
+  'Luca Ferri',
+  'Amara Diallo',
+  'Piet Janssen',
+  'Sofia Lindgren',
+  'Yusuf Demir',
+  'Marta Nowak',
 ];
 
 export const APPLICATION_MESSAGES = [

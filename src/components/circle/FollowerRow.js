@@ -1,4 +1,5 @@
 import { useAddInnerCircleMember } from '../../api/circle';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { playHaptic } from '../../services/device/haptics';
 import PersonRow from '../people/PersonRow';
 import Button from '../ui/Button';
@@ -6,8 +7,13 @@ import InnerCircleBadge from './InnerCircleBadge';
 
 export default function FollowerRow({ member: { user, relationship }, onOpenMenu }) {
   const addMember = useAddInnerCircleMember();
+  const isNarrow = useIsNarrow();
   if (relationship.isInnerCircleMember) {
-    return <PersonRow user={user} trailing={<InnerCircleBadge />} onPress={onOpenMenu} />;
+    return (
+      <PersonRow user={user} trailing={isNarrow ? null : <InnerCircleBadge />} onPress={onOpenMenu}>
+        {isNarrow ? <InnerCircleBadge /> : null}
+      </PersonRow>
+    );
   }
   return (
     <PersonRow

@@ -49,6 +49,10 @@ export default function LibraryList() {
           tint={COLORS.accent}
           title="Nothing bought yet"
           message="Music, films and tickets that you buy stay here for good, and use none of your space."
+          action={{
+            label: 'Discover people',
+            onPress: () => navigation.navigate('CircleMembers', { group: 'discover' }),
+          }}
         />
       }
       ListFooterComponent={<RestorePurchasesButton checkout={checkout} />}

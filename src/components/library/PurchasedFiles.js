@@ -12,8 +12,20 @@ import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
+import Skeleton from '../ui/Skeleton';
 
-function PurchasedFileRow({ file }) {
+/** Returns the Track of the first audio file, which plays on into the later ones. */
+function buildTrack([file, ...laterFiles]) {
+  if (!file) {
+    return undefined;
+  }
+  const nextTrack = buildTrack(laterFiles);
+  return file.mediaType === 'audio'
+    ? { ...file, title: removeExtension(file.name), nextTrack }
+    : nextTrack;
+}
+
+function PurchasedFileRow({ file, laterFiles }) {
   const exportFile = useExportFile();
   const { name, sizeBytes, mediaType } = file;
   const size = formatByteSize(sizeBytes);
@@ -28,7 +40,7 @@ function PurchasedFileRow({ file }) {
   );
   return mediaType === 'audio' ? (
     <TrackRow
-      track={{ ...file, title: removeExtension(name) }}
+      track={buildTrack([file, ...laterFiles])}
       caption={size}
       trailing={null}
       action={action}
@@ -39,7 +51,10 @@ function PurchasedFileRow({ file }) {
 }
 
 /** What a preorder has delivered. `files` is undefined while only the cached list is known. */
-export default function PurchasedFiles({ item: { files, hasDatePassed } }) {
+export default function PurchasedFiles({ item: { files, hasDatePassed }, isLoading }) {
+  if (!files && isLoading) {
+    return <Skeleton rowCount={2} />;
+  }
   if (!files) {
     return <AppText variant="caption">Your files load as soon as you’re connected.</AppText>;
   }
@@ -61,8 +76,8 @@ export default function PurchasedFiles({ item: { files, hasDatePassed } }) {
         <VideoPlayer key={video.id} video={video} title={video.name} />
       ))}
       <RowGroup>
-        {files.map((file) => (
-          <PurchasedFileRow key={file.id} file={file} />
+        {files.map((file, index) => (
+          <PurchasedFileRow key={file.id} file={file} laterFiles={files.slice(index + 1)} />
         ))}
       </RowGroup>
     </>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { formatRelativeTime } from '../../utils/dates';
-import PersonRow from '../people/PersonRow';
 import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
 import Stack from '../ui/Stack';
+import Touchable from '../ui/Touchable';
 
 function describeLastMessage({ user, lastMessage }) {
   if (!lastMessage) {
@@ -22,24 +23,40 @@ function describeLastMessage({ user, lastMessage }) {
 export default function ConversationRow({ conversation }) {
   const navigation = useNavigation();
   const { user, unreadCount, updatedAt } = conversation;
+  const isUnread = unreadCount > 0;
   return (
-    <PersonRow
-      user={user}
-      subtitle={describeLastMessage(conversation)}
-      trailing={
-        <Stack gap="xs" style={styles.status}>
+    <Touchable
+      onPress={() => navigation.navigate('Conversation', { userId: user.id })}
+      style={styles.row}
+    >
+      <Avatar user={user} size={44} />
+      <Stack gap="none" isFlexible>
+        <Stack isRow gap="sm">
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
+            {user.displayName}
+          </AppText>
           <AppText variant="caption">{formatRelativeTime(updatedAt)}</AppText>
-          {unreadCount > 0 ? (
+        </Stack>
+        <Stack isRow gap="sm">
+          <AppText
+            variant="caption"
+            color={isUnread ? COLORS.text : undefined}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {describeLastMessage(conversation)}
+          </AppText>
+          {isUnread ? (
             <Chip label={`${unreadCount} new`} tint={COLORS.accent} style={styles.count} />
           ) : null}
         </Stack>
-      }
-      onPress={() => navigation.navigate('Conversation', { userId: user.id })}
-    />
+      </Stack>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'flex-end' },
-  count: { alignSelf: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  text: { flex: 1 },
+  count: { alignSelf: 'center' },
 });

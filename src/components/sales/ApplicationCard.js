@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSetApplicationStatus } from '../../api/camps';
 import { APPLICATION_STATUSES } from '../../constants/productTypes';
@@ -15,6 +16,7 @@ import Stack from '../ui/Stack';
 
 export default function ApplicationCard({ application }) {
   const { id, applicant, message, status, isPaid, paymentDueAt, createdAt } = application;
+  const navigation = useNavigation();
   const setApplicationStatus = useSetApplicationStatus();
   const { showToast } = useToast();
   const rejectionSheet = useSheet();
@@ -45,6 +47,8 @@ export default function ApplicationCard({ application }) {
             <Chip {...APPLICATION_STATUSES[status]} />
           )
         }
+        accessibilityHint="Opens their studio"
+        onPress={() => navigation.push('Studio', { handle: applicant.handle })}
       />
       <AppText selectable>{message}</AppText>
       <Stack isRow gap="sm" style={styles.actions}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Tent from 'lucide-react-native/icons/tent';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useCampTemplates, useDeleteCampTemplate, useRenameCampTemplate } from '../../api/camps';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
 import { useSheet } from '../../hooks/useSheet';
@@ -68,7 +68,7 @@ export default function CampTemplateList() {
         title={menu.value?.name}
         items={[
           { icon: PenLine, label: 'Rename', onPress: renameSheet.open },
-          { icon: Trash2, label: 'Delete', isDestructive: true, onPress: deleteSheet.open },
+          { icon: Trash, label: 'Delete', isDestructive: true, onPress: deleteSheet.open },
         ]}
       />
       <PromptSheet

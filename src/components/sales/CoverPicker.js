@@ -6,16 +6,25 @@ import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
 
-/** @param {{ fileId: string | null, path: string | null }} props.cover */
-export default function CoverPicker({ artworkId, cover, onChange }) {
+/**
+ * Picks a launch's square cover, or with `isBanner` a studio's wide picture.
+ *
+ * @param {{ fileId: string | null, path: string | null }} props.cover
+ */
+export default function CoverPicker({ artworkId, cover, isBanner, onChange }) {
+  const noun = isBanner ? 'picture' : 'cover';
   const filePicker = useSheet();
   return (
     <Stack gap="sm">
-      <Artwork id={artworkId} imagePath={cover.path} style={styles.cover} />
+      <Artwork
+        id={artworkId}
+        imagePath={cover.path}
+        style={isBanner ? styles.banner : styles.cover}
+      />
       <Stack isRow gap="sm">
         <Button
           icon={ImagePlus}
-          label={cover.fileId ? 'Change cover' : 'Add a cover'}
+          label={cover.fileId ? `Change ${noun}` : `Add a ${noun}`}
           variant="secondary"
           isCompact
           isFlexible
@@ -24,7 +33,7 @@ export default function CoverPicker({ artworkId, cover, onChange }) {
         {cover.fileId ? (
           <Button
             label="Remove"
-            accessibilityLabel="Remove cover"
+            accessibilityLabel={`Remove ${noun}`}
             variant="secondary"
             isCompact
             onPress={() => onChange({ fileId: null, path: null })}
@@ -41,5 +50,6 @@ export default function CoverPicker({ artworkId, cover, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 16 / 9 },
+  cover: { width: 200, height: 200, alignSelf: 'center' },
+  banner: { aspectRatio: 16 / 9 },
 });

@@ -5,7 +5,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useCreateCampTemplate } from '../../api/camps';
 import { useCancelProduct, useDeleteProduct, useUpdateProduct } from '../../api/products';
 import { useToast } from '../../contexts/ToastContext';
@@ -34,6 +34,10 @@ export default function LaunchMenu({ product }) {
 
   const isPublished = !['draft', 'cancelled'].includes(product.availability);
   const subject = type === 'camp' ? 'applications' : 'sales';
+  const cancellationText =
+    revenueMinor > 0
+      ? `Everyone is told, and ${formatMoney(revenueMinor, currency)} goes back to them from your wallet.`
+      : 'Nobody has paid yet. Any guests and applicants are told.';
   const createStatusItem = (icon, label, nextStatus) => ({
     icon,
     label,
@@ -57,7 +61,7 @@ export default function LaunchMenu({ product }) {
         isDestructive: true,
         onPress: cancelSheet.open,
       },
-    { icon: Trash2, label: 'Delete', isDestructive: true, onPress: deleteSheet.open },
+    { icon: Trash, label: 'Delete', isDestructive: true, onPress: deleteSheet.open },
   ];
 
   async function saveTemplate(name) {
@@ -85,7 +89,7 @@ export default function LaunchMenu({ product }) {
       <ConfirmSheet
         {...cancelSheet.props}
         title={`Cancel “${title}”?`}
-        message={`Everyone is told, and ${formatMoney(revenueMinor, currency)} goes back to them from your wallet. This can’t be undone.`}
+        message={`${cancellationText} This can’t be undone.`}
         confirmLabel="Cancel and refund"
         cancelLabel="Keep it"
         onConfirm={() => cancelProduct.mutateAsync()}

@@ -10,9 +10,13 @@ const CHIPS_BY_AVAILABILITY = {
   cancelled: { label: 'Cancelled', tint: COLORS.danger },
 };
 
-export default function LaunchStatusChip({ product }) {
+/** @param {boolean} [props.showsApplications] Waiting applications take the place of the status. */
+export default function LaunchStatusChip({ product, showsApplications }) {
   if (product.status !== 'draft' && !product.isPublic) {
     return <Chip label="Taken down" tint={COLORS.danger} />;
+  }
+  if (showsApplications && product.pendingApplicationCount > 0) {
+    return <Chip label={`${product.pendingApplicationCount} to review`} tint={COLORS.highlight} />;
   }
   return <Chip {...CHIPS_BY_AVAILABILITY[product.availability]} />;
 }

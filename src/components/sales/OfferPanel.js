@@ -54,7 +54,7 @@ export default function OfferPanel({ page }) {
           <AppText variant="heading" isTabular>
             {formatMoney(priceMinor * quantity, currency)}
           </AppText>
-          {page.availability === 'available' && seatsLeft ? (
+          {page.availability === 'available' && seatsLeft && !canWithdraw ? (
             <AppText variant="caption">{seatsLeft} left</AppText>
           ) : null}
         </Stack>

@@ -10,7 +10,13 @@ import Sheet from '../ui/Sheet';
 import Skeleton from '../ui/Skeleton';
 import ProductRow from './ProductRow';
 
-function PublishedLink({ productId, onOpenLaunch }) {
+function getNextStep({ type }) {
+  return type === 'preorder'
+    ? { label: 'Choose what buyers get', routeName: 'Launch' }
+    : { label: 'Add a cover and more', routeName: 'LaunchPageEditor' };
+}
+
+function PublishedLink({ productId, onOpenScreen }) {
   return (
     <QueryView query={useProduct(productId)} skeleton={<Skeleton rowCount={2} />} isCompact>
       {(product) => (
@@ -23,9 +29,9 @@ function PublishedLink({ productId, onOpenLaunch }) {
             Anyone with this link can open your page, with or without the app.
           </AppText>
           <Button
-            label={product.type === 'preorder' ? 'Choose what buyers get' : 'Add a cover and more'}
+            label={getNextStep(product).label}
             variant="secondary"
-            onPress={onOpenLaunch}
+            onPress={() => onOpenScreen(getNextStep(product).routeName)}
           />
         </>
       )}
@@ -39,14 +45,14 @@ export default function PublishedSheet({ productId }) {
   const [dismissedProductId, setDismissedProductId] = useState(undefined);
   const dismissSheet = () => setDismissedProductId(productId);
 
-  function openLaunch() {
+  function openScreen(routeName) {
     dismissSheet();
-    navigation.navigate('Launch', { productId });
+    navigation.navigate(routeName, { productId });
   }
 
   return (
     <Sheet title="You’re live" isOpen={productId !== dismissedProductId} onClose={dismissSheet}>
-      <PublishedLink productId={productId} onOpenLaunch={openLaunch} />
+      <PublishedLink productId={productId} onOpenScreen={openScreen} />
       <Button label="Done" onPress={dismissSheet} />
     </Sheet>
   );

@@ -1,11 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ShareIcon from 'lucide-react-native/icons/share';
-import { Share } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import { useToast } from '../../contexts/ToastContext';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useShareLink } from '../../hooks/useShareLink';
 import { useSheet } from '../../hooks/useSheet';
+import { formatUrl } from '../../utils/text';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
@@ -16,9 +16,9 @@ import Stack from '../ui/Stack';
 /** A public link with its three actions: copy, share and show as a QR code. */
 export default function LinkActions({ url, title }) {
   const copyText = useCopyText();
-  const { showError } = useToast();
+  const shareLink = useShareLink();
   const qrCodeSheet = useSheet();
-  const displayUrl = url.replace(/^https?:\/\//, '');
+  const displayUrl = formatUrl(url);
 
   return (
     <Stack>
@@ -42,7 +42,7 @@ export default function LinkActions({ url, title }) {
           variant="secondary"
           isCompact
           isFlexible
-          onPress={() => Share.share({ title, message: url }).catch(showError)}
+          onPress={() => shareLink({ title, url })}
         />
         <IconButton icon={QrCodeIcon} label="Show QR code" onPress={qrCodeSheet.open} />
       </Stack>

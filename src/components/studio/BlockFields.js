@@ -20,6 +20,7 @@ function BannerFields({ draft, control }) {
       <CoverPicker
         artworkId={STUDIO_ACCENTS[draft.accent].artworkId}
         cover={field.value}
+        isBanner
         onChange={field.onChange}
       />
       <FormTextField

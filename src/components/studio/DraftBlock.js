@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DEFAULT_CIRCLE_TEXT, STUDIO_BLOCK_TYPES } from '../../constants/studio';
 import { applyOpacity, COLORS, SPACING } from '../../constants/theme';
 import { createSoundtrack, listShownProducts } from '../../utils/studios';
+import { formatUrl } from '../../utils/text';
 import ProductRow from '../sales/ProductRow';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
@@ -16,7 +17,7 @@ function summarizeBlock({ type, text, links = [] }) {
     soundtrack: 'The file was deleted. Choose another.',
     products: 'Launches show here while they’re on sale',
     circle: text || DEFAULT_CIRCLE_TEXT,
-    socials: links.map((link) => link.label || link.url).join(' · ') || 'No links yet',
+    socials: links.map((link) => link.label || formatUrl(link.url)).join(' · ') || 'No links yet',
   }[type];
 }
 

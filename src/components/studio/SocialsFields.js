@@ -42,7 +42,7 @@ export default function SocialsFields({ control }) {
             name={`links.${index}.url`}
             label="Web or email address"
             placeholder="instagram.com/you"
-            inputMode="email"
+            inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
             maxLength={MAX_URL_LENGTH}

@@ -8,7 +8,7 @@ import { DEFAULT_CIRCLE_TEXT } from '../../constants/studio';
 import { COLORS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import { createSoundtrack, getAccentTint, listShownProducts } from '../../utils/studios';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatUrl } from '../../utils/text';
 import ProductRow from '../sales/ProductRow';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -81,7 +81,7 @@ function Socials({ studio, block }) {
       role="link"
       icon={url.startsWith('mailto:') ? Mail : Globe}
       tint={getAccentTint(studio.accent)}
-      title={label || url}
+      title={label || formatUrl(url)}
       trailing={<ArrowUpRight size={18} color={COLORS.textMuted} />}
       onPress={() => Linking.openURL(url).catch(showError)}
     />

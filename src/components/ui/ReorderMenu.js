@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import MenuSheet from './MenuSheet';
 
 /** The menu of the item at `index` of a ReorderableList. `onMove` gets the same Move as a drag. */
@@ -17,7 +17,7 @@ export default function ReorderMenu({ index, itemCount, onMove, onRemove, ...she
       items={[
         createMoveItem(ArrowUp, 'Move up', index - 1),
         createMoveItem(ArrowDown, 'Move down', index + 1),
-        { icon: Trash2, label: 'Remove', isDestructive: true, onPress: onRemove },
+        { icon: Trash, label: 'Remove', isDestructive: true, onPress: onRemove },
       ]}
     />
   );

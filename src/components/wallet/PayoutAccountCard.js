@@ -59,8 +59,7 @@ export default function PayoutAccountCard({ account }) {
         {...codeSheet.props}
         title="Verify your account"
         label="Code"
-        autoCapitalize="characters"
-        autoCorrect={false}
+        inputMode="numeric"
         submitLabel="Verify"
         onSubmit={(code) => verifyAccount.mutateAsync({ code })}
       />

@@ -1,32 +1,49 @@
 import { useRefundOrder } from '../../api/orders';
+import { useWallet } from '../../api/wallet';
+import { COLORS } from '../../constants/theme';
 import { formatMoney } from '../../utils/money';
+import AppText from '../ui/AppText';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
-/** @param {{ id: string, buyer: object, amountMinor: number, currency: string }} [props.order] */
+function describeRefund({ buyer, quantity, amountMinor, currency }) {
+  const name = buyer.displayName;
+  if (amountMinor === 0) {
+    return {
+      title: quantity > 1 ? `Take back all ${quantity} tickets?` : 'Take back this ticket?',
+      message: `${name} is told, and the seats are free again.`,
+      confirmLabel: 'Take back',
+    };
+  }
+  const amount = formatMoney(amountMinor, currency);
+  const consequence =
+    quantity > 1
+      ? 'A refund covers the whole order: one ticket can’t be refunded alone.'
+      : 'The purchase leaves their library.';
+  return {
+    title: quantity > 1 ? `Refund all ${quantity} tickets?` : 'Refund this order?',
+    message: `${name} gets ${amount} back from your wallet. ${consequence}`,
+    confirmLabel: `Refund ${amount}`,
+  };
+}
+
 export default function RefundSheet({ order, ...sheetProps }) {
   const refundOrder = useRefundOrder();
-  if (!order) {
-    return null;
-  }
-  const name = order.buyer.displayName;
-  const amount = formatMoney(order.amountMinor, order.currency);
-  const wording =
-    order.amountMinor === 0
-      ? {
-          title: 'Take back these tickets?',
-          message: `The guest tickets of ${name} stop working, and their seats are freed.`,
-          confirmLabel: 'Take back',
-        }
-      : {
-          title: 'Refund this order?',
-          message: `${name} gets ${amount} back from your wallet, and loses everything in this order.`,
-          confirmLabel: `Refund ${amount}`,
-        };
+  const { data: wallet } = useWallet();
+  // Once the refund is requested, the balance may already include it.
+  const isRequested = refundOrder.variables === order.id && !refundOrder.isError;
+  const isOverdrawing =
+    !isRequested && order.amountMinor > 0 && order.amountMinor > wallet?.balanceMinor;
   return (
     <ConfirmSheet
       {...sheetProps}
-      {...wording}
+      {...describeRefund(order)}
       onConfirm={() => refundOrder.mutateAsync(order.id)}
-    />
+    >
+      {isOverdrawing ? (
+        <AppText color={COLORS.highlight}>
+          Your balance goes below zero, so payouts wait until new sales cover it.
+        </AppText>
+      ) : null}
+    </ConfirmSheet>
   );
 }

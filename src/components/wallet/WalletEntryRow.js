@@ -22,7 +22,8 @@ function describeEntry({ type, amountMinor, title, quantity, productType, transf
     : { icon: PRODUCT_TYPES[productType].icon, tint: COLORS.success, title: itemTitle };
 }
 
-export default function WalletEntryRow({ entry, timeText, onPress }) {
+/** A press on a sale that is not refunded calls `onSelectOrder` with the `order` of OrderMenu. */
+export default function WalletEntryRow({ entry, timeText, onSelectOrder }) {
   const { amountMinor, currency, buyer } = entry;
   const { note, ...rowProps } = describeEntry(entry);
   const isCredit = amountMinor > 0;
@@ -35,7 +36,11 @@ export default function WalletEntryRow({ entry, timeText, onPress }) {
           {(isCredit ? '+' : '') + formatMoney(amountMinor, currency)}
         </AppText>
       }
-      onPress={onPress}
+      onPress={
+        entry.orderStatus === 'paid'
+          ? () => onSelectOrder({ ...entry, id: entry.orderId })
+          : undefined
+      }
     />
   );
 }

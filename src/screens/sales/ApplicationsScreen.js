@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useCampApplications } from '../../api/camps';
 import { useProduct } from '../../api/products';
 import ApplicationCard from '../../components/sales/ApplicationCard';
+import LaunchEmptyState from '../../components/sales/LaunchEmptyState';
 import LaunchHeader from '../../components/sales/LaunchHeader';
 import Chip from '../../components/ui/Chip';
-import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
@@ -51,7 +51,8 @@ export default function ApplicationsScreen({ route }) {
         )}
         skeleton={<Skeleton cardHeights={[180, 180]} rowCount={0} />}
         emptyState={
-          <EmptyState
+          <LaunchEmptyState
+            productId={productId}
             icon={Inbox}
             tint={COLORS.highlight}
             title={SEGMENTS.find(({ value }) => value === status).emptyTitle}

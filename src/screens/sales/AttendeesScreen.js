@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useProduct } from '../../api/products';
@@ -10,10 +9,9 @@ import TicketRow from '../../components/attendees/TicketRow';
 import CsvExportButton from '../../components/sales/CsvExportButton';
 import LaunchHeader from '../../components/sales/LaunchHeader';
 import IconButton from '../../components/ui/IconButton';
-import MenuSheet from '../../components/ui/MenuSheet';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
-import RefundSheet from '../../components/wallet/RefundSheet';
+import OrderMenu from '../../components/wallet/OrderMenu';
 import { COLORS } from '../../constants/theme';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useSheet } from '../../hooks/useSheet';
@@ -25,22 +23,7 @@ export default function AttendeesScreen({ route }) {
   const copyText = useCopyText();
   const guestSheet = useSheet();
   const menu = useSheet();
-  const refundSheet = useSheet();
-
-  const listMenuItems = ({ email, isComplimentary, orderId, attendee, amountMinor, currency }) => [
-    email && {
-      icon: Copy,
-      label: 'Copy email address',
-      description: email,
-      onPress: () => copyText(email),
-    },
-    {
-      icon: Undo2,
-      label: isComplimentary ? 'Take back tickets' : 'Refund order',
-      isDestructive: true,
-      onPress: () => refundSheet.openWith({ id: orderId, buyer: attendee, amountMinor, currency }),
-    },
-  ];
+  const selectedTicket = menu.value;
 
   return (
     <Screen
@@ -73,12 +56,24 @@ export default function AttendeesScreen({ route }) {
         )}
       />
       {product ? <GuestSheet {...guestSheet.props} product={product} /> : null}
-      <MenuSheet
+      <OrderMenu
         {...menu.props}
-        title={menu.value?.attendee.displayName}
-        items={menu.value ? listMenuItems(menu.value) : []}
+        order={
+          selectedTicket && {
+            ...selectedTicket,
+            id: selectedTicket.orderId,
+            buyer: selectedTicket.attendee,
+          }
+        }
+        items={[
+          selectedTicket?.email && {
+            icon: Copy,
+            label: 'Copy email address',
+            description: selectedTicket.email,
+            onPress: () => copyText(selectedTicket.email),
+          },
+        ]}
       />
-      <RefundSheet {...refundSheet.props} order={refundSheet.value} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import { useProducts } from '../../api/products';
 import { useWallet } from '../../api/wallet';
 import CampTemplateList from '../../components/sales/CampTemplateList';
-import LaunchRow from '../../components/sales/LaunchRow';
+import LaunchCard from '../../components/sales/LaunchCard';
 import PublishedSheet from '../../components/sales/PublishedSheet';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
@@ -12,6 +12,7 @@ import IconButton from '../../components/ui/IconButton';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
+import Skeleton from '../../components/ui/Skeleton';
 import { COLORS } from '../../constants/theme';
 
 const SEGMENTS = [
@@ -36,7 +37,9 @@ function LaunchList({ period, onLaunch }) {
   return (
     <PagedList
       query={useProducts({ period })}
-      renderItem={(product) => <LaunchRow product={product} hasMeter />}
+      isGrouped={false}
+      renderItem={(product) => <LaunchCard product={product} />}
+      skeleton={<Skeleton cardHeights={[130, 130, 130]} rowCount={0} />}
       emptyState={
         <EmptyState
           {...EMPTY_STATES[period]}

@@ -15,9 +15,11 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import SectionHeader from '../../components/ui/SectionHeader';
 import Skeleton from '../../components/ui/Skeleton';
 import BalanceCard from '../../components/wallet/BalanceCard';
+import OrderMenu from '../../components/wallet/OrderMenu';
 import WalletEntryRow from '../../components/wallet/WalletEntryRow';
 import { COLORS } from '../../constants/theme';
 import { useAccount } from '../../contexts/AccountContext';
+import { useSheet } from '../../hooks/useSheet';
 import { formatRelativeTime } from '../../utils/dates';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -35,6 +37,7 @@ export default function GetPaidScreen({ navigation }) {
   const walletQuery = useWallet();
   const productsQuery = useProducts({ period: 'upcoming', limit: PREVIEW_ROW_COUNT });
   const entriesQuery = useWalletEntries({ limit: PREVIEW_ROW_COUNT });
+  const menu = useSheet();
   const startLaunch = () => navigation.navigate('NewLaunch');
 
   const renderOverview = (wallet) => (
@@ -77,6 +80,7 @@ export default function GetPaidScreen({ navigation }) {
             key={entry.id}
             entry={entry}
             timeText={formatRelativeTime(entry.createdAt)}
+            onSelectOrder={menu.openWith}
           />
         )}
         emptyRow={
@@ -108,6 +112,7 @@ export default function GetPaidScreen({ navigation }) {
           {renderOverview}
         </QueryView>
       </ScrollContent>
+      <OrderMenu {...menu.props} order={menu.value} />
     </Screen>
   );
 }

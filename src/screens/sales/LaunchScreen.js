@@ -24,6 +24,7 @@ import { SPACING } from '../../constants/theme';
 import { getAccessibleData } from '../../utils/errors';
 import { formatShortLaunchDay } from '../../utils/launchDates';
 import { formatMoney } from '../../utils/money';
+import { getProductTypeLabel } from '../../utils/products';
 import { isLongTitle } from '../../utils/text';
 
 function LaunchSummary({ product }) {
@@ -66,7 +67,7 @@ export default function LaunchScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <Header title={product ? PRODUCT_TYPES[product.type].label : 'Launch'}>
+        <Header title={product ? getProductTypeLabel(product) : 'Launch'}>
           {product ? (
             <>
               <IconButton icon={Eye} label="View the page" onPress={openPage} />

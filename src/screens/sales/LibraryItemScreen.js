@@ -7,7 +7,9 @@ import TicketCard from '../../components/library/TicketCard';
 import MessageButton from '../../components/messages/MessageButton';
 import LaunchFacts from '../../components/sales/LaunchFacts';
 import ProductRow from '../../components/sales/ProductRow';
+import AppText from '../../components/ui/AppText';
 import Artwork from '../../components/ui/Artwork';
+import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import QueryView from '../../components/ui/QueryView';
@@ -15,25 +17,52 @@ import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import Skeleton from '../../components/ui/Skeleton';
-import { COLORS } from '../../constants/theme';
+import Stack from '../../components/ui/Stack';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useOpenConversation } from '../../hooks/useOpenConversation';
+import { getAccessibleData } from '../../utils/errors';
+import { formatShortLaunchDay } from '../../utils/launchDates';
 
-function Purchase({ item }) {
+function ReleaseHeader({ item, onOpenPage }) {
+  return (
+    <Stack gap="xs" style={styles.releaseHeader}>
+      <Artwork id={item.id} imagePath={item.coverPath} style={styles.cover} />
+      <AppText role="heading" variant="heading" isCentered>
+        {item.title}
+      </AppText>
+      <AppText variant="caption" isCentered>
+        {item.seller.displayName} · {formatShortLaunchDay(item)}
+      </AppText>
+      {onOpenPage ? <Button variant="link" label="View the page" onPress={onOpenPage} /> : null}
+    </Stack>
+  );
+}
+
+function Purchase({ item, isLoading }) {
   const navigation = useNavigation();
+  const openConversation = useOpenConversation();
   const { type, seller, slug, tickets, isPublic } = item;
-  const openPage = () =>
-    navigation.navigate('Product', { handle: seller.handle, slug }, { pop: true });
+  const openPage = isPublic
+    ? () => navigation.navigate('Product', { handle: seller.handle, slug }, { pop: true })
+    : undefined;
+
+  if (type === 'preorder') {
+    return (
+      <>
+        <ReleaseHeader item={item} onOpenPage={openPage} />
+        <PurchasedFiles item={item} isLoading={isLoading} />
+      </>
+    );
+  }
   return (
     <>
-      {type === 'preorder' ? (
-        <Artwork id={item.id} imagePath={item.coverPath} style={styles.cover} />
-      ) : null}
       <RowGroup>
         <ProductRow
           product={item}
           titleLineCount={3}
           subtitle={seller.displayName}
           hasChevron={isPublic}
-          onPress={isPublic ? openPage : undefined}
+          onPress={openPage}
         />
       </RowGroup>
       {type === 'service' ? (
@@ -42,12 +71,11 @@ function Purchase({ item }) {
           tint={COLORS.blue}
           title="You’re booked"
           message={`Arrange the details with ${seller.displayName}.`}
+          action={{ label: 'Send a message', onPress: () => openConversation(seller) }}
         />
       ) : (
         <LaunchFacts product={item} />
       )}
-      {type === 'service' ? <MessageButton user={seller} /> : null}
-      {type === 'preorder' ? <PurchasedFiles item={item} /> : null}
       {tickets.map((ticket, index) => (
         <TicketCard
           key={ticket.id}
@@ -61,11 +89,18 @@ function Purchase({ item }) {
 
 export default function LibraryItemScreen({ route }) {
   const itemQuery = useLibraryItem(route.params.productId);
+  const seller = getAccessibleData(itemQuery)?.seller;
   return (
-    <Screen header={<Header title="Library" />}>
+    <Screen
+      header={
+        <Header title="Library">
+          {seller ? <MessageButton user={seller} isIconOnly /> : null}
+        </Header>
+      }
+    >
       <ScrollContent onRefresh={itemQuery.refetch}>
         <QueryView query={itemQuery} skeleton={<Skeleton cardHeights={[70, 320]} rowCount={0} />}>
-          {(item) => <Purchase item={item} />}
+          {(item) => <Purchase item={item} isLoading={itemQuery.isFetching} />}
         </QueryView>
       </ScrollContent>
     </Screen>
@@ -73,5 +108,6 @@ export default function LibraryItemScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 16 / 10 },
+  releaseHeader: { alignItems: 'center' },
+  cover: { width: 220, height: 220, marginBottom: SPACING.md },
 });

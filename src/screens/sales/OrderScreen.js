@@ -11,6 +11,7 @@ import Card from '../../components/ui/Card';
 import Chip from '../../components/ui/Chip';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import EmptyState from '../../components/ui/EmptyState';
+import ErrorText from '../../components/ui/ErrorText';
 import Header from '../../components/ui/Header';
 import QueryView from '../../components/ui/QueryView';
 import Screen from '../../components/ui/Screen';
@@ -18,9 +19,28 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import Skeleton from '../../components/ui/Skeleton';
 import Stack from '../../components/ui/Stack';
 import { COLORS } from '../../constants/theme';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useSheet } from '../../hooks/useSheet';
 import { formatLongDay, formatTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+
+/** Ordering again on the same terms reuses the open order. */
+function PayButton({ order: { productId, quantity, amountMinor, currency } }) {
+  const checkout = useCheckout();
+  const buttonProps = checkout.isInterrupted
+    ? { label: 'Restore purchase', onPress: checkout.restorePurchase }
+    : {
+        label: `Pay ${formatMoney(amountMinor, currency)}`,
+        onPress: () =>
+          checkout.buyItem({ id: productId, priceMinor: amountMinor / quantity }, quantity),
+      };
+  return (
+    <>
+      <ErrorText message={checkout.errorMessage} />
+      <Button {...buttonProps} requiresConnection isLoading={checkout.isBusy} />
+    </>
+  );
+}
 
 function PendingOrder({ order, onCancel }) {
   const { title, quantity, amountMinor, currency, expiresAt, checkout } = order;
@@ -41,7 +61,7 @@ function PendingOrder({ order, onCancel }) {
       {checkout?.bankTransfer ? (
         <TransferInstructions order={order} />
       ) : (
-        <AppText color={COLORS.textMuted}>To pay, go back to where you ordered it.</AppText>
+        <PayButton order={order} />
       )}
       <Button label="Cancel this order" variant="secondary" requiresConnection onPress={onCancel} />
     </>

@@ -28,13 +28,13 @@ const PACK_KINDS = {
     title: 'Buy space',
     icon: HardDrive,
     tint: AREA_TINTS.make,
-    promise: 'Pay once and keep it for good. No subscription.',
+    description: 'Pay once and keep it for good. No subscription.',
   },
   credits: {
     title: 'Buy AI credits',
     icon: Sparkles,
     tint: AREA_TINTS.assistant,
-    promise: 'One request costs one credit, and a failed one costs none. Credits never expire.',
+    description: 'One request costs one credit, and a failed one costs none. Credits never expire.',
   },
 };
 
@@ -44,7 +44,7 @@ function formatUnitPrice({ kind, priceMinor, currency, storageBytes, creditCount
   const [unitCount, unit] =
     kind === 'storage'
       ? [storageBytes / GIGABYTE, 'GB']
-      : [creditCount / CREDIT_UNIT_COUNT, CREDIT_UNIT_COUNT];
+      : [creditCount / CREDIT_UNIT_COUNT, `${CREDIT_UNIT_COUNT} credits`];
   return `${formatMoney(Math.round(priceMinor / unitCount), currency)} per ${unit}`;
 }
 
@@ -65,7 +65,7 @@ function Allowance({ kind, account }) {
 
 export default function PacksScreen({ route }) {
   const kind = route.params.kind === 'credits' ? 'credits' : 'storage';
-  const { title, icon, tint, promise } = PACK_KINDS[kind];
+  const { title, icon, tint, description } = PACK_KINDS[kind];
   const { data: account } = useMe();
   const packsQuery = usePacks();
   const checkout = useCheckout();
@@ -99,7 +99,7 @@ export default function PacksScreen({ route }) {
         <Card tint={tint} style={styles.allowance}>
           <IconCircle icon={icon} tint={tint} size={52} />
           {account ? <Allowance kind={kind} account={account} /> : null}
-          <AppText color={COLORS.textMuted}>{promise}</AppText>
+          <AppText color={COLORS.textMuted}>{description}</AppText>
         </Card>
         <QueryView query={packsQuery} skeleton={<Skeleton rowCount={3} />} isCompact>
           {(packs) => (

@@ -25,10 +25,11 @@ import Sheet from '../../components/ui/Sheet';
 import Skeleton from '../../components/ui/Skeleton';
 import Stack from '../../components/ui/Stack';
 import Touchable from '../../components/ui/Touchable';
-import { PRODUCT_TYPES } from '../../constants/productTypes';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { getAccessibleData } from '../../utils/errors';
+import { getProductTypeLabel } from '../../utils/products';
+import { isLongTitle } from '../../utils/text';
 
 function LaunchPageContent({ page }) {
   const navigation = useNavigation();
@@ -36,7 +37,11 @@ function LaunchPageContent({ page }) {
   const reportSheet = useSheet();
   return (
     <>
-      <Artwork id={productId} imagePath={page.coverPath} style={styles.cover} />
+      <Artwork
+        id={productId}
+        imagePath={page.coverPath}
+        style={page.coverPath ? styles.cover : styles.artwork}
+      />
       <Touchable
         label={`${seller.displayName}’s studio`}
         onPress={() => navigation.push('Studio', { handle: seller.handle })}
@@ -49,7 +54,7 @@ function LaunchPageContent({ page }) {
           </AppText>
         </Stack>
       </Touchable>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={isLongTitle(page.title) ? 'heading' : 'title'}>
         {page.title}
       </AppText>
       {page.isOwned ? (
@@ -104,7 +109,7 @@ export default function ProductScreen({ route }) {
   return (
     <Screen
       header={
-        <Header title={page && PRODUCT_TYPES[page.type].label}>
+        <Header title={page && getProductTypeLabel(page)}>
           {page ? (
             <IconButton icon={Share2} label="Share this page" onPress={linkSheet.open} />
           ) : null}
@@ -127,7 +132,8 @@ export default function ProductScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 4 / 3 },
+  cover: { aspectRatio: 1 },
+  artwork: { aspectRatio: 4 / 3 },
   seller: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
 import BalanceCard from '../../components/wallet/BalanceCard';
-import RefundSheet from '../../components/wallet/RefundSheet';
+import OrderMenu from '../../components/wallet/OrderMenu';
 import WalletEntryRow from '../../components/wallet/WalletEntryRow';
 import { COLORS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
@@ -26,7 +26,7 @@ export default function WalletScreen({ navigation }) {
   const [type, setType] = useState(undefined);
   const { data: wallet } = useWallet();
   const entriesQuery = useWalletEntries({ type });
-  const refundSheet = useSheet();
+  const menu = useSheet();
 
   const header = (
     <>
@@ -44,17 +44,6 @@ export default function WalletScreen({ navigation }) {
     </>
   );
 
-  function renderEntry(entry) {
-    const offerRefund = () => refundSheet.openWith({ ...entry, id: entry.orderId });
-    return (
-      <WalletEntryRow
-        entry={entry}
-        timeText={formatTime(entry.createdAt)}
-        onPress={entry.orderStatus === 'paid' ? offerRefund : undefined}
-      />
-    );
-  }
-
   return (
     <Screen
       header={
@@ -67,7 +56,13 @@ export default function WalletScreen({ navigation }) {
         query={entriesQuery}
         header={header}
         getSectionTitle={(entry) => formatDay(entry.createdAt)}
-        renderItem={renderEntry}
+        renderItem={(entry) => (
+          <WalletEntryRow
+            entry={entry}
+            timeText={formatTime(entry.createdAt)}
+            onSelectOrder={menu.openWith}
+          />
+        )}
         emptyState={
           <EmptyState
             isCompact
@@ -78,7 +73,7 @@ export default function WalletScreen({ navigation }) {
           />
         }
       />
-      <RefundSheet {...refundSheet.props} order={refundSheet.value} />
+      <OrderMenu {...menu.props} order={menu.value} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDevice, launchApp } from '../../../test/support/devices';
+import { fakeAudio } from '../../../test/support/fakeExpoAudio';
 import { pressButton, typeText } from '../../../test/support/interactions';
 import { createLaunch, createSale } from '../../../test/support/sales';
 import { createUser } from '../../../test/support/serverApi';
@@ -39,6 +40,16 @@ test('restores a purchase that lost its connection after the payment', async () 
   expect(await screen.findByText('Show this at the door')).toBeVisible();
 });
 
+test('pays an open order from its own screen', async () => {
+  const { buyer, product } = await createLaunch();
+  const order = await buyer.post('/orders', { productId: product.id, quantity: 2 });
+  await launchApp(buyer, `/orders/${order.id}`);
+
+  await pressButton('Pay €20.00');
+
+  expect(await screen.findByText('Your payment arrived')).toBeVisible();
+});
+
 test('says so when there is no way to pay', async () => {
   const { buyer, pagePath } = await createLaunch();
   await createDevice(buyer, { billing: null }).launchApp(pagePath);
@@ -58,6 +69,29 @@ test('shows the QR code of a ticket offline', async () => {
   await device.launchApp(`/library/${product.id}`);
 
   expect(await screen.findByRole('img', { name: 'QR code of ticket 1 of 1' })).toBeVisible();
+});
+
+test('plays on into the next track of a release', async () => {
+  const { buyer, product } = await createSale({ type: 'preorder' });
+  const itemPath = `/library/${product.id}`;
+  const files = ['Intro.wav', 'Outro.wav'].map((name) => ({
+    id: crypto.randomUUID(),
+    name,
+    mediaType: 'audio',
+    sizeBytes: 1000,
+    streamPath: `/${name}`,
+  }));
+  const releasedItem = { ...(await buyer.get(itemPath)), files };
+  const device = createDevice(buyer);
+  device.network.stubRoute(`GET ${itemPath}`, () => Response.json(releasedItem));
+  await device.launchApp(itemPath);
+  await pressButton('Play Intro');
+
+  await act(async () => fakeAudio.players.at(-1).emitStatus({ didJustFinish: true }));
+
+  expect(fakeAudio.players).toMatchObject([
+    { uri: expect.stringContaining('Outro'), playing: true },
+  ]);
 });
 
 test('adds a credit pack to the balance', async () => {

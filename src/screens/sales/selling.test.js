@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { launchApp } from '../../../test/support/devices';
 import { pressButton, typeText } from '../../../test/support/interactions';
 import { pickLaunchDay } from '../../../test/support/launchForms';
-import { createLaunch, createSale } from '../../../test/support/sales';
+import { buyProduct, createLaunch, createSale } from '../../../test/support/sales';
 import { anonymous, createUser } from '../../../test/support/serverApi';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
@@ -14,8 +14,8 @@ async function openCheckIn(cameraStatus) {
   jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn(), jest.fn()]);
   const { seller, buyer, product } = await createSale();
   const { tickets } = await buyer.get(`/library/${product.id}`);
-  await launchApp(seller, `/launches/${product.id}/check-in`);
-  return { seller, product, code: tickets[0].id };
+  const device = await launchApp(seller, `/launches/${product.id}/check-in`);
+  return { device, seller, product, code: tickets[0].id };
 }
 
 async function scanCode(data) {
@@ -69,6 +69,28 @@ describe('launching', () => {
   });
 });
 
+test('says that a refund covers every ticket of the order', async () => {
+  const { seller, buyer, product } = await createLaunch();
+  await buyProduct(buyer, product, { quantity: 3 });
+  await launchApp(seller, `/launches/${product.id}/attendees`);
+
+  await pressButton(/Ticket 2 of 3/);
+  await pressButton('Refund order');
+
+  expect(await screen.findByText('Refund all 3 tickets?')).toBeVisible();
+});
+
+test('refunds a sale from the wallet', async () => {
+  const { seller } = await createSale();
+  await launchApp(seller, '/wallet');
+
+  await pressButton(/Rooftop show/);
+  await pressButton('Refund order');
+  await pressButton('Refund €10.00');
+
+  expect(await screen.findByText('Refund: Rooftop show')).toBeOnTheScreen();
+});
+
 test('pays out once the account is added and verified', async () => {
   const { seller } = await createSale();
   await launchApp(seller, '/wallet/payout');
@@ -103,6 +125,42 @@ describe('check-in', () => {
     await scanCode(code);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Already checked in.*\d\d:\d\d/);
+  });
+
+  test('shows the result of each of two codes that are read together', async () => {
+    const { code } = await openCheckIn('granted');
+
+    await scanCode('A poster');
+    await scanCode(code);
+
+    await screen.findByText('Checked in');
+    expect(await screen.findByText('This isn’t a Roomtone ticket')).toBeVisible();
+  });
+
+  async function scanOffline() {
+    const { device, code } = await openCheckIn('granted');
+    await screen.findByText('Ben Okafor');
+    await device.setIsOnline(false);
+    await scanCode(code);
+    await screen.findByText('1 scan got no answer');
+    return device;
+  }
+
+  test('keeps an offline scan for a retry', async () => {
+    const device = await scanOffline();
+    await device.setIsOnline(true);
+
+    await pressButton('Retry the scans');
+
+    expect(await screen.findByText('Checked in')).toBeVisible();
+  });
+
+  test('asks before leaving with an offline scan', async () => {
+    await scanOffline();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without these scans?')).toBeVisible();
   });
 
   test('checks in by name when the camera is denied', async () => {

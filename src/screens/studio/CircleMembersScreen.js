@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useCircleMembers } from '../../api/circle';
+import { useCircleCounts, useCircleMembers } from '../../api/circle';
 import CreatorRow from '../../components/circle/CreatorRow';
 import FollowerRow from '../../components/circle/FollowerRow';
 import FollowingRow from '../../components/circle/FollowingRow';
@@ -16,7 +16,7 @@ import { AREA_TINTS } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSheet } from '../../hooks/useSheet';
 
-// `nextGroup` is where the empty state's button leads.
+// `nextGroup` is where the empty state's button leads. Without one, it leads to the studio's link.
 const GROUPS = {
   followers: {
     title: 'Followers',
@@ -50,15 +50,22 @@ export default function CircleMembersScreen({ navigation, route }) {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const membersQuery = useCircleMembers(group, query);
+  const { data: counts } = useCircleCounts();
+  const seatsText =
+    counts && `${counts.innerCircleCount} of ${counts.innerCircleLimit} in your Inner Circle`;
   const menu = useSheet();
   const createGroupAction = (label, targetGroup) => ({
     label,
     onPress: () => navigation.push('CircleMembers', { group: targetGroup }),
   });
+  const linkAction = {
+    label: 'Go to your page',
+    onPress: () => navigation.popTo('Areas', { screen: 'MyStudio', params: { segment: 'page' } }),
+  };
 
   return (
     <Screen
-      header={<Header title={title} />}
+      header={<Header title={title} subtitle={MemberRow === FollowerRow ? seatsText : null} />}
       controls={
         <SearchField
           placeholder="Name or @handle"
@@ -89,7 +96,7 @@ export default function CircleMembersScreen({ navigation, route }) {
               tint={AREA_TINTS.studio}
               title="Nobody yet"
               message={emptyMessage}
-              action={nextGroup && createGroupAction(nextLabel, nextGroup)}
+              action={nextGroup ? createGroupAction(nextLabel, nextGroup) : linkAction}
             />
           )
         }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useStudioDraft } from '../../api/studios';
+import LinkActions from '../../components/sharing/LinkActions';
 import DraftStatusChip from '../../components/studio/DraftStatusChip';
 import StudioBlocks from '../../components/studio/StudioBlocks';
 import AppText from '../../components/ui/AppText';
@@ -35,7 +36,10 @@ function StudioPreview({ latestDraft }) {
         </>
       );
     }
-    return editor.isOwner && !isDraftPublished(draft) ? (
+    if (isDraftPublished(draft) && !draft.isTakenDown) {
+      return <LinkActions url={draft.publicUrl} title={draft.owner.displayName} />;
+    }
+    return editor.isOwner && !draft.isTakenDown ? (
       <Button
         label="Publish this version"
         requiresConnection

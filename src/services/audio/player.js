@@ -27,7 +27,12 @@ const IDLE_STATE = {
  * @property {string} [versionId]
  * @property {boolean} [hasProcessingFailed] The server could not decode it.
  * @property {number} [volume] From 0 to 1.
+ * @property {Track} [nextTrack] Starts when this one ends.
  */
+
+function buildLockScreenMetadata({ title }) {
+  return { title, artist: 'Roomtone' };
+}
 
 /**
  * The app's one audio player.
@@ -86,7 +91,7 @@ export function createPlayer({ getTrackUri, onError }) {
   }
 
   function handleStatus(status) {
-    const { isLoading, isLooping, isPlaying, durationMs, positionMs } = store.getState();
+    const { track, isLoading, isLooping, isPlaying, durationMs, positionMs } = store.getState();
     if (status.error) {
       handleFailure(status.error);
     } else if (isLoading && status.isLoaded) {
@@ -96,6 +101,8 @@ export function createPlayer({ getTrackUri, onError }) {
         durationMs: hasDuration ? status.duration * 1000 : durationMs,
       });
       applyState({ shouldSeek: positionMs > 0 });
+    } else if (status.didJustFinish && !isLooping && track.nextTrack) {
+      continueWithTrack(track.nextTrack);
     } else if (status.didJustFinish && !isLooping) {
       pausePlayback();
       seekTo(0);
@@ -115,11 +122,19 @@ export function createPlayer({ getTrackUri, onError }) {
     statusSubscription = nativePlayer.addListener('playbackStatusUpdate', handleStatus);
     nativePlayer.volume = track.volume ?? 1;
     nativePlayer.loop = store.getState().isLooping;
-    nativePlayer.setActiveForLockScreen(true, { title: track.title, artist: 'Roomtone' });
+    nativePlayer.setActiveForLockScreen(true, buildLockScreenMetadata(track));
     // A local file can be ready before the listener is added.
     if (nativePlayer.isLoaded) {
       handleStatus(nativePlayer.currentStatus);
     }
+  }
+
+  // Android refuses to start the playback service of a new native player from the background.
+  function continueWithTrack(track) {
+    store.setState({ track, isPlaying: true, positionMs: 0, durationMs: track.durationMs ?? 0 });
+    nativePlayer.replace({ uri: getTrackUri(track) });
+    nativePlayer.updateLockScreenMetadata(buildLockScreenMetadata(track));
+    nativePlayer.play();
   }
 
   function pausePlayback() {
