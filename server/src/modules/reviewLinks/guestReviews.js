@@ -12,7 +12,7 @@ import * as queries from './queries.js';
 const MAX_COMMENT_COUNT = 1000;
 const MAX_APPROVAL_COUNT = 50;
 
-/** Returns what a link's visitors see: the current version, and the comments of that link only. */
+/** Returns what a link's visitors see: the current version, and the feedback of that link only. */
 export async function getReview(context, { token }) {
   const { database } = context;
   const link = await assertReviewAccess(context, { token });
@@ -22,7 +22,11 @@ export async function getReview(context, { token }) {
     listReviewComments(database, link.id),
   ]);
   const canStream = await canSendVariant(context, version, 'stream');
-  return { ...link, owner, version, comments, canStream };
+  const approverNames = await queries.selectApproverNames(database, {
+    versionId: version.id,
+    linkId: link.id,
+  });
+  return { ...link, owner, version, comments, approverNames, canStream };
 }
 
 export async function getReviewContent(context, { token, isDownload }) {
@@ -62,7 +66,7 @@ export async function approveVersion(context, { review, ipAddress, versionId, gu
     );
   }
   await context.database.runTransaction(async (transaction) => {
-    if (await queries.insertApproval(transaction, { versionId, guestName })) {
+    if (await queries.upsertApproval(transaction, { versionId, linkId: review.id, guestName })) {
       await announceFeedback(transaction, { file, subject: `${guestName} approved` });
     }
   });

@@ -22,11 +22,21 @@ export async function deleteLink(executor, { fileId, linkId }) {
   );
 }
 
-/** Resolves to false when this guest has already approved the version. */
-export async function insertApproval(executor, { versionId, guestName }) {
+/** Resolves to false when this guest has already approved the version on this link. */
+export async function upsertApproval(executor, { versionId, linkId, guestName }) {
   const rowCount = await executor.execute(sql`
-    INSERT INTO file_approvals (version_id, guest_name) VALUES (${versionId}, ${guestName})
-    ON CONFLICT DO NOTHING
+    INSERT INTO file_approvals (version_id, review_link_id, guest_name)
+    VALUES (${versionId}, ${linkId}, ${guestName})
+    ON CONFLICT (version_id, guest_name) DO UPDATE SET review_link_id = excluded.review_link_id
+      WHERE file_approvals.review_link_id IS DISTINCT FROM excluded.review_link_id
   `);
   return rowCount > 0;
+}
+
+export async function selectApproverNames(executor, { versionId, linkId }) {
+  const rows = await executor.queryRows(sql`
+    SELECT guest_name FROM file_approvals
+    WHERE version_id = ${versionId} AND review_link_id = ${linkId} ORDER BY created_at
+  `);
+  return rows.map((row) => row.guestName);
 }
