@@ -6,6 +6,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { formatIsoDate } from '../../utils/dates';
 import { getDayRange } from '../../utils/sessionTimes';
 import QueryView from '../ui/QueryView';
+import RefreshFailure from '../ui/RefreshFailure';
 import ScrollContent from '../ui/ScrollContent';
 import Skeleton from '../ui/Skeleton';
 import AddRoomSheet from './AddRoomSheet';
@@ -19,33 +20,32 @@ export default function RoomDayView() {
   const bookingsQuery = useRoomBookings(getDayRange(day));
   const addSheet = useSheet();
   const allRooms = roomsQuery.data;
-
-  function renderTimeline(bookings) {
-    const rooms = allRooms.filter(
-      (room) => !room.isArchived || bookings.some((booking) => booking.roomId === room.id)
-    );
-    return rooms.length > 0 ? (
-      <RoomTimeline day={day} rooms={rooms} bookings={bookings} />
-    ) : (
-      <NoRoomsState onAddRoom={addSheet.open} />
-    );
-  }
+  const bookings = bookingsQuery.data;
+  const visibleRooms = (allRooms ?? []).filter(
+    (room) => !room.isArchived || bookings?.some((booking) => booking.roomId === room.id)
+  );
+  const refetchDay = () => Promise.all([roomsQuery.refetch(), bookingsQuery.refetch()]);
 
   return (
     <>
       {allRooms?.length > 0 ? (
         <View style={styles.weekStrip}>
           <WeekStrip value={day} onChange={setDay} />
+          {bookings ? <RefreshFailure query={bookingsQuery} /> : null}
         </View>
       ) : null}
-      <ScrollContent onRefresh={() => Promise.all([roomsQuery.refetch(), bookingsQuery.refetch()])}>
-        <QueryView
-          query={allRooms ? bookingsQuery : roomsQuery}
-          skeleton={<Skeleton cardHeights={[36, 360]} rowCount={0} />}
-        >
-          {renderTimeline}
-        </QueryView>
-      </ScrollContent>
+      {bookings && visibleRooms.length > 0 ? (
+        <RoomTimeline day={day} rooms={visibleRooms} bookings={bookings} onRefresh={refetchDay} />
+      ) : (
+        <ScrollContent onRefresh={refetchDay}>
+          <QueryView
+            query={allRooms ? bookingsQuery : roomsQuery}
+            skeleton={<Skeleton cardHeights={[36, 360]} rowCount={0} />}
+          >
+            {() => <NoRoomsState onAddRoom={addSheet.open} />}
+          </QueryView>
+        </ScrollContent>
+      )}
       <AddRoomSheet {...addSheet.props} />
     </>
   );
@@ -53,6 +53,7 @@ export default function RoomDayView() {
 
 const styles = StyleSheet.create({
   weekStrip: {
+    gap: SPACING.sm,
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.md,
