@@ -1,12 +1,24 @@
+import { uploadFile } from '../../test/support/files';
 import { createUser } from '../../test/support/serverApi';
-import { clickButton, openApp, openWebPage, test } from '../support/preview';
+import {
+  clickButton,
+  clickButtons,
+  openApp,
+  openWebPage,
+  stubRoute,
+  test,
+} from '../support/preview';
 import {
   captureScreen,
   captureScreenStates,
   captureSheets,
+  captureSheetStates,
+  captureView,
   captureWebPage,
   signInDemoUser,
 } from '../support/screenshots';
+
+const LONG_NAME = 'Harbour Lights, the slow version with the second verse back';
 
 async function findPath(user, resource, name) {
   const { items } = await user.get(`/${resource}?query=${encodeURIComponent(name)}`);
@@ -16,6 +28,11 @@ async function findPath(user, resource, name) {
 const findMixPath = (user) => findPath(user, 'files', 'Last Ferry mix.wav');
 const findVersionsPath = async (user) => `${await findMixPath(user)}/versions`;
 
+async function openReviewPage(page, owner, filePath) {
+  const link = await owner.post(`${filePath}/review-links`, { allowsDownload: true });
+  await openWebPage(page, new URL(link.url).pathname);
+}
+
 captureScreenStates('record', '/make');
 captureScreenStates('drive', '/make?segment=drive');
 captureScreenStates('drive-search', '/drive/search');
@@ -24,6 +41,9 @@ captureScreenStates('storage', '/storage');
 captureScreenStates('folder', (user) => findPath(user, 'folders', 'Last Ferry EP'));
 captureScreenStates('file', findMixPath);
 captureScreenStates('file-versions', findVersionsPath);
+captureView('drive-kept-offline-empty', '/drive/offline');
+captureSheetStates('file-review-links', findMixPath, { buttonNames: ['Review links'] });
+captureSheetStates('drive-move', findMixPath, { buttonNames: ['File options', 'Move'] });
 
 test('record sheets and pending take', async ({ page }) => {
   await page.route('**/files', (route) => route.abort());
@@ -35,11 +55,27 @@ test('record sheets and pending take', async ({ page }) => {
     .getByText(/0:0[3-9]/)
     .waitFor();
   await captureScreen(page, 'record-active');
+  await clickButton(page, 'Pause recording');
+  await captureScreen(page, 'record-paused');
   await clickButton(page, 'Stop recording');
   await clickButton(page, 'Play Take 1');
   await captureScreen(page, 'record-pending');
   await page.getByRole('tab', { name: 'Drive' }).click();
   await captureScreen(page, 'drive-uploading');
+  await clickButton(page, /^Cancel upload/);
+  await captureScreen(page, 'drive-cancel-upload');
+  await clickButtons(page, ['Keep', 'Open player']);
+  await captureScreen(page, 'file-pending');
+  await clickButton(page, 'File options');
+  await captureScreen(page, 'file-pending-menu');
+});
+
+test('record without the microphone', async ({ page, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openApp(page, await createUser(), '/make');
+  await page.getByText('The microphone is off').waitFor();
+  await captureScreen(page, 'record-denied');
 });
 
 test('drive sheets', async ({ page }) => {
@@ -50,6 +86,8 @@ test('drive sheets', async ({ page }) => {
   await clickButton(page, 'Options for Take 3.wav');
   await captureScreen(page, 'drive-file-menu');
   await clickButton(page, 'Keep offline');
+  await page.getByText(/is available offline/).waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await clickButton(page, 'Select');
   await page.getByRole('checkbox', { name: 'Take 3.wav' }).click();
   await captureScreen(page, 'drive-selection');
@@ -60,20 +98,56 @@ test('drive sheets', async ({ page }) => {
   await captureScreen(page, 'drive-delete');
   await clickButton(page, 'Keep');
   await clickButton(page, 'On phone');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'drive-kept-offline');
 });
 
 test('file sheets', async ({ page }) => {
   const mira = await signInDemoUser('mira');
-  await openApp(page, mira, await findMixPath(mira));
-  await clickButton(page, 'Jonas Weber at 0:09');
+  await openApp(page, mira, await findPath(mira, 'folders', 'Last Ferry EP'));
+  await clickButton(page, /^Teaser/);
+  await captureScreen(page, 'file-video');
+  await clickButtons(page, ['Back', /^Last Ferry mix/, 'Jonas Weber at 0:09']);
   await captureScreen(page, 'file-playing');
   await clickButton(page, 'Review links');
   await captureScreen(page, 'file-review-links');
-  await openApp(page, mira, await findPath(mira, 'files', 'Cover art'));
-  await page.getByText('No comments yet.').waitFor();
+  await clickButton(page, 'Another link');
+  await captureScreen(page, 'file-new-review-link');
+  await clickButtons(page, ['Close', 'Back', /^Cover art/]);
   await captureScreen(page, 'file-picture');
+});
+
+test('drive long names and odd files', async ({ page }) => {
+  const user = await createUser({ displayName: 'Maximiliane Oyelaran-Featherstonehaugh' });
+  const content = 'RIFF0000WAVE and no chunks';
+  const damagedFile = await uploadFile(user, { name: 'Bounce.wav', content });
+  await uploadFile(user, { name: 'Rider.pdf', kind: 'other', content: 'Two microphones' });
+  await user.post('/folders', { name: LONG_NAME });
+  const { id } = await uploadFile(user, { name: `${LONG_NAME}.wav`, kind: 'take' });
+  const comment = { text: `I like this better than “${LONG_NAME}” from Tuesday.`, timeMs: 500 };
+  await user.put(`/files/${id}/comments/${crypto.randomUUID()}`, comment);
+
+  await openApp(page, user, '/make');
+  await clickButton(page, `Play ${LONG_NAME}`);
+  await captureScreen(page, 'record-long');
+  await page.getByRole('tab', { name: 'Drive' }).click();
+  await captureScreen(page, 'drive-long');
+  for (const [rowName, name] of [
+    [/Empty$/, 'folder-empty'],
+    [/^Harbour.*\.wav/, 'file-long'],
+    [/^Rider/, 'file-document'],
+    [/^Bounce/, 'file-damaged'],
+  ]) {
+    await clickButton(page, rowName);
+    await captureScreen(page, name);
+    await clickButton(page, 'Back');
+  }
+  await openApp(page, user, await findMixPath(await signInDemoUser('mira')));
+  await page.getByText('Not allowed').waitFor();
+  await captureScreen(page, 'file-forbidden');
+  await openReviewPage(page, user, `/files/${id}`);
+  await captureWebPage(page, 'review-long');
+  await openReviewPage(page, user, `/files/${damagedFile.id}`);
+  await captureWebPage(page, 'review-damaged');
 });
 
 test('storage sheets and full drive', async ({ page }) => {
@@ -82,8 +156,19 @@ test('storage sheets and full drive', async ({ page }) => {
       const response = await route.fetch();
       await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
     });
-  await overrideResponse('/me', { storageQuotaBytes: 0 });
-  await overrideResponse('/storage', { allocatableBytes: 25 * 1024 ** 3 });
+  const storageUsedBytes = 500 * 1024 ** 2;
+  const kinds = [{ kind: 'roll', sizeBytes: storageUsedBytes, fileCount: 4 }];
+  const allocation = {
+    id: '1',
+    user: await signInDemoUser('aiko'),
+    sizeBytes: 1024 ** 3,
+    isGiven: true,
+  };
+  await overrideResponse('/me', { storageUsedBytes });
+  await overrideResponse('/storage', { storageUsedBytes, kinds, allocatableBytes: 24 * 1024 ** 3 });
+  await stubRoute(page, '/storage/allocations', {
+    json: { items: [allocation], nextCursor: null },
+  });
   await openApp(page, await createUser(), '/make?segment=drive');
   await clickButton(page, 'Add to Drive');
   const fileChooser = page.waitForEvent('filechooser');
@@ -97,6 +182,7 @@ test('storage sheets and full drive', async ({ page }) => {
     .getByRole('button', { name: /of 500 MB/ })
     .last()
     .click();
+  await captureScreen(page, 'storage-shared');
   await clickButton(page, 'Give space');
   await captureScreen(page, 'storage-give');
 });
@@ -106,6 +192,10 @@ test('web review', async ({ page }) => {
   const { items } = await mira.get(`${await findMixPath(mira)}/review-links`);
   await openWebPage(page, new URL(items[0].url).pathname);
   await captureWebPage(page, 'review');
+  await openReviewPage(page, mira, await findPath(mira, 'files', 'Teaser'));
+  await captureWebPage(page, 'review-video');
+  await openWebPage(page, '/web/reviews/expired');
+  await captureWebPage(page, 'review-expired');
 });
 
 captureSheets('drive', '/make?segment=drive', {

@@ -15,6 +15,11 @@ export function useFiles(filter) {
   });
 }
 
+/** Fills the query cache, from which the recorder takes the number of the next take. */
+export function usePrefetchTakes(sessionId) {
+  useFiles(sessionId ? { sessionId } : { kind: 'take' });
+}
+
 export function useFile(id, { enabled } = {}) {
   return useApiQuery({
     queryKey: ['files', id],

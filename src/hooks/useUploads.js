@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useMedia } from '../contexts/MediaProviders';
 import { useServices } from '../contexts/ServicesContext';
+import { prependMissingItems } from '../utils/arrays';
 import { classifyPickedFile } from '../utils/files';
 
 /** Returns the unsent uploads, newest first, each with `isPending` and the server's `problem`. */
@@ -16,10 +17,7 @@ export function usePendingUploads() {
 
 /** Returns `files` below the pending uploads for which `isInList(upload)` is true. */
 export function useFilesWithUploads(files = [], isInList) {
-  const uploads = usePendingUploads().filter(
-    (upload) => isInList(upload) && !files.some((file) => file.id === upload.id)
-  );
-  return [...uploads, ...files];
+  return prependMissingItems(files, usePendingUploads().filter(isInList));
 }
 
 /** Returns the whole percent sent, or null while the upload waits. */
@@ -30,8 +28,8 @@ export function useUploadPercent(uploadId) {
 }
 
 /**
- * Returns a function that opens a system picker, queues what was picked and resolves to the upload
- * ids. `source` is 'documents' or 'cameraRoll'; `destination` holds further fields of the Upload.
+ * Returns a function that opens a system picker, queues what was picked and resolves to the `id` and
+ * `name` of each. `source` is 'documents' or 'cameraRoll'; `destination` holds further Upload fields.
  */
 export function usePickAndUpload() {
   const { deviceFileStore } = useServices();
@@ -40,11 +38,11 @@ export function usePickAndUpload() {
     const pickedFiles = await (source === 'cameraRoll'
       ? deviceFileStore.pickFromCameraRoll(pickerOptions)
       : deviceFileStore.pickDocuments(pickerOptions));
-    const uploadIds = [];
+    const uploads = [];
     for (const { uri, name, mimeType } of pickedFiles) {
       const upload = { uri, name, ...classifyPickedFile({ name, mimeType }), ...destination };
-      uploadIds.push(await uploadQueue.addUpload(upload));
+      uploads.push({ id: await uploadQueue.addUpload(upload), name });
     }
-    return uploadIds;
+    return uploads;
   };
 }

@@ -91,8 +91,7 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
     async eraseDeviceFiles() {
       player.stopPlayback();
       await recorder.stopRecording();
-      const { entries } = uploadQueue.store.getState();
-      await Promise.all(entries.map((entry) => uploadQueue.cancelUpload(entry.payload.id)));
+      await Promise.all(uploadQueue.listUploads().map(({ id }) => uploadQueue.cancelUpload(id)));
       await sourceCache.waitUntilIdle();
       scratchFiles.deleteDirectory(accountDirectoryPath);
       await deviceFileStore.deleteDirectory(accountDirectoryPath);

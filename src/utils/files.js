@@ -1,4 +1,8 @@
 const EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,7}$/i;
+// What a file system or a file URI reserves, and the dot that would hide a file.
+const RESERVED_NAME_PATTERN = /[/\\:*?"<>|%#[\]^\t\n\r]|^\./g;
+// In code points. At four bytes each, this stays under the 255-byte limit of a file name.
+const MAX_DISK_NAME_LENGTH = 63;
 const TAKE_NAME_PATTERN = /^Take (\d{1,6})\b/;
 const KINDS_BY_MEDIA_TYPE = { audio: 'stem', video: 'roll', image: 'other' };
 
@@ -16,6 +20,11 @@ export function truncateFileName(fileName, maxLength) {
   const extension = getExtension(fileName);
   const characters = [...fileName.replace(EXTENSION_PATTERN, '')];
   return characters.slice(0, maxLength - extension.length).join('') + extension;
+}
+
+/** Returns a name under which the file can be saved on any system. */
+export function sanitizeFileName(fileName) {
+  return truncateFileName(fileName, MAX_DISK_NAME_LENGTH).replace(RESERVED_NAME_PATTERN, '_');
 }
 
 export function getNextTakeName(existingNames) {

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
@@ -19,6 +20,13 @@ const COVER_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="
   <circle cx="8.4" cy="4" r="1.5" fill="#FFD45E"/>
   <path d="M0 9h2.6L2 8h1v-.7h1v-.8h.6v.8H6V8h1.2l-.8 1H12v3H0z" fill="#251A78"/>
 </svg>`;
+
+// Six seconds of a slow zoom into the picture on standard input.
+const ZOOM_ARGUMENTS = [
+  '-v error -f image2pipe -i pipe:0',
+  '-vf crop=1200:675:0:240,zoompan=z=1+on/600:y=ih-ih/zoom:d=90:s=480x270:fps=15',
+  '-preset ultrafast -pix_fmt yuv420p -movflags frag_keyframe -f mp4 pipe:1',
+].flatMap((line) => line.split(' '));
 
 function uploadAudio(user, { audio, ...fields }) {
   const content = synthesizeAudio({ durationSeconds: 21, sampleRate: 24_000, ...audio });
@@ -127,6 +135,10 @@ export default async function seedDrive(users, server) {
   }
   const cover = await sharp(Buffer.from(COVER_SVG)).jpeg().toBuffer();
   await uploadFile(mira, { name: 'Cover art.jpg', folderId, content: cover });
+  if (await server.context.mediaProcessor.isAvailable()) {
+    const content = execFileSync('ffmpeg', ZOOM_ARGUMENTS, { input: cover });
+    await uploadFile(mira, { name: 'Teaser.mp4', kind: 'roll', folderId, content });
+  }
 
   const cue = await uploadAudio(lea, {
     name: 'Salt Roads, opening cue.wav',

@@ -1,46 +1,26 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Upload from 'lucide-react-native/icons/upload';
-import { useCreateFolder } from '../../api/folders';
-import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
-import { usePickAndUpload } from '../../hooks/useUploads';
 import IconButton from '../ui/IconButton';
-import MenuSheet from '../ui/MenuSheet';
-import PromptSheet from '../ui/PromptSheet';
-import { buildUploadMenuItems } from './uploadMenuItems';
+import NewFolderSheet from './NewFolderSheet';
+import UploadMenu from './UploadMenu';
+
+const NEW_FOLDER_ITEM = { icon: FolderPlus, label: 'New folder', requiresConnection: true };
 
 /** @param {ReturnType<typeof useSheet>} props.menu The parent's, so its empty state can open it. */
 export default function AddToDriveButton({ folderId, menu, onPress = menu.open }) {
-  const pickAndUpload = usePickAndUpload();
-  const createFolder = useCreateFolder();
-  const { showError } = useToast();
-  const nameSheet = useSheet();
-  const uploadFrom = (source) =>
-    pickAndUpload({ source, isMultiple: true, destination: { folderId } }).catch(showError);
-
+  const folderSheet = useSheet();
   return (
     <>
       <IconButton icon={Upload} label="Add to Drive" onPress={onPress} />
-      <MenuSheet
+      <UploadMenu
         {...menu.props}
         title="Add to Drive"
-        items={[
-          ...buildUploadMenuItems(uploadFrom),
-          {
-            icon: FolderPlus,
-            label: 'New folder',
-            requiresConnection: true,
-            onPress: nameSheet.open,
-          },
-        ]}
+        destination={{ folderId }}
+        isMultiple
+        extraItems={[{ ...NEW_FOLDER_ITEM, onPress: folderSheet.open }]}
       />
-      <PromptSheet
-        {...nameSheet.props}
-        title="New folder"
-        label="Name"
-        submitLabel="Create"
-        onSubmit={(name) => createFolder.mutateAsync({ name, parentId: folderId })}
-      />
+      <NewFolderSheet {...folderSheet.props} parentId={folderId} />
     </>
   );
 }

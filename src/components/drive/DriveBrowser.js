@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDriveItems } from '../../api/driveItems';
 import { useSheet } from '../../hooks/useSheet';
@@ -25,6 +26,7 @@ function isUploadListed(upload, { folderId, scope }) {
  * @param {{ folderId?: string, scope?: string, query?: string, kind?: string }} props.filter
  */
 export default function DriveBrowser({ filter, header, emptyState }) {
+  const navigation = useNavigation();
   const [sort, setSort] = useState('recent');
   const [selectedIds, setSelectedIds] = useState(null);
   const itemsQuery = useDriveItems({ ...filter, sort });
@@ -50,7 +52,11 @@ export default function DriveBrowser({ filter, header, emptyState }) {
 
   const renderItem = (item) =>
     item.isPending ? (
-      <UploadRow upload={item} onCancel={() => deleteSheet.openWith([item])} />
+      <UploadRow
+        upload={item}
+        onPress={() => navigation.push('File', { fileId: item.fileId ?? item.id })}
+        onCancel={() => deleteSheet.openWith([item])}
+      />
     ) : (
       <DriveItemRow
         item={item}

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { COLORS } from '../../constants/theme';
 import { isFolder } from '../../utils/files';
 import IconButton from '../ui/IconButton';
+import { buildCheckboxRowProps } from './checkboxRowProps';
 import FileRow from './FileRow';
 import FolderRow from './FolderRow';
 
@@ -12,15 +10,12 @@ import FolderRow from './FolderRow';
 export default function DriveItemRow({ item, isSelecting, isSelected, onToggle, onOpenMenu }) {
   const navigation = useNavigation();
   const isOwned = item.permission === 'owner';
-  const SelectionIcon = isSelected ? CircleCheck : Circle;
 
   const rowProps = isSelecting
     ? {
-        role: 'checkbox',
-        'aria-checked': isSelected,
+        ...buildCheckboxRowProps(isSelected),
         label: item.name,
         isDisabled: !isOwned,
-        trailing: <SelectionIcon size={22} color={isSelected ? COLORS.accent : COLORS.textMuted} />,
         onPress: onToggle,
       }
     : {

@@ -1,86 +1,25 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Reply from 'lucide-react-native/icons/reply';
-import Trash from 'lucide-react-native/icons/trash';
-import { useAddFileComment, useDeleteFileComment, useFileComments } from '../../api/fileComments';
-import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
-import { useAccount } from '../../contexts/AccountContext';
-import { useCopyText } from '../../hooks/useCopyText';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useFileComments } from '../../api/fileComments';
 import { useSheet } from '../../hooks/useSheet';
-import AppText from '../ui/AppText';
-import ConfirmSheet from '../ui/ConfirmSheet';
-import MenuSheet from '../ui/MenuSheet';
 import PagedList from '../ui/PagedList';
-import PromptSheet from '../ui/PromptSheet';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import FileCommentMenu from './FileCommentMenu';
 import FileCommentRow from './FileCommentRow';
 import FilePreview from './FilePreview';
 
-function CommentMenu({ file, comment, ...sheetProps }) {
-  const { userId } = useAccount();
-  const addComment = useAddFileComment(file.id);
-  const deleteComment = useDeleteFileComment(file.id);
-  const copyText = useCopyText();
-  const replySheet = useSheet();
-  const deleteSheet = useSheet();
-  const isOwner = file.permission === 'owner';
-  const { reviewLinkId, authorName } = comment;
-
-  return (
-    <>
-      <MenuSheet
-        {...sheetProps}
-        title={authorName}
-        items={[
-          isOwner &&
-            reviewLinkId && {
-              icon: Reply,
-              label: 'Reply on the review link',
-              onPress: replySheet.open,
-            },
-          { icon: Copy, label: 'Copy text', onPress: () => copyText(comment.text) },
-          (isOwner || comment.authorId === userId) && {
-            icon: Trash,
-            label: 'Delete',
-            isDestructive: true,
-            requiresConnection: true,
-            onPress: deleteSheet.open,
-          },
-        ]}
-      />
-      <PromptSheet
-        {...replySheet.props}
-        title={`Reply to ${authorName}`}
-        label="Reply"
-        hint="Everyone with that link sees it."
-        submitLabel="Send reply"
-        multiline
-        maxLength={MAX_MESSAGE_LENGTH}
-        onSubmit={(text) =>
-          addComment({
-            text,
-            reviewLinkId,
-            versionId: file.versionId,
-            timeMs: comment.timeMs ?? undefined,
-          })
-        }
-      />
-      <ConfirmSheet
-        {...deleteSheet.props}
-        title="Delete this comment?"
-        message="It’s removed for everyone."
-        confirmLabel="Delete comment"
-        onConfirm={() => deleteComment.mutateAsync(comment.id)}
-      />
-    </>
-  );
-}
-
 /** A file's preview above its comments, which are in the order of their times. */
-export default function FileCommentList({ file, playback }) {
+export default function FileCommentList({ file, playback, onOpenReviewLinks }) {
   const { query, comments: newestComments } = useFileComments(file.id);
   const comments = [...newestComments]
     .reverse()
     .sort((first, second) => (first.timeMs ?? 0) - (second.timeMs ?? 0));
   const menu = useSheet();
+  const reviewPromptProps = file.permission === 'owner' && {
+    subtitle: 'Send a review link to get some.',
+    hasChevron: true,
+    onPress: onOpenReviewLinks,
+  };
 
   return (
     <>
@@ -97,12 +36,12 @@ export default function FileCommentList({ file, playback }) {
           />
         )}
         emptyState={
-          <AppText variant="caption" isCentered>
-            No comments yet.
-          </AppText>
+          <RowGroup>
+            <Row icon={MessageCircle} title="No comments yet" {...reviewPromptProps} />
+          </RowGroup>
         }
       />
-      {menu.value ? <CommentMenu {...menu.props} file={file} comment={menu.value} /> : null}
+      {menu.value ? <FileCommentMenu {...menu.props} file={file} comment={menu.value} /> : null}
     </>
   );
 }

@@ -14,6 +14,7 @@ import EmptyState from '../ui/EmptyState';
 import Segments from '../ui/Segments';
 import { Picture } from './FileImage';
 import FileSummary from './FileSummary';
+import PendingVersions from './PendingVersions';
 
 const MAX_SEGMENT_COUNT = 4;
 
@@ -99,6 +100,7 @@ export default function FilePreview({ file, playback, comments = [] }) {
   return (
     <>
       <FileSummary file={file} version={version} />
+      <PendingVersions fileId={file.id} />
       {versions.length > 1 ? (
         <VersionSwitcher
           versions={versions}

@@ -5,6 +5,7 @@ import { useMoveDriveItems } from '../../api/driveItems';
 import { useFolders } from '../../api/folders';
 import { COLORS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
+import { useSheet } from '../../hooks/useSheet';
 import { isFolder } from '../../utils/files';
 import { canEdit } from '../../utils/permissions';
 import Button from '../ui/Button';
@@ -14,6 +15,7 @@ import Row from '../ui/Row';
 import Segments from '../ui/Segments';
 import Sheet from '../ui/Sheet';
 import FolderRow from './FolderRow';
+import NewFolderSheet from './NewFolderSheet';
 
 const SCOPE_OPTIONS = [
   { value: 'root', label: 'My Drive' },
@@ -66,6 +68,7 @@ export default function MoveItemsSheet({ items, onMoved, ...sheetProps }) {
   const [path, setPath] = useState([]);
   const moveItems = useMoveDriveItems();
   const { showToast } = useToast();
+  const folderSheet = useSheet();
   const destination = path.at(-1) ?? { id: null, name: 'My Drive' };
 
   function handleMoved() {
@@ -78,6 +81,9 @@ export default function MoveItemsSheet({ items, onMoved, ...sheetProps }) {
     <Sheet
       {...sheetProps}
       title="Move"
+      headerAction={
+        <Button variant="link" label="New folder" requiresConnection onPress={folderSheet.open} />
+      }
       isTall
       isScrollable={false}
       onDismissed={() => setPath([])}
@@ -93,6 +99,11 @@ export default function MoveItemsSheet({ items, onMoved, ...sheetProps }) {
       }
     >
       <FolderChoices items={items} path={path} onChangePath={setPath} />
+      <NewFolderSheet
+        {...folderSheet.props}
+        parentId={path.at(-1)?.id}
+        onCreated={(folder) => setPath([...path, folder])}
+      />
     </Sheet>
   );
 }

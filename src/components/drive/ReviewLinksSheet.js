@@ -1,5 +1,6 @@
-import Link from 'lucide-react-native/icons/link';
 import { isPast } from 'date-fns/isPast';
+import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCreateReviewLink, useReviewLinks, useRevokeReviewLink } from '../../api/reviewLinks';
 import { COLORS } from '../../constants/theme';
@@ -47,12 +48,17 @@ function LinkCard({ link, title, onRevoke }) {
   );
 }
 
-function NewLinkForm({ fileId }) {
+function NewLinkForm({ fileId, onCreated }) {
   const [expiresInDays, setExpiresInDays] = useState(7);
   const [allowsDownload, setAllowsDownload] = useState(false);
   const createLink = useCreateReviewLink(fileId);
   const copyText = useCopyText();
-  const onSuccess = (link) => copyText(link.url, 'Link copied');
+
+  function handleCreated(link) {
+    copyText(link.url, 'Link copied');
+    onCreated();
+  }
+
   return (
     <>
       <AppText variant="overline">Expires after</AppText>
@@ -63,7 +69,9 @@ function NewLinkForm({ fileId }) {
         label="Create link"
         isLoading={createLink.isPending}
         requiresConnection
-        onPress={() => createLink.mutate({ expiresInDays, allowsDownload }, { onSuccess })}
+        onPress={() =>
+          createLink.mutate({ expiresInDays, allowsDownload }, { onSuccess: handleCreated })
+        }
       />
     </>
   );
@@ -73,21 +81,39 @@ function LinkList({ file }) {
   const linksQuery = useReviewLinks(file.id);
   const revokeLink = useRevokeReviewLink(file.id);
   const revokeSheet = useSheet();
+  const [isAdding, setIsAdding] = useState(false);
+
+  function renderLinks(links) {
+    if (isAdding || links.length === 0) {
+      return <NewLinkForm fileId={file.id} onCreated={() => setIsAdding(false)} />;
+    }
+    return (
+      <>
+        {links.map((link) => (
+          <LinkCard
+            key={link.id}
+            link={link}
+            title={file.name}
+            onRevoke={() => revokeSheet.openWith(link.id)}
+          />
+        ))}
+        <LoadMoreButton query={linksQuery} />
+        <Button
+          icon={Plus}
+          label="Another link"
+          variant="secondary"
+          requiresConnection
+          onPress={() => setIsAdding(true)}
+        />
+      </>
+    );
+  }
+
   return (
     <>
       <QueryView query={linksQuery} skeleton={<Skeleton rowCount={1} />} isCompact>
-        {(links) =>
-          links.map((link) => (
-            <LinkCard
-              key={link.id}
-              link={link}
-              title={file.name}
-              onRevoke={() => revokeSheet.openWith(link.id)}
-            />
-          ))
-        }
+        {renderLinks}
       </QueryView>
-      <LoadMoreButton query={linksQuery} />
       <ConfirmSheet
         {...revokeSheet.props}
         title="Revoke this link?"
@@ -105,7 +131,6 @@ export default function ReviewLinksSheet({ file, ...sheetProps }) {
       <AppText color={COLORS.textMuted}>
         Anyone with a link can play the latest version, comment and approve. No account needed.
       </AppText>
-      <NewLinkForm fileId={file.id} />
       <LinkList file={file} />
     </Sheet>
   );

@@ -2,12 +2,14 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Stack from '../ui/Stack';
 
 export default function SelectionBar({ selectedCount, onMove, onDelete, onDone }) {
+  useBackButton(onDone);
   const actionProps = { isDisabled: selectedCount === 0, requiresConnection: true };
   return (
     <Stack isRow gap="sm" style={styles.bar}>

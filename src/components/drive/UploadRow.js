@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import IconButton from '../ui/IconButton';
 import FileRow from './FileRow';
 import UploadProblem from './UploadProblem';
 import UploadProgress from './UploadProgress';
 
-export default function UploadRow({ upload, onCancel }) {
-  const navigation = useNavigation();
+export default function UploadRow({ upload, onPress, onCancel }) {
   return (
     <>
       <FileRow
@@ -21,7 +19,7 @@ export default function UploadRow({ upload, onCancel }) {
             onPress={onCancel}
           />
         }
-        onPress={() => navigation.navigate('File', { fileId: upload.fileId ?? upload.id })}
+        onPress={onPress}
       >
         {upload.problem ? null : <UploadProgress uploadId={upload.id} />}
       </FileRow>

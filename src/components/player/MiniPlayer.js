@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useStore } from 'zustand';
 import { useMedia } from '../../contexts/MediaProviders';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useDurationMs, usePositionMs } from '../../hooks/usePlayback';
+import { isTrackLoaded } from '../../services/audio/player';
 import { formatDuration } from '../../utils/dates';
 import RecordingBar from '../recorder/RecordingBar';
 import Artwork from '../ui/Artwork';
@@ -30,14 +32,21 @@ function PlaybackBar({ track }) {
   );
 }
 
-/** What is playing or being recorded, if anything. */
-export default function MiniPlayer() {
+/**
+ * What is playing or being recorded, if anything.
+ *
+ * @param {object} [props.hiddenTrack] The track for which the screen has its own controls.
+ * @param {() => void} [props.onOpenRecorder] For a screen that has its own recorder.
+ */
+export default function MiniPlayer({ hiddenTrack, onOpenRecorder }) {
   const { player, recorder } = useMedia();
-  const track = useStore(player.store, (state) => state.track);
-  const isRecording = useStore(recorder.store, (state) => state.phase !== 'idle');
+  const track = useStore(player.store, (state) =>
+    hiddenTrack && isTrackLoaded(state, hiddenTrack) ? null : state.track
+  );
+  const isRecording = useIsRecording();
   const isPanelVisible = useStore(recorder.store, (state) => state.visiblePanelCount > 0);
   if (isRecording) {
-    return isPanelVisible ? null : <RecordingBar />;
+    return isPanelVisible ? null : <RecordingBar onOpenRecorder={onOpenRecorder} />;
   }
   return track ? <PlaybackBar track={track} /> : null;
 }

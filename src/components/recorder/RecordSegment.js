@@ -28,7 +28,7 @@ export default function RecordSegment() {
       renderItem={(take) => (
         <PlayableFileRow
           file={take}
-          caption={take.isPending ? null : formatRelativeTime(take.createdAt)}
+          caption={take.isPending ? null : (take.sessionName ?? formatRelativeTime(take.createdAt))}
         />
       )}
       emptyState={

@@ -5,7 +5,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
 import { Linking, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useFiles } from '../../api/files';
+import { usePrefetchTakes } from '../../api/files';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useMedia } from '../../contexts/MediaProviders';
 import { useIsMicrophoneDenied } from '../../hooks/useIsMicrophoneDenied';
@@ -61,9 +61,7 @@ export default function RecorderPanel({ sessionId }) {
   const isDenied = useIsMicrophoneDenied();
   const isPaused = phase === 'paused';
   const isActive = phase === 'recording' || isPaused;
-  // The next take is numbered after those in the query cache.
-  useFiles(sessionId ? { sessionId } : { kind: 'take' });
-
+  usePrefetchTakes(sessionId);
   useFocusEffect(recorder.registerVisiblePanel);
 
   return (

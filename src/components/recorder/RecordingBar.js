@@ -10,24 +10,20 @@ import IconButton from '../ui/IconButton';
 import IconCircle from '../ui/IconCircle';
 
 /** Keeps a take in view while the user is on another screen. */
-export default function RecordingBar() {
+export default function RecordingBar({ onOpenRecorder }) {
   const navigation = useNavigation();
   const { recorder } = useMedia();
   const timeText = useStore(recorder.store, (state) => formatDuration(state.elapsedMs));
   const isPaused = useStore(recorder.store, (state) => state.phase === 'paused');
+  const openRecordSegment = () =>
+    navigation.navigate('Areas', { screen: 'Make', params: { segment: 'record' } }, { pop: true });
   return (
     <MediaBar
       leading={<IconCircle icon={Mic} tint={COLORS.recording} size={42} />}
       title={isPaused ? 'Take paused' : 'Recording a take'}
       timeText={timeText}
       label="Open recorder"
-      onPress={() =>
-        navigation.navigate(
-          'Areas',
-          { screen: 'Make', params: { segment: 'record' } },
-          { pop: true }
-        )
-      }
+      onPress={onOpenRecorder ?? openRecordSegment}
     >
       <IconButton
         variant="inverted"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useInviteMember, useRemoveMember, useUpdateMember } from '../../api/sessions';
 import { useToast } from '../../contexts/ToastContext';
 import { convertToInvitee } from '../../utils/sessionMembers';
+import MessageButton from '../messages/MessageButton';
 import Button from '../ui/Button';
 import RowGroup from '../ui/RowGroup';
 import Sheet from '../ui/Sheet';
@@ -51,6 +52,7 @@ function MemberForm({ session, member, onClose }) {
           onChange={(isOn) => changeMember({ canEditPlan: isOn })}
         />
       </RowGroup>
+      {member.user.isInvited ? null : <MessageButton user={member.user} variant="secondary" />}
       {member.status === 'declined' ? (
         <Button
           label="Invite again"

@@ -60,8 +60,16 @@ function InstantFields({ name, value, onChange, hint, ...slotProps }) {
  *
  * @param {{ startAt: Date, endAt: Date } | null} props.value
  * @param {string} [props.sessionId] The session being edited, whose own booking is ignored.
+ * @param {string} [props.formErrorMessage] What the form already shows, so it is not repeated.
  */
-export default function ScheduleField({ value: range, onChange, room, sessionId, defaultMinutes }) {
+export default function ScheduleField({
+  value: range,
+  onChange,
+  room,
+  sessionId,
+  defaultMinutes,
+  formErrorMessage,
+}) {
   const bookingsQuery = useRoomBookings(room && range && getEnclosingDays(range));
   const bookings = (bookingsQuery.data ?? []).filter(
     (booking) => booking.roomId === room.id && booking.id !== sessionId
@@ -71,6 +79,7 @@ export default function ScheduleField({ value: range, onChange, room, sessionId,
       <RoomAvailability roomName={room.name} bookings={bookings} date={date} />
     ) : null;
   const minuteCount = range ? Math.max(getRangeMinutes(range), 0) : 0;
+  const errorMessage = range && getRangeError(range, { room, bookings });
 
   return (
     <>
@@ -98,7 +107,7 @@ export default function ScheduleField({ value: range, onChange, room, sessionId,
           >
             {renderAvailability(range.endAt)}
           </InstantFields>
-          <ErrorText message={getRangeError(range, { room, bookings })} />
+          {errorMessage === formErrorMessage ? null : <ErrorText message={errorMessage} />}
           {renderAvailability(range.startAt)}
         </>
       ) : null}

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFuture } from 'date-fns/isFuture';
+import { isPast } from 'date-fns/isPast';
 import {
   useCancelSession,
   useDeleteSession,
@@ -6,13 +8,13 @@ import {
   useRespondToSession,
   useStartSession,
 } from '../../api/sessions';
+import { formatDayAndTime } from '../../utils/dates';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
 const CONFIRMATIONS = {
   start: {
     title: 'Start the clock?',
-    message:
-      'Everyone sees the same countdown. Outside the booked time, the booking moves to now and keeps its length.',
+    message: 'Everyone in the session sees the same countdown.',
     confirmLabel: 'Start now',
     cancelLabel: 'Not yet',
     isDestructive: false,
@@ -49,9 +51,20 @@ const CONFIRMATIONS = {
   },
 };
 
+function describeAction(actionName, { startAt, endAt } = {}) {
+  const movesBooking = actionName === 'start' && startAt && (isFuture(startAt) || isPast(endAt));
+  return {
+    ...CONFIRMATIONS[actionName],
+    ...(movesBooking && {
+      message: `Booked: ${formatDayAndTime(startAt)}. Starting moves the booking to now, keeps its length and tells everyone you invited.`,
+    }),
+  };
+}
+
 /** @param {keyof typeof CONFIRMATIONS} [props.actionName] */
-export default function SessionConfirmSheet({ sessionId, actionName, ...sheetProps }) {
+export default function SessionConfirmSheet({ session, actionName, ...sheetProps }) {
   const navigation = useNavigation();
+  const sessionId = session?.id;
   const startSession = useStartSession(sessionId);
   const endSession = useEndSession(sessionId);
   const cancelSession = useCancelSession(sessionId);
@@ -70,6 +83,10 @@ export default function SessionConfirmSheet({ sessionId, actionName, ...sheetPro
   };
 
   return (
-    <ConfirmSheet {...sheetProps} {...CONFIRMATIONS[actionName]} onConfirm={actions[actionName]} />
+    <ConfirmSheet
+      {...sheetProps}
+      {...describeAction(actionName, session)}
+      onConfirm={actions[actionName]}
+    />
   );
 }

@@ -68,6 +68,7 @@ export default function SessionForm({
         room={room}
         sessionId={sessionId}
         defaultMinutes={template.durationMinutes}
+        formErrorMessage={form.errorMessage}
       />
       {defaultValues.invitees ? (
         <InviteesField control={control} suggestedRoles={template.suggestedRoles} />

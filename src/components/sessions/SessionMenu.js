@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -60,6 +61,14 @@ export default function SessionMenu({ session, onConfirmAction, ...sheetProps })
       description: 'Same plan and people, another day',
       icon: Copy,
       onPress: () => navigation.navigate('DuplicateSession', { sessionId: session.id }),
+    },
+    isOwner && {
+      label: 'Sell as a service',
+      description: 'A public page where clients pay you',
+      icon: Banknote,
+      // The session's own name may name a client.
+      onPress: () =>
+        navigation.navigate('NewLaunch', { type: 'service', title: session.template.name }),
     },
     { ...ADD_TO_PROJECT_ITEM, onPress: projectSheet.open },
     ...destructiveItems.map((item) => ({

@@ -4,6 +4,7 @@ import { useShares } from '../../api/shares';
 import { MEMBER_STATUSES } from '../../constants/sessions';
 import { useSheet } from '../../hooks/useSheet';
 import { describeMemberAccess, listActiveMembers } from '../../utils/sessionMembers';
+import MessageButton from '../messages/MessageButton';
 import PersonRow from '../people/PersonRow';
 import ShareList from '../sharing/ShareList';
 import Chip from '../ui/Chip';
@@ -42,7 +43,11 @@ export default function SessionPeople({ session, header, onRefresh }) {
             onPress={inviteSheet.open}
           />
         ) : null}
-        <PersonRow user={session.owner} subtitle="Owner" />
+        <PersonRow
+          user={session.owner}
+          subtitle="Owner"
+          action={isOwner ? null : <MessageButton user={session.owner} isIconOnly />}
+        />
         {session.members.map((member) => (
           <PersonRow
             key={member.userId}

@@ -1,48 +1,90 @@
+import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useToast } from '../../contexts/ToastContext';
-import { usePendingUploads } from '../../hooks/useUploads';
-import FilePickerSheet from '../drive/FilePickerSheet';
+import { usePickAndUpload } from '../../hooks/useUploads';
+import { removeItem } from '../../utils/arrays';
+import { formatCount } from '../../utils/text';
+import { buildCheckboxRowProps } from '../drive/checkboxRowProps';
+import FileChoiceList from '../drive/FileChoiceList';
+import Button from '../ui/Button';
 import Segments from '../ui/Segments';
+import Sheet from '../ui/Sheet';
 import { useMixSessionId, useWorkstation } from './WorkstationContext';
 
 const SOURCE_OPTIONS = [
   { value: true, label: 'This session' },
   { value: false, label: 'All files' },
 ];
+const PICKER_OPTIONS = { source: 'documents', mediaType: 'audio', isMultiple: true };
 
+/** Adds one track for each chosen file, in the order of choosing. */
 export default function AddTrackSheet(sheetProps) {
-  const { addFile } = useWorkstation();
-  const { showToast } = useToast();
+  const { addFiles } = useWorkstation();
+  const { showToast, showError } = useToast();
+  const pickAndUpload = usePickAndUpload();
   const sessionId = useMixSessionId();
   const [isSessionOnly, setIsSessionOnly] = useState(Boolean(sessionId));
-  const pendingFiles = usePendingUploads().filter(
-    (upload) =>
-      upload.mediaType === 'audio' &&
-      !upload.fileId &&
-      (!isSessionOnly || upload.sessionId === sessionId)
-  );
+  const [selectedFiles, setSelectedFiles] = useState([]);
 
-  function selectFile(file) {
-    if (sessionId && file.sessionId !== sessionId) {
-      showToast('This file isn’t in the session. Only people it’s shared with will hear it.');
+  const isUploadListed = (upload) =>
+    upload.mediaType === 'audio' &&
+    !upload.fileId &&
+    (!isSessionOnly || upload.sessionId === sessionId);
+
+  function getRowProps(file) {
+    const isSelected = selectedFiles.some(({ id }) => id === file.id);
+    const toggledFiles = isSelected ? removeItem(selectedFiles, file.id) : [...selectedFiles, file];
+    return { ...buildCheckboxRowProps(isSelected), onPress: () => setSelectedFiles(toggledFiles) };
+  }
+
+  function addTracks(uploads = []) {
+    if (sessionId && selectedFiles.some((file) => file.sessionId !== sessionId)) {
+      showToast('A file from outside the session plays only for people it’s shared with.');
     }
-    addFile(file);
+    addFiles([...selectedFiles, ...uploads]);
+    sheetProps.onClose();
+  }
+
+  async function uploadTracks() {
+    const uploads = await pickAndUpload({ ...PICKER_OPTIONS, destination: { sessionId } });
+    if (uploads.length > 0) {
+      addTracks(uploads);
+    }
   }
 
   return (
-    <FilePickerSheet
+    <Sheet
       {...sheetProps}
-      title="Add a track"
-      mediaType="audio"
-      filter={isSessionOnly ? { sessionId } : { scope: 'readable' }}
-      destination={{ sessionId }}
-      pendingFiles={pendingFiles}
-      controls={
-        sessionId ? (
-          <Segments options={SOURCE_OPTIONS} value={isSessionOnly} onChange={setIsSessionOnly} />
+      title="Add tracks"
+      isTall
+      isScrollable={false}
+      onDismissed={() => setSelectedFiles([])}
+      headerAction={
+        <Button
+          variant="link"
+          icon={Upload}
+          label="Upload"
+          onPress={() => uploadTracks().catch(showError)}
+        />
+      }
+      footer={
+        selectedFiles.length > 0 ? (
+          <Button
+            label={`Add ${formatCount(selectedFiles.length, 'track')}`}
+            onPress={() => addTracks()}
+          />
         ) : null
       }
-      onSelect={selectFile}
-    />
+    >
+      <FileChoiceList
+        filter={{ mediaType: 'audio', ...(isSessionOnly ? { sessionId } : { scope: 'readable' }) }}
+        isUploadListed={isUploadListed}
+        getRowProps={getRowProps}
+      >
+        {sessionId ? (
+          <Segments options={SOURCE_OPTIONS} value={isSessionOnly} onChange={setIsSessionOnly} />
+        ) : null}
+      </FileChoiceList>
+    </Sheet>
   );
 }

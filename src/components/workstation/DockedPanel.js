@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import ScrollContent from '../ui/ScrollContent';
@@ -10,15 +9,7 @@ import Stack from '../ui/Stack';
 
 /** Unlike a Sheet, it leaves the timeline and the transport usable. */
 export default function DockedPanel({ title, headerAction, isLandscape, onClose, children }) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose])
-  );
+  useBackButton(onClose);
 
   return (
     <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>

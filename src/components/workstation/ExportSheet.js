@@ -1,18 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useFiles } from '../../api/files';
 import { COLORS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
-import { EXPORT_FORMATS, getExportSize } from '../../services/mixing/exportFiles';
+import { EXPORT_FORMATS, getExportName, getExportSize } from '../../services/mixing/exportFiles';
 import { formatByteSize } from '../../utils/byteSizes';
 import { getErrorMessage } from '../../utils/errors';
+import { listFileIds } from '../../utils/mixing/mixContent';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
 import Meter from '../ui/Meter';
 import Segments from '../ui/Segments';
 import Sheet from '../ui/Sheet';
+import SwitchRow from '../ui/SwitchRow';
 import { useMixContent, useWorkstation } from './WorkstationContext';
 
 const FORMAT_OPTIONS = [
@@ -50,24 +54,44 @@ function ExportProgress({ progress, onCancel }) {
   );
 }
 
+/** Returns the user's drive file that has the export's name, unless the mix plays that file. */
+function usePreviousExport(format) {
+  const content = useMixContent();
+  const name = getExportName(content, format);
+  return useFiles({ query: name }).data?.find(
+    (file) => file.name === name && !listFileIds(content).includes(file.id)
+  );
+}
+
 function ExportForm({ onExported }) {
+  const navigation = useNavigation();
   const { exporter } = useWorkstation();
   const { showToast } = useToast();
   const { progress } = useStore(exporter.store);
   const [format, setFormat] = useState(EXPORT_FORMATS.mixdown);
   const [error, setError] = useState(null);
   const sizeBytes = useMixContent((content) => getExportSize(content, format));
+  const previousExport = usePreviousExport(format);
+  const [isNewVersion, setIsNewVersion] = useState(true);
 
   async function exportTo(target) {
     setError(null);
-    const result = await exporter.exportMix({ format, target }).catch(setError);
+    const fileId = isNewVersion ? previousExport?.id : undefined;
+    const result = await exporter.exportMix({ format, target, fileId }).catch(setError);
     if (!result) {
       return;
     }
+    const openAction = result.fileId && {
+      label: 'Open',
+      onPress: () => navigation.navigate('File', { fileId: result.fileId }),
+    };
     if (result.hasClipped) {
-      showToast(`“${result.name}” is exported, but it clips. Turn it down and export again.`);
+      showToast(
+        `“${result.name}” is exported, but it clips. Turn it down and export again.`,
+        openAction
+      );
     } else if (target === 'drive') {
-      showToast(`“${result.name}” is on its way to your Drive.`);
+      showToast(`“${result.name}” is on its way to your Drive.`, openAction);
     }
     onExported();
   }
@@ -81,6 +105,14 @@ function ExportForm({ onExported }) {
       <AppText>{FORMAT_OPTIONS.find(({ value }) => value === format).description}</AppText>
       <AppText variant="caption">WAV · 48 kHz · 16-bit · {formatByteSize(sizeBytes)}</AppText>
       <MissingAudioNotice />
+      {previousExport ? (
+        <SwitchRow
+          title={`Save as version ${previousExport.version + 1}`}
+          subtitle={`Everyone who has “${previousExport.name}” or a review link to it gets this one.`}
+          value={isNewVersion}
+          onChange={setIsNewVersion}
+        />
+      ) : null}
       <ErrorText message={error && getErrorMessage(error)} />
       <Button icon={HardDrive} label="Save to Drive" onPress={() => exportTo('drive')} />
       <Button icon={Share} label="Share" variant="secondary" onPress={() => exportTo('share')} />

@@ -91,7 +91,6 @@ export default function MixList({ sessionId, defaultName }) {
         title="New mix"
         label="Name"
         initialValue={defaultName}
-
         submitLabel="Create mix"
         onSubmit={createMix}
       />

@@ -109,7 +109,6 @@ export default function MixSettingsSheet(sheetProps) {
         title="Rename mix"
         label="Name"
         initialValue={name}
-
         onSubmit={(text) => updateContent({ name: text })}
       />
     </Sheet>

@@ -91,6 +91,7 @@ export default function Timeline({ selectedId, onSelect, onAddTrack }) {
   const selectedIndex = tracks.findIndex((track) => containsId(track, selectedId));
   const { phase, startFrame } = useStore(useWorkstation().overdub.store);
   const isRecording = phase === 'recording';
+  const laneCount = tracks.length + Number(isRecording);
 
   // The panel of the selection may cover the selected track.
   useEffect(() => {
@@ -134,7 +135,7 @@ export default function Timeline({ selectedId, onSelect, onAddTrack }) {
             ListFooterComponentStyle={styles.listContent}
             contentContainerStyle={styles.listContent}
           />
-          <Playhead trackCount={tracks.length + Number(isRecording)} />
+          {laneCount > 0 ? <Playhead trackCount={laneCount} /> : null}
         </View>
       </GestureDetector>
     </ViewportContext>

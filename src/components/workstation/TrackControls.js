@@ -65,7 +65,6 @@ export default function TrackControls({ track }) {
         title="Rename track"
         label="Name"
         initialValue={track.name}
-
         onSubmit={(name) => updateTrack({ name })}
       />
     </Stack>

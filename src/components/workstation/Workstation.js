@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { useState } from 'react';
 import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useFiles } from '../../api/files';
+import { usePrefetchTakes } from '../../api/files';
 import { MASTER_ID } from '../../constants/mixing';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useIsMicrophoneDenied } from '../../hooks/useIsMicrophoneDenied';
@@ -53,9 +53,7 @@ export default function Workstation() {
   const addTrackSheet = useSheet();
   const settingsSheet = useSheet();
   const exportSheet = useSheet();
-  const sessionId = useMixSessionId();
-  // An overdub is numbered after the takes in the query cache.
-  useFiles(sessionId ? { sessionId } : { kind: 'take' });
+  usePrefetchTakes(useMixSessionId());
 
   const transportBar = (
     <TransportBar canRecord={!isMicrophoneDenied} onOpenSettings={settingsSheet.open} />

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import DriveBrowser from '../../components/drive/DriveBrowser';
+import MiniPlayer from '../../components/player/MiniPlayer';
 import ChoicePills from '../../components/ui/ChoicePills';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
@@ -44,11 +45,14 @@ export default function DriveSearchScreen({ navigation, route }) {
           <EmptyState
             isCompact
             icon={SearchX}
-            title="No matches"
-            message="Try another name or kind."
+            title={query ? 'No matches' : 'No files here yet'}
+            message={
+              query ? 'Try another name or kind.' : 'Your own files and shared ones show here.'
+            }
           />
         }
       />
+      <MiniPlayer />
     </Screen>
   );
 }

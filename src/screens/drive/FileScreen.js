@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
+import Upload from 'lucide-react-native/icons/upload';
+import AddVersionMenu from '../../components/drive/AddVersionMenu';
 import DriveItemMenu from '../../components/drive/DriveItemMenu';
 import FileCommentComposer from '../../components/drive/FileCommentComposer';
 import FileCommentList from '../../components/drive/FileCommentList';
 import FilePreview from '../../components/drive/FilePreview';
 import ReviewLinksSheet from '../../components/drive/ReviewLinksSheet';
+import MiniPlayer from '../../components/player/MiniPlayer';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import QueryScreen from '../../components/ui/QueryScreen';
@@ -15,18 +18,22 @@ import Skeleton from '../../components/ui/Skeleton';
 import { useDriveFile } from '../../hooks/useDriveFile';
 import { useFilePlayback } from '../../hooks/useFilePlayback';
 import { useSheet } from '../../hooks/useSheet';
-import { canComment } from '../../utils/permissions';
+import { canComment, canEdit } from '../../utils/permissions';
 
 function LoadedFile({ file, initialVersionId }) {
   const navigation = useNavigation();
   const playback = useFilePlayback(file, initialVersionId);
   const menu = useSheet();
+  const versionMenu = useSheet();
   const linksSheet = useSheet();
 
   return (
     <Screen
       header={
         <Header>
+          {canEdit(file) ? (
+            <IconButton icon={Upload} label="Add a version" onPress={versionMenu.open} />
+          ) : null}
           {file.permission === 'owner' ? (
             <IconButton icon={Link} label="Review links" onPress={linksSheet.open} />
           ) : null}
@@ -44,12 +51,14 @@ function LoadedFile({ file, initialVersionId }) {
       }
     >
       {file.canSeeHistory ? (
-        <FileCommentList file={file} playback={playback} />
+        <FileCommentList file={file} playback={playback} onOpenReviewLinks={linksSheet.open} />
       ) : (
         <ScrollContent>
           <FilePreview file={file} playback={playback} />
         </ScrollContent>
       )}
+      <MiniPlayer hiddenTrack={playback.track} />
+      <AddVersionMenu {...versionMenu.props} file={file} />
       <ReviewLinksSheet {...linksSheet.props} file={file} />
       <DriveItemMenu {...menu.props} item={file} onDeleted={() => navigation.goBack()} />
     </Screen>

@@ -2,21 +2,18 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Upload from 'lucide-react-native/icons/upload';
 import { useFile, useFileVersions } from '../../api/files';
-import DeleteItemsSheet from '../../components/drive/DeleteItemsSheet';
-import { buildUploadMenuItems } from '../../components/drive/uploadMenuItems';
-import UploadRow from '../../components/drive/UploadRow';
+import AddVersionMenu from '../../components/drive/AddVersionMenu';
+import PendingVersions from '../../components/drive/PendingVersions';
 import VersionMenu from '../../components/drive/VersionMenu';
+import MiniPlayer from '../../components/player/MiniPlayer';
 import PlayButton from '../../components/player/PlayButton';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
-import MenuSheet from '../../components/ui/MenuSheet';
 import PagedList from '../../components/ui/PagedList';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
-import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
-import { useFilesWithUploads, usePickAndUpload } from '../../hooks/useUploads';
 import { formatByteSize } from '../../utils/byteSizes';
 import { formatDayAndTime } from '../../utils/dates';
 import { createVersionTrack } from '../../utils/files';
@@ -48,18 +45,9 @@ export default function FileVersionsScreen({ navigation, route }) {
   const { fileId } = route.params;
   const { data: file } = useFile(fileId);
   const versionsQuery = useFileVersions(fileId);
-  const items = useFilesWithUploads(versionsQuery.data, (upload) => upload.fileId === fileId);
-  const pickAndUpload = usePickAndUpload();
-  const { showError } = useToast();
   const sourceMenu = useSheet();
   const versionMenu = useSheet();
-  const cancelSheet = useSheet();
   const isEditable = Boolean(file) && canEdit(file);
-
-  function uploadFrom(source) {
-    const destination = { fileId, usesOtherQuota: file.permission !== 'owner' };
-    pickAndUpload({ source, destination }).catch(showError);
-  }
 
   const renderVersion = (version) => (
     <VersionRow
@@ -89,24 +77,14 @@ export default function FileVersionsScreen({ navigation, route }) {
     >
       <PagedList
         query={versionsQuery}
-        items={items}
-        renderItem={(item) =>
-          item.isPending ? (
-            <UploadRow upload={item} onCancel={() => cancelSheet.openWith([item])} />
-          ) : (
-            renderVersion(item)
-          )
-        }
+        header={<PendingVersions fileId={fileId} />}
+        renderItem={renderVersion}
       />
-      <MenuSheet
-        {...sourceMenu.props}
-        title="Add a version"
-        items={buildUploadMenuItems(uploadFrom)}
-      />
+      <MiniPlayer />
+      {isEditable ? <AddVersionMenu {...sourceMenu.props} file={file} /> : null}
       {versionMenu.value ? (
         <VersionMenu {...versionMenu.props} file={file} version={versionMenu.value} />
       ) : null}
-      <DeleteItemsSheet {...cancelSheet.props} items={cancelSheet.value} />
     </Screen>
   );
 }

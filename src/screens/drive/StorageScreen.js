@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import { useReclaimAllocation, useStorage, useStorageAllocations } from '../../api/storage';
 import GiveSpaceSheet from '../../components/drive/GiveSpaceSheet';
@@ -7,10 +8,12 @@ import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import PagedList from '../../components/ui/PagedList';
+import QueryScreen from '../../components/ui/QueryScreen';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
 import SectionHeader from '../../components/ui/SectionHeader';
+import Skeleton from '../../components/ui/Skeleton';
 import { FILE_KINDS } from '../../constants/fileKinds';
 import { useAccount } from '../../contexts/AccountContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -43,13 +46,13 @@ function AllocationRow({ allocation: { id, user, sizeBytes, isGiven } }) {
   );
 }
 
-export default function StorageScreen({ navigation }) {
-  const { data: storage } = useStorage();
+function LoadedStorage({ storage }) {
+  const navigation = useNavigation();
   const allocationsQuery = useStorageAllocations();
   const { invalidateResources } = useAccount();
   const giveSheet = useSheet();
 
-  const header = storage && (
+  const header = (
     <>
       <StorageCard storage={storage} />
       <RowGroup>
@@ -95,5 +98,17 @@ export default function StorageScreen({ navigation }) {
       />
       <GiveSpaceSheet {...giveSheet.props} allocatableBytes={giveSheet.value} />
     </Screen>
+  );
+}
+
+export default function StorageScreen() {
+  return (
+    <QueryScreen
+      query={useStorage()}
+      title="Storage"
+      skeleton={<Skeleton cardHeights={[112]} rowCount={3} />}
+    >
+      {(storage) => <LoadedStorage storage={storage} />}
+    </QueryScreen>
   );
 }

@@ -111,6 +111,17 @@ describe('Drive', () => {
     expect(await screen.findByText('Your Drive is empty')).toBeVisible();
   });
 
+  test('adds a version from the screen of a file', async () => {
+    const file = await uploadText('Notes.txt');
+    const { services } = await launchApp(user, `/files/${file.id}`);
+    services.deviceFileStore.addPickedFile({ name: 'Edited.txt', content: 'La la' });
+
+    await pressButton('Add a version');
+    await pressButton('Upload from Files');
+
+    expect(await screen.findByRole('tab', { name: 'v2 · latest' })).toBeSelected();
+  });
+
   test('hands a file to another app under its name', async () => {
     const file = await uploadText('Notes.txt');
     const { services } = await launchApp(user, `/files/${file.id}`);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { synthesizeAudio } from '../../../server/dev/synthesizeAudio';
 import { createDevice, launchApp } from '../../../test/support/devices';
 import { fakeAudio } from '../../../test/support/fakeExpoAudio';
 import { fakeFileSystem } from '../../../test/support/fakeFileSystem';
@@ -27,12 +28,27 @@ describe('editing', () => {
     await uploadFile(user, { name: 'Guide.wav', sessionId: session.id });
     await launchApp(user, session.path);
 
-    for (const label of ['Workstation', 'New mix', 'Create mix', 'Add track', 'Guide.wav']) {
+    for (const label of ['Workstation', 'New mix', 'Create mix', 'Add track']) {
       await pressButton(label);
     }
+    await pressControl('checkbox', 'Guide.wav');
+    await pressButton('Add 1 track');
 
     const expected = [{ name: 'Vocals', sessionId: session.id, frameCount: convertToFrames(1) }];
     await waitFor(async () => expect((await user.get('/mixes')).items).toMatchObject(expected));
+  });
+
+  test('adds a track for each of several uploaded stems', async () => {
+    const opened = await openNewMix({ filesByTrackName: {} });
+    for (const name of ['Bass.wav', 'Drums.wav']) {
+      const pickedFile = { name, mimeType: 'audio/wav', content: synthesizeAudio() };
+      opened.device.services.deviceFileStore.addPickedFile(pickedFile);
+    }
+
+    await pressButton('Add track');
+    await pressButton('Upload');
+
+    await expectSavedContent(opened, { tracks: [{ name: 'Bass' }, { name: 'Drums' }] });
   });
 
   test('a plugin that is off is edited and saved, and stays off', async () => {
@@ -247,6 +263,19 @@ describe('export', () => {
     const expected = [{ name: 'Demo.wav', durationMs: 1000, sampleRate: 48_000, bitDepth: 16 }];
     await waitFor(async () =>
       expect((await user.get('/files?query=Demo')).items).toMatchObject(expected)
+    );
+  });
+
+  test('adds a version to the drive file that has the name of the mix', async () => {
+    const { user } = await openNewMix();
+    const file = await uploadFile(user, { name: 'Demo.wav' });
+    await pressButton('Export');
+    await screen.findByRole('switch', { name: 'Save as version 2' });
+
+    await pressButton('Save to Drive');
+
+    await waitFor(async () =>
+      expect((await user.get(`/files/${file.id}/details`)).version).toBe(2)
     );
   });
 

@@ -20,6 +20,7 @@ import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
 import Skeleton from '../../components/ui/Skeleton';
 import Stack from '../../components/ui/Stack';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useSheet } from '../../hooks/useSheet';
 
 const SEGMENTS = [
@@ -35,13 +36,14 @@ export default function SessionScreen({ navigation, route }) {
   const menu = useSheet();
   const confirmSheet = useSheet();
   const recorderSheet = useSheet();
+  const isRecording = useIsRecording();
   const segment = SEGMENTS.find(({ value }) => value === route.params.segment) ?? SEGMENTS[0];
   const isPlan = segment.value === 'plan';
   const selectSegment = (value) => navigation.setParams({ segment: value });
 
   function renderSession(session) {
     const recordButton =
-      session.status === 'cancelled' ? null : (
+      isRecording || session.status === 'cancelled' ? null : (
         <RecordButton isCompact onPress={recorderSheet.open} />
       );
     const summary = (
@@ -75,7 +77,7 @@ export default function SessionScreen({ navigation, route }) {
           onRefresh={sessionQuery.refetch}
         />
         {isPlan ? null : recordButton}
-        <MiniPlayer />
+        <MiniPlayer onOpenRecorder={recorderSheet.open} />
         <SessionMenu {...menu.props} session={session} onConfirmAction={confirmSheet.openWith} />
       </Screen>
     );
@@ -93,12 +95,13 @@ export default function SessionScreen({ navigation, route }) {
       </QueryScreen>
       <SessionConfirmSheet
         {...confirmSheet.props}
-        sessionId={sessionId}
+        session={sessionQuery.data}
         actionName={confirmSheet.value}
       />
       <RecorderSheet
         {...recorderSheet.props}
         sessionId={sessionId}
+        canHide
         onRecorded={() => selectSegment('files')}
       />
     </>

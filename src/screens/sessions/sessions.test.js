@@ -2,7 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 import { useKeepAwake } from 'expo-keep-awake';
 import { createDevice, launchApp } from '../../../test/support/devices';
+import { fakeAudio } from '../../../test/support/fakeExpoAudio';
 import { pressButton, pressControl, typeText } from '../../../test/support/interactions';
+import { startTake } from '../../../test/support/recording';
 import { anonymous, createEmailAddress, createUser } from '../../../test/support/serverApi';
 import { createKanbanCard, createSession, findTemplateId } from '../../../test/support/sessions';
 
@@ -179,6 +181,16 @@ describe('people', () => {
 
     await waitForMember({ canSeeFiles: false });
   });
+});
+
+test('goes on recording while the recorder is hidden', async () => {
+  await launchApp(owner, `${(await createSession(owner)).path}?segment=files`);
+  await startTake(1000);
+
+  await pressButton('Hide and keep recording');
+
+  await screen.findByText('Recording a take');
+  expect(fakeAudio.recorder.isRecording).toBe(true);
 });
 
 test('opens a listed session offline', async () => {

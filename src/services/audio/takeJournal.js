@@ -16,8 +16,7 @@ export function createTakeJournal({ account, deviceFileStore, uploadQueue }) {
 
   function listKnownNames(sessionId) {
     const storedFiles = listCachedItems(queryClient, ['files', 'list']);
-    const pendingFiles = uploadQueue.store.getState().entries.map((entry) => entry.payload);
-    return [...storedFiles, ...pendingFiles]
+    return [...storedFiles, ...uploadQueue.listUploads()]
       .filter((file) => !sessionId || file.sessionId === sessionId)
       .map((file) => file.name);
   }

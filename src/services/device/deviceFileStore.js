@@ -3,11 +3,9 @@ import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import { AppError } from '../../utils/errors';
-import { truncateFileName } from '../../utils/files';
+import { sanitizeFileName } from '../../utils/files';
 import { pickDocuments, pickFromCameraRoll } from './filePickers';
 
-// In code points. At four bytes each, this stays under the 255-byte limit of a file name.
-const MAX_SHARED_NAME_LENGTH = 63;
 const TRANSFER_DIRECTORY_NAME = 'transfers';
 // In the cache directory. The others are those of expo-document-picker, expo-image-picker,
 // expo-print and the multipart bodies of expo-file-system on iOS.
@@ -31,12 +29,8 @@ function createParentDirectory(file) {
 }
 
 function createTemporaryFile(name) {
-  const safeName = truncateFileName(name, MAX_SHARED_NAME_LENGTH).replace(
-    /[/\\:*?"<>|%#[\]^]|^\./g,
-    '_'
-  );
   return createParentDirectory(
-    new File(Paths.cache, TRANSFER_DIRECTORY_NAME, randomUUID(), safeName)
+    new File(Paths.cache, TRANSFER_DIRECTORY_NAME, randomUUID(), sanitizeFileName(name))
   );
 }
 

@@ -1,21 +1,14 @@
-import { truncateFileName } from '../../utils/files';
+import { sanitizeFileName } from '../../utils/files';
 import { createChannelSettings } from '../../utils/mixing/mixContent';
 import { encodeWavHeader, encodeWavSamples, getWavDataSize } from '../../utils/mixing/wavEncoding';
 import { createZipWriter } from '../../utils/mixing/zipWriter';
 import { getSoundingFrameCount } from './mixGraph';
 import { renderMix } from './offlineRendering';
 
-// In code points. At four bytes each, this stays under the 255-byte limit of a file name.
-const MAX_STEM_NAME_LENGTH = 63;
-
 const listStemTracks = ({ tracks }) => tracks.filter(({ clips }) => clips.length > 0);
 
 function getStemName({ name }, index) {
-  const safeName = name.replace(/[/\\:*?"<>|\s]+/g, ' ').trim();
-  return truncateFileName(
-    `${String(index + 1).padStart(2, '0')} ${safeName}.wav`,
-    MAX_STEM_NAME_LENGTH
-  );
+  return sanitizeFileName(`${String(index + 1).padStart(2, '0')} ${name}.wav`);
 }
 
 async function writeMixdown(content, { writeBytes, writeWav }) {
@@ -57,6 +50,10 @@ export const EXPORT_FORMATS = {
     writeFile: writeStems,
   },
 };
+
+export function getExportName(content, format) {
+  return content.name + format.nameSuffix;
+}
 
 /** In bytes, without headers. */
 export function getExportSize(content, format) {

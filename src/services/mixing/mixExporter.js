@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { AppError } from '../../utils/errors';
-import { writeExportFile } from './exportFiles';
+import { getExportName, writeExportFile } from './exportFiles';
 
 /**
  * Renders the open mix to a file and hands it to the upload queue or the share sheet.
@@ -34,7 +34,7 @@ export function createMixExporter({ services, uploadQueue, directoryPath, loadIn
         }
       },
     });
-    return { name: content.name + format.nameSuffix, hasClipped };
+    return { name: getExportName(content, format), hasClipped };
   }
 
   function cancelExport() {
@@ -47,11 +47,13 @@ export function createMixExporter({ services, uploadQueue, directoryPath, loadIn
     cancelExport,
 
     /**
-     * Resolves to `{ name, hasClipped }`, or to null when it was cancelled.
+     * Resolves to `{ name, hasClipped }` and, for the drive, `fileId`. Null means cancelled.
      *
-     * @param {{ format: object, target: 'drive' | 'share' }} request `format` is from EXPORT_FORMATS.
+     * @param {object} request.format From EXPORT_FORMATS.
+     * @param {'drive' | 'share'} request.target
+     * @param {string} [request.fileId] The drive file of which the export becomes a new version.
      */
-    async exportMix({ format, target }) {
+    async exportMix({ format, target, fileId }) {
       cancelExport();
       abortController = new AbortController();
       const { signal } = abortController;
@@ -64,11 +66,14 @@ export function createMixExporter({ services, uploadQueue, directoryPath, loadIn
         }
         const { mediaType, mimeType } = format;
         const uri = scratchFiles.getFileUri(path);
+        if (target === 'share') {
+          await deviceFileStore.shareFile({ uri, name, mimeType });
+          return { name, hasClipped };
+        }
         // It never goes to the mix's session, whose members may not have access to every source.
-        await (target === 'drive'
-          ? uploadQueue.addUpload({ uri, name, kind: 'other', mediaType })
-          : deviceFileStore.shareFile({ uri, name, mimeType }));
-        return { name, hasClipped };
+        const upload = { uri, name, kind: 'other', mediaType, fileId };
+        const uploadId = await uploadQueue.addUpload(upload);
+        return { name, hasClipped, fileId: fileId ?? uploadId };
       } finally {
         scratchFiles.deleteFile(path);
         if (!signal.aborted) {

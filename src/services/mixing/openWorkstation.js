@@ -118,12 +118,14 @@ export async function openWorkstation({ mixId, account, media, services, onError
     loopStore,
     suspendAudio,
 
-    /** Adds a drive file or a pending take as a track that starts with the mix. */
-    async addFile(file) {
-      const frameCount = await measureFrameCount(file);
-      if (frameCount) {
-        const name = removeExtension(file.name).trim() || file.name;
-        editor.applyEdit(addTrack, { name, fileId: file.id, frameCount });
+    /** Adds each drive file or pending upload as a track that starts with the mix. */
+    async addFiles(files) {
+      for (const file of files) {
+        const frameCount = await measureFrameCount(file);
+        if (frameCount) {
+          const name = removeExtension(file.name).trim() || file.name;
+          editor.applyEdit(addTrack, { name, fileId: file.id, frameCount });
+        }
       }
     },
 

@@ -49,8 +49,7 @@ export function createSourceCache({ account, services, uploadQueue, offlineFiles
 
   const getPcmPath = (fileId) => `${directoryPath}/${fileId}.pcm`;
   const readRecord = (fileId) => storage.read(STORAGE_PREFIX + fileId);
-  const findUpload = (fileId) =>
-    uploadQueue.store.getState().entries.find(({ payload }) => payload.id === fileId)?.payload;
+  const findUpload = (fileId) => uploadQueue.listUploads().find(({ id }) => id === fileId);
 
   /** One task runs at a time, because a source takes up to 230 MB while it is being decoded. */
   function runExclusively(task) {
@@ -77,10 +76,7 @@ export function createSourceCache({ account, services, uploadQueue, offlineFiles
         await runExclusively(() => removeSource(id));
         throw createSourceError(error.status === 403 ? 'source_forbidden' : 'source_missing', id);
       }
-      const { records } = offlineFiles.store.getState();
-      const file = (await readRecord(id))
-        ? { id }
-        : records.find((record) => record.file.id === id)?.file;
+      const file = (await readRecord(id)) ? { id } : offlineFiles.findRecord(id)?.file;
       if (!file) {
         throw createSourceError('source_offline', id, error);
       }

@@ -72,6 +72,7 @@ export async function createOfflineFiles({ account, services, directoryPath }) {
     refreshFiles,
     keepFile,
     removeFile,
+    findRecord,
     findVersion: (versionId) => getRecords().find((record) => record.file.versionId === versionId),
     close: changeStream.subscribe({
       onOpen: refreshFiles,

@@ -115,6 +115,7 @@ export async function createUploadQueue({ account, services, directoryPath, onSe
     store,
     /** A zustand store of the sent fraction of each running upload, by id. */
     progressStore,
+    listUploads: () => getEntries().map((entry) => entry.payload),
 
     /**
      * Takes over the file at `uri`, which is deleted once the server has it. Resolves to the

@@ -4,21 +4,22 @@ const MINIMAL_ACCESS = { canSeeFiles: false, canEditPlan: false };
 
 export const DEFAULT_ROLE = 'Collaborator';
 
+// The roles that suit any session come first.
 export const SESSION_ROLES = [
+  { name: 'Client', ...MINIMAL_ACCESS },
+  { name: 'Guest', ...MINIMAL_ACCESS },
   { name: DEFAULT_ROLE, ...FILE_ACCESS },
   { name: 'Actor', ...MINIMAL_ACCESS },
   { name: 'Arranger', ...FULL_ACCESS },
   { name: 'Artist', ...FULL_ACCESS },
   { name: 'Assistant', ...FILE_ACCESS },
   { name: 'Cinematographer', ...FULL_ACCESS },
-  { name: 'Client', ...MINIMAL_ACCESS },
   { name: 'Composer', ...FULL_ACCESS },
   { name: 'Crew', ...MINIMAL_ACCESS },
   { name: 'Designer', ...FILE_ACCESS },
   { name: 'Director', ...FULL_ACCESS },
   { name: 'Editor', ...FULL_ACCESS },
   { name: 'Engineer', ...FULL_ACCESS },
-  { name: 'Guest', ...MINIMAL_ACCESS },
   { name: 'Host', ...FULL_ACCESS },
   { name: 'Manager', ...FULL_ACCESS },
   { name: 'Musical director', ...FULL_ACCESS },
