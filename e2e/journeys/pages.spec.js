@@ -32,17 +32,30 @@ test('a writer types stanzas and a list, and they reach the server', async ({ pa
   ]);
 });
 
-test('a long press drags a card to another column', async ({ page }) => {
+test('a card held at the lower edge scrolls the page and drops at the end of another column', async ({
+  page,
+}) => {
   const columns = ['Doing', 'Done'].map((title) => ({ id: title, title }));
-  const cards = [{ id: 'k', column: 'Doing', title: 'Master' }];
+  const doneCards = Array.from({ length: 25 }, (_, index) => ({
+    id: `done${index}`,
+    column: 'Done',
+    title: `Shot ${index}`,
+  }));
+  const cards = [{ id: 'k', column: 'Doing', title: 'Master' }, ...doneCards];
   const readSavedBlocks = await openPage(page, [{ id: 'board', type: 'kanban', columns, cards }]);
 
   await liftByLongPress(page, page.getByText('Master'));
-  const { x, y } = await page.getByText('Done', { exact: true }).boundingBox();
+  const { x } = await page.getByText('Done', { exact: true }).boundingBox();
+  const { y } = await page.getByRole('toolbar').boundingBox();
   await page.mouse.move(x, y, { steps: 4 });
+  await expect(page.getByRole('button', { name: 'Add a card to Done' })).toBeInViewport({
+    ratio: 0.9,
+  });
   await page.mouse.up();
 
-  await expect.poll(readSavedBlocks).toMatchObject([{ cards: [{ column: 'Done' }] }]);
+  await expect
+    .poll(async () => (await readSavedBlocks())[0].cards.at(-1))
+    .toMatchObject({ id: 'k', column: 'Done' });
 });
 
 test('a block held at the lower edge scrolls the page and drops at its end', async ({ page }) => {

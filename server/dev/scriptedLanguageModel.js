@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 const CHUNK_PATTERN = /.{1,24}/gsu;
 const CHUNK_COUNT_WITH_DELAY = 12;
 const CHUNK_DELAY_MS = 20;
-const FILLER_PATTERN = /\b(?:all of|and|just|quite|really|so|still|that|very) /gi;
+const FILLER_PATTERN = /\b(?:all of|and|just|quite|really|so|still|that|very) /g;
 
 const CHAT_REPLY =
   'This is a scripted reply from the development server, so it is the same for every question. ' +

@@ -19,7 +19,7 @@ export const PROJECT_STAGES = {
 export const NEXT_STEPS = {
   createProject: {
     title: 'Start a project',
-    description: 'Keep one song’s work together and see what comes next.',
+    description: 'Keep a song or a film together and see what comes next.',
     buttonLabel: 'New project',
   },
   writePage: {
@@ -67,6 +67,23 @@ export const NEXT_STEPS = {
     description: 'Every sale goes to your wallet in full.',
     buttonLabel: 'Open the wallet',
   },
+};
+
+/** The words that differ for a project with a screenplay. */
+export const FILM_NEXT_STEPS = {
+  bookSession: {
+    title: 'Get it on its feet',
+    description: 'Book a table read, a recce or a shoot day.',
+  },
+  recordTake: {
+    title: 'Bring in the footage',
+    description: 'Anything uploaded to the session counts for this project.',
+  },
+  shareRecording: {
+    title: 'Show your Circle a cut',
+    description: 'There’s footage, and it hasn’t been shared.',
+  },
+  createLaunch: { title: 'Set the premiere', buttonLabel: 'Sell tickets' },
 };
 
 export const ITEM_TYPE_LABELS = {

@@ -10,7 +10,7 @@ import { uploadFile } from '../uploads.js';
 
 const formatDueDate = (dayCount) => `@{${format(addDays(new Date(), dayCount), 'yyyy-MM-dd')}}`;
 
-const writeSong = (fileId) => `
+const buildSongText = (fileId) => `
 ## Verse 1
 
 Salt on the railing, coins in my coat
@@ -114,7 +114,7 @@ INES
 Only until the tide goes out.
 `;
 
-const writeReleasePlan = ({ jonas, lea, aiko }) => `
+const buildReleasePlanText = ({ jonas, lea, aiko }) => `
 <!-- roomtone:kanban -->
 ## Doing
 - [ ] Sign off the master #Audio ${formatDueDate(1)} <!-- assignee:${jonas.id} -->
@@ -180,7 +180,7 @@ export default async function seedPages(users, { context }) {
   await addPage(mira, {
     title: 'EP release plan',
     kind: 'releasePlan',
-    text: writeReleasePlan(users),
+    text: buildReleasePlanText(users),
     editors: [jonas, aiko, lea],
     ageHours: 2,
   });
@@ -205,7 +205,7 @@ export default async function seedPages(users, { context }) {
 
   const content = synthesizeAudio({ durationSeconds: 12 });
   const take = await uploadFile(mira, { name: 'Verse idea.wav', kind: 'take', content });
-  const text = writeSong(take.id);
+  const text = buildSongText(take.id);
   const firstDraft = await addPage(mira, {
     title: 'Last Ferry',
     kind: 'lyrics',

@@ -154,6 +154,7 @@ schemas:
       targetId: { type: string, description: 'The session, file or product that the action opens.' }
       projectId: { $ref: '../common.yaml#/schemas/Id' }
       projectName: { type: string }
+      isFilm: { type: boolean, description: The project has a screenplay and no lyrics. }
   Project:
     type: object
     required: [id, ownerId, name, pageIds, completedStages, nextStep, createdAt, updatedAt]

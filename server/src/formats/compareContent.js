@@ -10,15 +10,39 @@ function listEntries({ title, titleMarks, blocks }) {
   return flattenBlocks([{ id: '', type: 'title', text: title, marks: titleMarks }, ...blocks]);
 }
 
+const isChange = (part) => Boolean(part) && part.status !== 'unchanged';
+
+/** Joins changes that only spaces separate, so that a phrase shows as one removal and one addition. */
+function joinAdjacentChanges(parts) {
+  const runs = [];
+  parts.forEach((part, index) => {
+    const isGap =
+      /^ +$/.test(part.text) && isChange(parts[index - 1]) && isChange(parts[index + 1]);
+    if ((isChange(part) || isGap) && isChange(runs.at(-1)?.[0])) {
+      runs.at(-1).push(part);
+    } else {
+      runs.push([part]);
+    }
+  });
+  const joinSide = (run, status) => ({
+    text: run.map((part) => (part.status === status || !isChange(part) ? part.text : '')).join(''),
+    status,
+  });
+  return runs.flatMap((run) =>
+    run.length === 1 ? run : [joinSide(run, 'removed'), joinSide(run, 'added')]
+  );
+}
+
 function compareText(oldText, newText) {
   const changes = diffWordsWithSpace(oldText, newText, { maxEditLength: MAX_EDIT_LENGTH }) ?? [
     { value: oldText, removed: true },
     { value: newText, added: true },
   ];
-  return changes.map(({ value, added, removed }) => ({
+  const parts = changes.map(({ value, added, removed }) => ({
     text: value,
     status: (added && 'added') || (removed && 'removed') || 'unchanged',
   }));
+  return joinAdjacentChanges(parts);
 }
 
 function describeEntry({ block, depth }, status, parts = [{ text: getBlockText(block), status }]) {

@@ -184,6 +184,21 @@ describe('history', () => {
     ]);
   });
 
+  test('lists a replaced phrase as one removal and one addition', async () => {
+    const { saveTexts, readBody } = await createSong();
+    await saveTexts(1, { a: 'it looks tiny now' });
+    await saveTexts(2, { a: 'it gets smaller now' });
+
+    const { changes } = await readBody('/versions/3?compareTo=2');
+
+    expect(changes[1].parts.map((part) => part.text)).toEqual([
+      'it ',
+      'looks tiny',
+      'gets smaller',
+      ' now',
+    ]);
+  });
+
   test('restores an older version as a new one', async () => {
     const { owner, pageId, saveTexts } = await createSong();
     await saveTexts(1, { a: 'rewritten' });

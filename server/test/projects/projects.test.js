@@ -96,6 +96,16 @@ describe('the next step', () => {
   });
 
   test.each([
+    [['screenplay', 'blank'], true],
+    [['screenplay', 'lyrics'], false],
+  ])('with pages of the kinds %j has isFilm=%s', async (kinds, isFilm) => {
+    const owner = await server.createUser();
+    const pageIds = await Promise.all(kinds.map((kind) => createPage(owner, { kind })));
+
+    expect((await createProject(owner, { pageIds })).nextStep).toMatchObject({ isFilm });
+  });
+
+  test.each([
     ['without a time', {}, 'scheduleSession'],
     ['with a time', buildSlot('10:00', '12:00'), 'recordTake'],
   ])('after a session %s opens that session', async (_description, fields, action) => {

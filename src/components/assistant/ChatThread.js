@@ -14,7 +14,7 @@ import ScrollContent from '../ui/ScrollContent';
 import Skeleton from '../ui/Skeleton';
 import ChatMessage from './ChatMessage';
 
-function Introduction({ subject }) {
+function Introduction({ subject, action }) {
   const { data: status } = useAssistantStatus();
   const budget = status ? `up to ${formatCount(status.contextLength, 'character')} of ` : '';
   return (
@@ -24,6 +24,7 @@ function Introduction({ subject }) {
       tint={AREA_TINTS.assistant}
       title="A second pair of ears"
       message={`Each answer draws on ${budget}${subject}. It never trains on your work.`}
+      action={action}
     />
   );
 }
@@ -33,9 +34,10 @@ function Introduction({ subject }) {
  *
  * @param {object} props.chat From useAssistantChat.
  * @param {string} props.subject What the thread is about, such as "this page".
+ * @param {object} [props.emptyAction] The props of the button in an empty thread.
  * @param {object} [props.nextStep] Shown below the messages until the user sends one.
  */
-export default function ChatThread({ chat, subject, nextStep, onOpenPage }) {
+export default function ChatThread({ chat, subject, nextStep, emptyAction, onOpenPage }) {
   const { query, messages, isRunning } = chat;
   const isAvailable = useAssistantAvailability() === 'available';
   const listRef = useRef(null);
@@ -50,7 +52,9 @@ export default function ChatThread({ chat, subject, nextStep, onOpenPage }) {
 
   if (messages.length === 0) {
     const renderIntroduction = () =>
-      isAvailable || !stepCard ? <Introduction subject={subject} /> : null;
+      isAvailable || !stepCard ? (
+        <Introduction subject={subject} action={isAvailable && emptyAction} />
+      ) : null;
     return (
       <ScrollContent contentStyle={styles.placeholder}>
         {query.isEnabled ? (

@@ -2,6 +2,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUndoRefinement } from '../../api/assistant';
+import { usePageFontFamily } from '../../hooks/usePageFontFamily';
 import { getPageTitle } from '../../utils/pages/pageLabels';
 import { formatCount } from '../../utils/text';
 import ChangedText from '../pages/ChangedText';
@@ -15,6 +16,7 @@ const INITIAL_CHANGE_COUNT = 3;
 export default function RefinementCard({ message }) {
   const { refinement, pages, isUndone, modelName } = message;
   const undoRefinement = useUndoRefinement();
+  const fontFamily = usePageFontFamily(refinement.pageId);
   const [isExpanded, setIsExpanded] = useState(false);
   const changes = refinement.changes.slice(0, isExpanded ? undefined : INITIAL_CHANGE_COUNT);
   const hiddenCount = refinement.changes.length - changes.length;
@@ -25,7 +27,7 @@ export default function RefinementCard({ message }) {
         {[getPageTitle(pages[0]), refinement.sectionTitle].filter(Boolean).join(' · ')}
       </AppText>
       {changes.map(({ id, parts }) => (
-        <AppText key={id} selectable style={styles.change}>
+        <AppText key={id} selectable style={[styles.change, { fontFamily }]}>
           <ChangedText parts={parts} />
         </AppText>
       ))}
@@ -57,6 +59,6 @@ export default function RefinementCard({ message }) {
 }
 
 const styles = StyleSheet.create({
-  change: { lineHeight: 25 },
+  change: { fontSize: 16, lineHeight: 26 },
   status: { flex: 1 },
 });

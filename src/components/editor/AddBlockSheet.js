@@ -11,7 +11,7 @@ import BlockChoiceSheet from './BlockChoiceSheet';
 import { useEditor } from './EditorContext';
 
 export default function AddBlockSheet({ textChoices, recorderSheet, ...sheetProps }) {
-  const { editor } = useEditor();
+  const { editor, openGraph } = useEditor();
   const filePicker = useSheet();
   const mediaChoices = [
     { label: 'Record', icon: Mic, tint: COLORS.recording, open: recorderSheet.open },
@@ -19,13 +19,20 @@ export default function AddBlockSheet({ textChoices, recorderSheet, ...sheetProp
     { label: 'Image', icon: ImageIcon, open: () => filePicker.openWith('image') },
   ];
 
+  function addChosenBlock(fields) {
+    const blockId = addBlock(editor, fields);
+    if (fields.type === 'graph') {
+      openGraph(blockId);
+    }
+  }
+
   return (
     <>
       <BlockChoiceSheet
         {...sheetProps}
         title="Add a block"
         choices={[...textChoices, ...mediaChoices, ...EMBED_CHOICES]}
-        onChoose={({ open, fields }) => (open ? open() : addBlock(editor, fields))}
+        onChoose={({ open, fields }) => (open ? open() : addChosenBlock(fields))}
       />
       <FilePickerSheet
         {...filePicker.props}

@@ -10,14 +10,17 @@ import { getTitleLook } from '../../utils/pages/typography';
 import { CAN_DRAG_FROM_INPUT } from '../ui/Draggable';
 import ReorderableList from '../ui/ReorderableList';
 import BlockRow from './BlockRow';
-import { useEditor, useEditorState } from './EditorContext';
+import { PageViewportContext, useEditor, useEditorState } from './EditorContext';
 import RichTextField from './RichTextField';
+import { ELEMENT_BAR_HEIGHT } from './ScreenplayElementBar';
+import { usePageViewport } from './usePageViewport';
 
 // The toolbar's height and one more line.
 const CURSOR_CLEARANCE = 88;
 
 function CursorAwareScrollView(scrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={CURSOR_CLEARANCE} {...scrollViewProps} />;
+  const bottomOffset = CURSOR_CLEARANCE + (useEditor().isScreenplay ? ELEMENT_BAR_HEIGHT : 0);
+  return <KeyboardAwareScrollView bottomOffset={bottomOffset} {...scrollViewProps} />;
 }
 
 const renderRow = (row, accessibilityProps) => (
@@ -56,6 +59,7 @@ function PageEnd() {
 export default function BlockList({ header, hasTitle }) {
   const { editor, canEdit } = useEditor();
   const listRef = useRef(null);
+  const pageViewport = usePageViewport(editor, listRef);
   const { rows, scrollRequest, focusedBlockId } = useEditorState((state) => ({
     rows: state.rows,
     scrollRequest: state.scrollRequest,
@@ -84,21 +88,23 @@ export default function BlockList({ header, hasTitle }) {
   );
 
   return (
-    <ReorderableList
-      ref={listRef}
-      items={rows}
-      renderItem={renderRow}
-      onMove={(move) => dropBlock(editor, move)}
-      onStep={handleStep}
-      getDropIndent={(move) =>
-        rows[move.fromIndex] && INDENT_WIDTH + getIndentWidth(findDropPosition(rows, move).depth)
-      }
-      isDisabled={!canEdit}
-      lockedItemId={CAN_DRAG_FROM_INPUT ? focusedBlockId : undefined}
-      renderScrollComponent={CursorAwareScrollView}
-      ListHeaderComponent={listHeader}
-      ListFooterComponent={PageEnd}
-    />
+    <PageViewportContext value={pageViewport}>
+      <ReorderableList
+        ref={listRef}
+        items={rows}
+        renderItem={renderRow}
+        onMove={(move) => dropBlock(editor, move)}
+        onStep={handleStep}
+        getDropIndent={(move) =>
+          rows[move.fromIndex] && INDENT_WIDTH + getIndentWidth(findDropPosition(rows, move).depth)
+        }
+        isDisabled={!canEdit}
+        lockedItemId={CAN_DRAG_FROM_INPUT ? focusedBlockId : undefined}
+        renderScrollComponent={CursorAwareScrollView}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={PageEnd}
+      />
+    </PageViewportContext>
   );
 }
 

@@ -17,7 +17,8 @@ import {
   stepBlock,
 } from '../../services/pages/blockCommands';
 import { getBlockLabel } from '../../utils/pages/blocks';
-import { findBlock } from '../../utils/pages/blockTree';
+import { canShiftBlock, findBlock } from '../../utils/pages/blockTree';
+import { findStepPosition } from '../../utils/pages/outline';
 import MenuSheet from '../ui/MenuSheet';
 import { useEditor } from './EditorContext';
 import { useUndoToast } from './useUndoToast';
@@ -25,7 +26,21 @@ import { useUndoToast } from './useUndoToast';
 export default function BlockMenu({ blockId, ...sheetProps }) {
   const { editor, canEdit, openComments, openAssistant } = useEditor();
   const showUndoToast = useUndoToast();
-  const block = findBlock(editor.getState().content.blocks, blockId);
+  const { content, rows } = editor.getState();
+  const block = findBlock(content.blocks, blockId);
+
+  const createMoveItem = (label, icon, step) =>
+    findStepPosition(rows, blockId, step) && {
+      label,
+      icon,
+      onPress: () => stepBlock(editor, blockId, step),
+    };
+  const createIndentItem = (label, icon, step) =>
+    canShiftBlock(content.blocks, blockId, step) && {
+      label,
+      icon,
+      onPress: () => indentBlock(editor, blockId, step),
+    };
 
   function deleteWithUndo() {
     deleteBlock(editor, blockId);
@@ -46,10 +61,10 @@ export default function BlockMenu({ blockId, ...sheetProps }) {
       icon: Plus,
       onPress: () => addBlock(editor, { type: 'text' }, blockId),
     },
-    { label: 'Move up', icon: ArrowUp, onPress: () => stepBlock(editor, blockId, -1) },
-    { label: 'Move down', icon: ArrowDown, onPress: () => stepBlock(editor, blockId, 1) },
-    { label: 'Indent', icon: IndentIncrease, onPress: () => indentBlock(editor, blockId, 1) },
-    { label: 'Outdent', icon: IndentDecrease, onPress: () => indentBlock(editor, blockId, -1) },
+    createMoveItem('Move up', ArrowUp, -1),
+    createMoveItem('Move down', ArrowDown, 1),
+    createIndentItem('Indent', IndentIncrease, 1),
+    createIndentItem('Outdent', IndentDecrease, -1),
     { label: 'Duplicate', icon: Copy, onPress: () => duplicateBlock(editor, blockId) },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteWithUndo },
   ];

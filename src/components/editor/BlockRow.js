@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
 import { INDENT_WIDTH, SCREENPLAY_ELEMENTS } from '../../constants/blockTypes';
 import { COLORS, SPACING } from '../../constants/theme';
-import { getBlockLabel, hasText } from '../../utils/pages/blocks';
+import { getBlockLabel, hasText, isFrontMatter } from '../../utils/pages/blocks';
 import { findBlock } from '../../utils/pages/blockTree';
 import { getIndentWidth } from '../../utils/pages/outline';
 import { getBlockLook, getTextStyle } from '../../utils/pages/typography';
@@ -18,6 +18,7 @@ import Chip from '../ui/Chip';
 import { CAN_DRAG_FROM_INPUT } from '../ui/Draggable';
 import Touchable from '../ui/Touchable';
 import { useEditor, useEditorState, useOpenCommentCount } from './EditorContext';
+import FrontMatterBlock from './FrontMatterBlock';
 import TableBlock from './TableBlock';
 import TextBlock from './TextBlock';
 
@@ -68,7 +69,8 @@ export default function BlockRow({ row, accessibilityProps }) {
   if (!block) {
     return null;
   }
-  const Content = COMPONENTS_BY_TYPE[block.type] ?? TextBlock;
+  const Content =
+    COMPONENTS_BY_TYPE[block.type] ?? (isFrontMatter(block) ? FrontMatterBlock : TextBlock);
   const look = getBlockLook(pageLook, block);
   const { lineHeight } = getTextStyle(look);
   const isFolded = row.hiddenLineCount > 0;

@@ -5,6 +5,8 @@ import { isCommentOn } from '../../utils/pages/comments';
 
 export const EditorContext = createContext(null);
 export const CommentsContext = createContext(null);
+/** Holds the result of usePageViewport, for the blocks in the list. */
+export const PageViewportContext = createContext(null);
 
 /**
  * @returns {{ editor: object, pageId: string, look: object, isScreenplay: boolean, canEdit: boolean,

@@ -18,12 +18,14 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { addBlock, indentBlock, turnSelectionInto } from '../../services/pages/blockCommands';
 import { focusNextCell } from '../../services/pages/tableCommands';
+import { canShiftBlock } from '../../utils/pages/blockTree';
 import IconButton from '../ui/IconButton';
 import Stack from '../ui/Stack';
 import AddBlockSheet from './AddBlockSheet';
 import BlockChoiceSheet from './BlockChoiceSheet';
 import { useEditor, useEditorState } from './EditorContext';
 import MarkTools from './MarkTools';
+import ScreenplayElementBar from './ScreenplayElementBar';
 import TableMenu from './TableMenu';
 import ToolButton from './ToolButton';
 
@@ -46,6 +48,9 @@ export default function EditorToolbar({ mainAction }) {
   const recorderSheet = useSheet();
   const textChoices = isScreenplay ? [...SCREENPLAY_CHOICES, ...TEXT_CHOICES] : TEXT_CHOICES;
   const { blockId, rowId, columnId } = field ?? {};
+  const [canOutdent, canIndent] = useEditorState(({ content }) =>
+    [-1, 1].map((step) => canShiftBlock(content.blocks, blockId, step))
+  );
 
   function listTools() {
     if (!field) {
@@ -69,8 +74,18 @@ export default function EditorToolbar({ mainAction }) {
     return [
       { label: 'Turn into', icon: Repeat, onPress: turnIntoSheet.open },
       { label: 'Block actions', icon: Ellipsis, onPress: () => openBlockMenu(blockId) },
-      { label: 'Outdent', icon: IndentDecrease, onPress: () => indentBlock(editor, blockId, -1) },
-      { label: 'Indent', icon: IndentIncrease, onPress: () => indentBlock(editor, blockId, 1) },
+      {
+        label: 'Outdent',
+        icon: IndentDecrease,
+        isDisabled: !canOutdent,
+        onPress: () => indentBlock(editor, blockId, -1),
+      },
+      {
+        label: 'Indent',
+        icon: IndentIncrease,
+        isDisabled: !canIndent,
+        onPress: () => indentBlock(editor, blockId, 1),
+      },
     ];
   }
 
@@ -125,6 +140,7 @@ export default function EditorToolbar({ mainAction }) {
 
   return (
     <>
+      {isScreenplay && blockId && !columnId ? <ScreenplayElementBar blockId={blockId} /> : null}
       {mainAction && !field ? actionRow : toolRow}
       <AddBlockSheet {...addSheet.props} textChoices={textChoices} recorderSheet={recorderSheet} />
       <BlockChoiceSheet

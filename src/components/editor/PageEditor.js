@@ -7,6 +7,8 @@ import { usePageRecord, usePageState, usePageStore } from '../../contexts/PagesC
 import { usePageAccess } from '../../hooks/usePageAccess';
 import { useSheet } from '../../hooks/useSheet';
 import { createPageEditor } from '../../services/pages/pageEditor';
+import { focusPageStart } from '../../services/pages/textCommands';
+import { isStarterContent } from '../../utils/pages/starters';
 import { resolveFontLook } from '../../utils/pages/typography';
 import AssistantPanel from '../assistant/AssistantPanel';
 import GraphSheet from '../graphs/GraphSheet';
@@ -21,10 +23,15 @@ import { CommentsContext, EditorContext } from './EditorContext';
 import EditorToolbar from './EditorToolbar';
 import SaveStatus from './SaveStatus';
 
-function LoadedEditor({ pageId, cardId, shouldOpenAssistant, mainAction, ...listProps }) {
+function LoadedEditor({ pageId, cardId, panel, mainAction, ...listProps }) {
   const pageStore = usePageStore();
   const [editor] = useState(() => createPageEditor(pageStore, pageId));
   useEffect(() => editor.connect(), [editor]);
+  useEffect(() => {
+    if (isStarterContent(pageStore.getRecord(pageId)?.content)) {
+      focusPageStart(editor);
+    }
+  }, [editor, pageStore, pageId]);
 
   const isShowingUpdate = usePageRecord(
     pageId,
@@ -60,10 +67,12 @@ function LoadedEditor({ pageId, cardId, shouldOpenAssistant, mainAction, ...list
     [editor, openAssistantPanel]
   );
   useEffect(() => {
-    if (shouldOpenAssistant) {
+    if (panel === 'assistant') {
       openAssistant();
+    } else if (panel === 'comments') {
+      openComments();
     }
-  }, [shouldOpenAssistant, openAssistant]);
+  }, [panel, openAssistant, openComments]);
 
   const sheetOpeners = useMemo(
     () => ({ openBlockMenu, openCard, openComments, openGraph, openAssistant }),
@@ -102,7 +111,7 @@ function LoadedEditor({ pageId, cardId, shouldOpenAssistant, mainAction, ...list
  * @param {string} [props.cardId] A Kanban card to open.
  * @param {import('react').ReactNode} [props.header] Scrolls with the page, above its title.
  * @param {import('react').ReactNode} [props.mainAction] Replaces the toolbar while no field has the cursor.
- * @param {boolean} [props.shouldOpenAssistant]
+ * @param {'assistant' | 'comments'} [props.panel] A sheet to open.
  * @param {boolean} [props.hasTitle]
  */
 export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) {

@@ -98,9 +98,11 @@ export default function RichTextField({ style, ...fieldProps }) {
     return <EditableText {...fieldProps} style={textStyle} />;
   }
   const commentOnBlock = () => openComments(field.blockId);
+  // A space keeps the height of an empty line.
+  const emptyText = { text: field.blockId ? ' ' : fieldProps.placeholder };
   return (
     <Text selectable onPress={canComment ? commentOnBlock : undefined} style={textStyle}>
-      <TextRuns richText={richText.text ? richText : { text: ' ' }} look={look} canOpenLinks />
+      <TextRuns richText={richText.text ? richText : emptyText} look={look} canOpenLinks />
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet } from 'react-native';
@@ -74,10 +75,12 @@ export default function SaveStatus() {
   const isOnline = useIsOnline();
   const saveState = usePageRecord(pageId, selectSaveState) ?? {};
   const { error, conflictVersion } = saveState;
+  const isHidden = usePageRecord(pageId, ({ summary }) => summary.hidden);
   return (
     <Stack gap="sm" style={styles.status}>
       <Stack isRow isWrapping gap="sm">
         <Chip {...describeStatus({ ...saveState, isOnline, canEdit, canComment })} />
+        {isHidden ? <Chip icon={Lock} label="Hidden" tint={COLORS.highlight} /> : null}
         {canEdit ? null : (
           <Chip
             icon={Sparkles}

@@ -9,6 +9,8 @@ import RichTextField from './RichTextField';
 
 const ROW_BATCH_SIZE = 40;
 const MIN_COLUMN_WIDTH = 104;
+// Three columns of this width fit a narrow phone without scrolling.
+const NARROW_COLUMN_WIDTH = 84;
 
 /** Without a `row`, it shows the column titles. */
 const TableRow = memo(function TableRow({ blockId, columns, row, rowNumber, look }) {
@@ -47,7 +49,8 @@ export default function TableBlock({ block: { id: blockId, columns, rows }, look
   // iOS keeps the cursor above the keyboard by scrolling the nearest enabled scroll view that has
   // no sideways overflow. That has to be the page, so a table that fits must not scroll.
   const [viewportWidth, setViewportWidth] = useState(0);
-  const minGridWidth = columns.length * MIN_COLUMN_WIDTH;
+  const minGridWidth =
+    columns.length * (columns.length > 3 ? MIN_COLUMN_WIDTH : NARROW_COLUMN_WIDTH);
 
   return (
     <>

@@ -12,7 +12,7 @@ export default function GraphBlock({ block: { id, chartType, points } }) {
   const Chart = chartType === 'pie' ? PieChart : AxisChart;
   return (
     <Card>
-      {points.length > 0 ? (
+      {points.some(({ label, value }) => label || value) ? (
         <Chart points={points} chartType={chartType} />
       ) : (
         <AppText variant="caption" isCentered>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { updateBlock } from '../../services/pages/blockCommands';
 import { removeItem, updateItem } from '../../utils/arrays';
-import { createItemId } from '../../utils/pages/blocks';
+import { createPoint } from '../../utils/pages/blocks';
 import { findBlock } from '../../utils/pages/blockTree';
 import { parseGraphValue } from '../../utils/pages/graphValues';
 import { useEditor, useEditorState } from '../editor/EditorContext';
@@ -65,8 +65,7 @@ function GraphForm({ blockId }) {
   const graph = useEditorState(({ content }) => findBlock(content.blocks, blockId));
   const changePoints = (getPoints, undoKey) =>
     updateBlock(editor, blockId, ({ points }) => ({ points: getPoints(points) }), { undoKey });
-  const addPoint = () =>
-    changePoints((points) => [...points, { id: createItemId(), label: '', value: 0 }]);
+  const addPoint = () => changePoints((points) => [...points, createPoint()]);
 
   return (
     <>

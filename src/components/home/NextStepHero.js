@@ -1,17 +1,20 @@
-import { NEXT_STEPS } from '../../constants/projects';
-import { useOpenNextStep } from '../../hooks/useOpenNextStep';
+import { describeNextStep } from '../../utils/nextSteps';
+import NextStepFlow from '../projects/NextStepFlow';
 import HeroCard from './HeroCard';
 
 export default function NextStepHero({ step, isSecondary }) {
-  const { title, description } = NEXT_STEPS[step.action];
-  const controlProps = useOpenNextStep(step);
+  const { title, description } = describeNextStep(step);
   return (
-    <HeroCard
-      overline={['Next step', step.projectName].filter(Boolean).join(' · ')}
-      title={title}
-      subtitle={description}
-      isSecondary={isSecondary}
-      {...controlProps}
-    />
+    <NextStepFlow step={step}>
+      {(controlProps) => (
+        <HeroCard
+          overline={['Next step', step.projectName].filter(Boolean).join(' · ')}
+          title={title}
+          subtitle={description}
+          isSecondary={isSecondary}
+          {...controlProps}
+        />
+      )}
+    </NextStepFlow>
   );
 }

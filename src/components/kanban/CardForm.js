@@ -10,6 +10,7 @@ import { removeItem, updateItem } from '../../utils/arrays';
 import { listColumnCards, moveCard } from '../../utils/pages/kanban';
 import { useEditor } from '../editor/EditorContext';
 import { useUndoToast } from '../editor/useUndoToast';
+import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';
@@ -96,6 +97,11 @@ export default function CardForm({ board, card, onDeleted }) {
         onChange={(assigneeIds) => changeCard({ assigneeIds })}
       >
         <LoadMoreButton query={readersQuery} />
+        {readersQuery.data ? null : (
+          <AppText variant="caption">
+            {readersQuery.isFetching ? 'Loading…' : 'People show here once you’re connected.'}
+          </AppText>
+        )}
       </CardChoices>
       <TextField
         label="Notes"

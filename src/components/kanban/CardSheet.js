@@ -43,7 +43,11 @@ function CardDetails({ cardId, onDeleted }) {
     <>
       <Fields board={board} card={card} onDeleted={onDeleted} />
       <SectionHeader title="Comments" />
-      <CommentList pageId={pageId} target={target} />
+      <CommentList
+        pageId={pageId}
+        target={target}
+        emptyState={<AppText variant="caption">No comments yet.</AppText>}
+      />
       <CommentComposer pageId={pageId} target={target} />
     </>
   );

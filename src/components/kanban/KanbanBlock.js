@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePageReaders } from '../../api/pages';
+import { MAX_COLUMN_COUNT } from '../../constants/blockTypes';
 import { SPACING } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { updateBlock } from '../../services/pages/blockCommands';
@@ -75,7 +76,7 @@ export default function KanbanBlock({ block }) {
             onAddCard={() => cardPrompt.openWith(column)}
           />
         ))}
-        {canEdit ? (
+        {canEdit && block.columns.length < MAX_COLUMN_COUNT ? (
           <Button
             icon={Plus}
             label="Add a column"
@@ -87,7 +88,7 @@ export default function KanbanBlock({ block }) {
       </ScrollView>
       {source ? (
         <DragOverlay
-          previewStyle={[source.frame, previewStyle]}
+          previewStyle={[source.frame, target && { top: target.previewTop }, previewStyle]}
           dropLineStyle={target && { ...source.frame, left: target.left, top: target.top }}
         >
           <KanbanCard card={source.card} readers={readers} />

@@ -1,6 +1,7 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useContext, useRef } from 'react';
 import { getAutoScrollStep, useDrag } from '../../hooks/useDrag';
 import { listColumnCards } from '../../utils/pages/kanban';
+import { PageViewportContext } from '../editor/EditorContext';
 import { CARD_GAP, COLUMN_PITCH, countCardsAbove, getCardFrame } from './boardLayout';
 
 /**
@@ -8,7 +9,8 @@ import { CARD_GAP, COLUMN_PITCH, countCardsAbove, getCardFrame } from './boardLa
  *
  * @param {(cardId: string, position: { columnId: string, index: number }) => void} onMoveCard
  */
-export function useCardDrag({ columns, cards }, onMoveCard) {
+export function useCardDrag({ id: boardId, columns, cards }, onMoveCard) {
+  const pageViewport = useContext(PageViewportContext);
   const scrollViewRef = useRef(null);
   const viewportRef = useRef({ offset: 0, width: 0 });
   const cardHeightsRef = useRef(new Map());
@@ -25,10 +27,25 @@ export function useCardDrag({ columns, cards }, onMoveCard) {
       const heightsAbove = listHeights(siblings.slice(0, siblings.indexOf(card)));
       const frame = getCardFrame(columnIndex, heightsAbove);
       const left = frame.left - viewportRef.current.offset;
-      return { card, frame: { ...frame, left }, x: left + pointer.x, y: frame.top + pointer.y };
+      return {
+        card,
+        frame: { ...frame, left },
+        x: left + pointer.x,
+        y: frame.top + pointer.y,
+        boardTop: pageViewport.measureBlock(boardId).top,
+      };
     },
-    [cards, columns, listHeights]
+    [boardId, cards, columns, listHeights, pageViewport]
   );
+
+  /** The page scrolls only as far as the board goes, so the list never unmounts the board. */
+  function scrollPage(pointerY) {
+    const { top, bottom, viewportHeight } = pageViewport.measureBlock(boardId);
+    const step = getAutoScrollStep(pointerY, viewportHeight);
+    if ((step < 0 && top < 0) || (step > 0 && bottom > viewportHeight)) {
+      pageViewport.scrollBy(step);
+    }
+  }
 
   const drag = useDrag({
     measureSource,
@@ -38,16 +55,25 @@ export function useCardDrag({ columns, cards }, onMoveCard) {
       const columnIndex = Math.max(0, Math.min(pointerIndex, columns.length - 1));
       const columnId = columns[columnIndex]?.id;
       const columnCards = listColumnCards(cards, columnId);
-      const count = countCardsAbove(listHeights(columnCards), source.y + translation.y);
+      const scrolledDistance = source.boardTop - pageViewport.measureBlock(boardId).top;
+      const pointerY = source.y + translation.y + scrolledDistance;
+      const count = countCardsAbove(listHeights(columnCards), pointerY);
       const cardsAbove = columnCards.slice(0, count);
       const { left, top } = getCardFrame(columnIndex, listHeights(cardsAbove));
       const index = cardsAbove.filter((card) => card.id !== source.card.id).length;
-      return { columnId, index, left: left - offset, top: top - CARD_GAP / 2 };
+      return {
+        columnId,
+        index,
+        left: left - offset,
+        top: top - CARD_GAP / 2,
+        previewTop: source.frame.top + scrolledDistance,
+      };
     },
     autoScroll(source, translation) {
       const { offset, width } = viewportRef.current;
       const step = getAutoScrollStep(source.x + translation.x, width);
       scrollViewRef.current.scrollTo({ x: offset + step, animated: false });
+      scrollPage(source.boardTop + source.y + translation.y);
     },
     onDrop: (source, target) => onMoveCard(source.card.id, target),
   });

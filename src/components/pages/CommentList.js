@@ -70,7 +70,7 @@ function CommentCard({ pageId, comment, hasSubject, onDelete }) {
 }
 
 /** The comments on a card or a block, or all of the page's when `target` has no id. */
-export default function CommentList({ pageId, target }) {
+export default function CommentList({ pageId, target, emptyState }) {
   const { query, comments: pageComments } = usePageComments(pageId);
   const { deleteComment } = usePageCommentActions(pageId);
   const [isShowingResolved, setIsShowingResolved] = useState(false);
@@ -80,13 +80,12 @@ export default function CommentList({ pageId, target }) {
   const resolvedCount = comments.length - openComments.length;
 
   if (comments.length === 0) {
-    const renderEmpty = () => <AppText variant="caption">No comments yet.</AppText>;
     return query.isEnabled ? (
       <QueryView query={query} skeleton={<Skeleton rowCount={1} />} isCompact>
-        {renderEmpty}
+        {() => emptyState}
       </QueryView>
     ) : (
-      renderEmpty()
+      emptyState
     );
   }
   return (

@@ -1,3 +1,5 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import EmptyState from '../ui/EmptyState';
 import Sheet from '../ui/Sheet';
 import CommentComposer from './CommentComposer';
 import CommentList from './CommentList';
@@ -10,7 +12,18 @@ export default function CommentsSheet({ pageId, blockId, ...sheetProps }) {
       footer={<CommentComposer pageId={pageId} target={target} />}
       {...sheetProps}
     >
-      <CommentList pageId={pageId} target={target} />
+      <CommentList
+        pageId={pageId}
+        target={target}
+        emptyState={
+          <EmptyState
+            isCompact
+            icon={MessageCircle}
+            title="No comments yet"
+            message="Everyone who can open this page can read its comments."
+          />
+        }
+      />
     </Sheet>
   );
 }

@@ -1,19 +1,32 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PAGE_KINDS } from '../../constants/pageKinds';
 import { COLORS, SPACING } from '../../constants/theme';
 import { usePageRecord } from '../../contexts/PagesContext';
-import { describePage, formatChecklistProgress, getPageTitle } from '../../utils/pages/pageLabels';
+import {
+  describePage,
+  findFirstLine,
+  formatChecklistProgress,
+  getPageTitle,
+} from '../../utils/pages/pageLabels';
 import Chip from '../ui/Chip';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 
+// Below this width the chip goes under the text, which it would squeeze to a few letters a line.
+const MIN_WIDTH_WITH_TRAILING_CHIP = 360;
+
 /** @param {object} props.page A page summary. A search result's `excerpt` becomes the subtitle. */
 export default function PageRow({ page, onOpenMenu, ...rowProps }) {
   const { icon, tint } = PAGE_KINDS[page.kind];
-  const title = getPageTitle(page);
+  const firstLine = usePageRecord(
+    page.id,
+    ({ content }) => content?.title.trim() === '' && findFirstLine(content.blocks)
+  );
+  const title = firstLine || getPageTitle(page);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_TRAILING_CHIP;
   const progress = usePageRecord(
     page.id,
     ({ content }) => content?.kind === 'checklist' && formatChecklistProgress(content.blocks)
@@ -27,9 +40,11 @@ export default function PageRow({ page, onOpenMenu, ...rowProps }) {
       style={styles.menuButton}
     />
   );
-  const marks = (page.isUpdated || page.hidden) && (
+  const updatedChip = page.isUpdated ? <Chip label="Updated" tint={COLORS.accent} /> : null;
+  const trailingChip = isNarrow ? null : updatedChip;
+  const marks = (trailingChip || page.hidden) && (
     <Stack isRow gap="sm">
-      {page.isUpdated ? <Chip label="Updated" tint={COLORS.accent} /> : null}
+      {trailingChip}
       {page.hidden ? <Lock size={17} color={COLORS.highlight} /> : null}
     </Stack>
   );
@@ -44,7 +59,9 @@ export default function PageRow({ page, onOpenMenu, ...rowProps }) {
       action={menuButton}
       onLongPress={onOpenMenu}
       {...rowProps}
-    />
+    >
+      {isNarrow ? updatedChip : null}
+    </Row>
   );
 }
 

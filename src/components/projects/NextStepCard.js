@@ -1,15 +1,14 @@
-import { NEXT_STEPS } from '../../constants/projects';
 import { COLORS } from '../../constants/theme';
-import { useOpenNextStep } from '../../hooks/useOpenNextStep';
+import { describeNextStep } from '../../utils/nextSteps';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Stack from '../ui/Stack';
+import NextStepFlow from './NextStepFlow';
 import StageBar from './StageBar';
 
 export default function NextStepCard({ step, hasStageBar }) {
-  const { title, description, buttonLabel } = NEXT_STEPS[step.action];
-  const controlProps = useOpenNextStep(step);
+  const { title, description, buttonLabel } = describeNextStep(step);
   return (
     <Card tint={COLORS.success}>
       <AppText variant="overline" color={COLORS.success}>
@@ -22,7 +21,9 @@ export default function NextStepCard({ step, hasStageBar }) {
         </AppText>
         <AppText variant="caption">{description}</AppText>
       </Stack>
-      <Button label={buttonLabel} isCompact {...controlProps} />
+      <NextStepFlow step={step}>
+        {(controlProps) => <Button label={buttonLabel} isCompact {...controlProps} />}
+      </NextStepFlow>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { NEXT_STEPS } from '../../constants/projects';
+import { describeNextStep } from '../../utils/nextSteps';
 import Artwork from '../ui/Artwork';
 import Row from '../ui/Row';
 import StageBar from './StageBar';
@@ -8,7 +8,7 @@ export default function ProjectRow({ project: { id, name, nextStep }, ...rowProp
     <Row
       leading={<Artwork id={id} size={52} />}
       title={name}
-      subtitle={NEXT_STEPS[nextStep.action].title}
+      subtitle={describeNextStep(nextStep).title}
       {...rowProps}
     >
       <StageBar nextStage={nextStep.stage} />

@@ -40,7 +40,7 @@ export default function ShareList({ shares }) {
         isCompact
         icon={Lock}
         title="Not shared with anyone"
-        message="Find someone above, or invite them by email."
+        message="Find someone by name above, or invite them by email."
       />
     );
   }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useCreateShare, useShares } from '../../api/shares';
 import PersonSearch from '../people/PersonSearch';
-import QueryView from '../ui/QueryView';
+import AppText from '../ui/AppText';
 import LoadMoreButton from '../ui/LoadMoreButton';
+import QueryView from '../ui/QueryView';
 import Segments from '../ui/Segments';
 import Sheet from '../ui/Sheet';
 import Skeleton from '../ui/Skeleton';
@@ -21,6 +22,7 @@ function ShareForm({ resource }) {
 
   return (
     <>
+      <AppText variant="caption">People you add can</AppText>
       <Segments options={PERMISSION_OPTIONS} value={permission} onChange={setPermission} />
       <PersonSearch
         excludedUserIds={sharesQuery.data?.map((share) => share.userId)}

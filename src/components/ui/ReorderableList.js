@@ -68,7 +68,7 @@ function ReorderableItem({ item, renderItem }) {
 }
 
 /** Converts a y coordinate of the list's items to one of its viewport. */
-function convertToViewportY(list, y) {
+export function convertToViewportY(list, y) {
   return y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
 }
 

@@ -84,6 +84,7 @@ export default function AssistantDraftScreen({ navigation }) {
           <ReplyCard message={request} />
         ) : (
           <>
+            <ChoicePills isScrollable options={KIND_OPTIONS} value={kind} onChange={setKind} />
             <FormTextField
               control={form.control}
               name="text"
@@ -94,7 +95,6 @@ export default function AssistantDraftScreen({ navigation }) {
               maxLength={MAX_MESSAGE_LENGTH}
               multiline
             />
-            <ChoicePills options={KIND_OPTIONS} value={kind} onChange={setKind} />
           </>
         )}
       </ScrollContent>

@@ -75,6 +75,14 @@ function ProjectChat({ project }) {
     (page) => canEdit(page) && (!project || project.pageIds.includes(page.id))
   );
 
+  function startRefinement(refinement) {
+    if (editablePages.length === 1) {
+      chat.refinePage({ ...refinement, pageId: editablePages[0].id });
+    } else {
+      pageMenu.openWith(refinement);
+    }
+  }
+
   return (
     <Screen
       hasOfflineNotice={false}
@@ -88,7 +96,7 @@ function ProjectChat({ project }) {
         <ChatControls
           chat={chat}
           placeholder={`Ask about ${subject}`}
-          onRefine={editablePages.length > 0 ? pageMenu.openWith : undefined}
+          onRefine={editablePages.length > 0 ? startRefinement : undefined}
         />
       }
     >
@@ -96,6 +104,10 @@ function ProjectChat({ project }) {
         chat={chat}
         subject={subject}
         nextStep={project?.nextStep}
+        emptyAction={{
+          label: 'Write a first draft',
+          onPress: () => navigation.navigate('AssistantDraft'),
+        }}
         onOpenPage={(pageId) => navigation.navigate('Page', { pageId })}
       />
       <MenuSheet

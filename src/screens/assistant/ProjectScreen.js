@@ -28,6 +28,7 @@ import { ITEM_TYPE_LABELS } from '../../constants/projects';
 import { AREA_TINTS } from '../../constants/theme';
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
+import { getPageTitle } from '../../utils/pages/pageLabels';
 import { isLongTitle } from '../../utils/text';
 
 function ProjectSummary({ project }) {
@@ -102,7 +103,7 @@ function LoadedProject({ project, itemsQuery }) {
             action={
               <IconButton
                 icon={CircleMinus}
-                label={`Remove ${item.title}`}
+                label={`Remove ${getPageTitle(item)}`}
                 variant="plain"
                 requiresConnection
                 onPress={() => removeWithUndo(item)}
@@ -121,7 +122,7 @@ function LoadedProject({ project, itemsQuery }) {
       />
       <ItemPickerSheet
         {...itemPicker.props}
-        projectId={projectId}
+        project={project}
         projectItems={itemsQuery.data ?? []}
       />
     </Screen>

@@ -28,13 +28,20 @@ function createOpenResponse(request, text) {
   return new Response(stream);
 }
 
-test('answers about the current project, names the page and shows the new balance', async () => {
+test('shows a reply about the current project with the page that it used', async () => {
   await launchApp((await createProjectOwner()).user, '/assistant');
 
   await askQuestion();
 
   expect(await screen.findByText(SCRIPTED_REPLY)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ferry' })).toBeOnTheScreen();
+});
+
+test('shows the new balance after a reply', async () => {
+  await launchApp((await createProjectOwner()).user, '/assistant');
+
+  await askQuestion();
+
   expect(await screen.findByRole('button', { name: '19 credits' })).toBeOnTheScreen();
 });
 

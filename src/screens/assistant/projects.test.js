@@ -15,7 +15,6 @@ test('a new project advances when a page is added to it', async () => {
   await launchApp(user);
 
   await pressButton(/Start a project/);
-  await pressButton('New project');
   await typeText('Project name', 'Harbour EP');
   await pressButton('Create project');
   await pressButton('Add');
@@ -61,10 +60,26 @@ test('a page started from Home’s next step joins the project', async () => {
   await launchApp(user);
 
   await pressButton(/Put down the first line/);
+  await pressButton('Lyrics');
 
   await waitFor(async () =>
     expect((await user.get(`/projects/${id}/items`)).items).toMatchObject([{ title: 'Harbour EP' }])
   );
+});
+
+test('tickets that are launched from the item picker join the project', async () => {
+  const { user, projectPath } = await createProjectOwner();
+  await launchApp(user, projectPath);
+
+  await pressButton('Add');
+  await pressControl('tab', 'Launches');
+  await pressButton('New launch');
+  await pressButton(/^Ticket/);
+  await typeText(/^Price/, '12');
+  await pickLaunchDay(/date$/i);
+  await pressButton('Publish');
+
+  await waitFor(async () => expect((await user.get(projectPath)).nextStep.stage).toBe('getPaid'));
 });
 
 test('Undo puts a removed item back', async () => {
@@ -86,7 +101,7 @@ test('the list drops a deleted project', async () => {
   await pressButton('Delete');
   await pressButton('Delete project');
 
-  expect(await screen.findByText('One song, one project')).toBeOnTheScreen();
+  expect(await screen.findByText('One song or film, one project')).toBeOnTheScreen();
 });
 
 test('a page’s menu starts a project with that page', async () => {

@@ -6,22 +6,20 @@ import { useState } from 'react';
 import { usePageList } from '../../api/pages';
 import DraftActions from '../../components/pages/DraftActions';
 import ImportSheet from '../../components/pages/ImportSheet';
+import NewPageMenu from '../../components/pages/NewPageMenu';
 import PageMenu from '../../components/pages/PageMenu';
 import PageRow from '../../components/pages/PageRow';
 import ProjectList from '../../components/projects/ProjectList';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
-import MenuSheet from '../../components/ui/MenuSheet';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import Segments from '../../components/ui/Segments';
-import { PAGE_KINDS } from '../../constants/pageKinds';
 import { usePageStore } from '../../contexts/PagesContext';
 import { useSheet } from '../../hooks/useSheet';
 import { getPageSection } from '../../utils/pages/pageLabels';
-import { createStarterContent } from '../../utils/pages/starters';
 
 const SEGMENTS = [
   { value: 'all', label: 'All', includesPage: () => true },
@@ -59,7 +57,7 @@ function NoPages({ isSearching, segment, onCreate }) {
 }
 
 export default function DraftScreen({ navigation, route }) {
-  const { createPage, searchPages } = usePageStore();
+  const { searchPages } = usePageStore();
   const { query, pages } = usePageList();
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState(null);
@@ -125,14 +123,7 @@ export default function DraftScreen({ navigation, route }) {
           }
         />
       )}
-      <MenuSheet
-        {...newPageMenu.props}
-        title="New page"
-        items={Object.entries(PAGE_KINDS).map(([kind, item]) => ({
-          ...item,
-          onPress: () => openPage(createPage(createStarterContent(kind))),
-        }))}
-      />
+      <NewPageMenu {...newPageMenu.props} />
       <ImportSheet
         {...importSheet.props}
         hasPages={pages.length > 0}

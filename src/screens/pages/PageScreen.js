@@ -16,6 +16,7 @@ import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import { usePageRecord, usePageStore } from '../../contexts/PagesContext';
 import { useToast } from '../../contexts/ToastContext';
+import { useDiscardUnusedPage } from '../../hooks/useDiscardUnusedPage';
 import { usePageAccess } from '../../hooks/usePageAccess';
 import { useSheet } from '../../hooks/useSheet';
 
@@ -74,6 +75,7 @@ export default function PageScreen({ navigation, route }) {
   const { pageId, cardId, panel } = route.params;
   const { store, flushPage } = usePageStore();
   const hasContent = usePageRecord(pageId, (record) => record.content !== null);
+  useDiscardUnusedPage(pageId);
 
   useEffect(
     () => navigation.addListener('blur', () => flushPage(pageId)),
@@ -95,7 +97,7 @@ export default function PageScreen({ navigation, route }) {
       hasOfflineNotice={false}
       header={hasContent ? <PageActions pageId={pageId} navigation={navigation} /> : <Header />}
     >
-      <PageEditor pageId={pageId} cardId={cardId} shouldOpenAssistant={panel === 'assistant'} />
+      <PageEditor pageId={pageId} cardId={cardId} panel={panel} />
     </Screen>
   );
 }

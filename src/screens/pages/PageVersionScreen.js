@@ -53,7 +53,7 @@ export default function PageVersionScreen({ navigation, route }) {
         items={query.data?.changes ?? []}
         keyExtractor={(change) => `${change.type}:${change.id}`}
         isGrouped={false}
-        renderItem={(change) => <VersionChange change={change} />}
+        renderItem={(change) => <VersionChange pageId={pageId} change={change} />}
         skeleton={<Skeleton cardHeights={[48, 140, 140]} rowCount={0} />}
       />
     </Screen>

@@ -103,6 +103,28 @@ describe('the pages list', () => {
     );
   });
 
+  test('drops a new page that was left untouched', async () => {
+    await launchApp(await createUser(), '/draft');
+    await pressButton('New page');
+    await pressButton('Lyrics');
+    await screen.findByText('Saved');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Start with a line')).toBeOnTheScreen();
+  });
+
+  test('names an untitled page after its first line', async () => {
+    await launchApp(await createUser(), '/draft');
+    await pressButton('New page');
+    await pressButton('Lyrics');
+    await typeText('Text', 'Salt air\nand rope');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Actions for Salt air' })).toBeOnTheScreen();
+  });
+
   test('names who a hidden page is shared with', async () => {
     const { owner } = await createSharedPage('view');
     await launchApp(owner, '/draft');
@@ -128,17 +150,23 @@ describe('the pages list', () => {
 });
 
 describe('the editor', () => {
-  test('mounts a part of 2,000 blocks, and renders one of them for a keystroke', async () => {
+  const MANY_BLOCKS = createTextBlocks(Array.from({ length: 2000 }, (_, index) => `Line ${index}`));
+
+  test('mounts only a part of 2,000 blocks', async () => {
+    await openOwnPage(MANY_BLOCKS);
+
+    expect((await screen.findAllByLabelText('Text')).length).toBeLessThan(40);
+  });
+
+  test('renders one of 2,000 blocks for a keystroke', async () => {
     const RichTextInput = jest.fn((props) => <NativeRichTextInput {...props} />);
-    const texts = Array.from({ length: 2000 }, (_, index) => `Line ${index}`);
-    await openOwnPage(createTextBlocks(texts), { serviceOverrides: { RichTextInput } });
+    await openOwnPage(MANY_BLOCKS, { serviceOverrides: { RichTextInput } });
     await typeText('Text', 'Typed');
     RichTextInput.mockClear();
 
     await typeText('Text', 'Typed!');
 
     expect(RichTextInput.mock.calls.map(([props]) => props.text)).toEqual(['Typed!']);
-    expect(screen.getAllByLabelText('Text').length).toBeLessThan(40);
   });
 
   test('shows an edit from another device in the open page', async () => {
@@ -169,6 +197,26 @@ describe('the editor', () => {
     await fireEventAsync(input, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
 
     await waitForBlocks([{ id: 'b' }, { id: 'a' }]);
+  });
+
+  test('withdraws a toast’s Undo when another edit follows', async () => {
+    await openOwnPage([BOARD, ...VERSE], { path: '?cardId=k' });
+    await pressButton('Delete card');
+    await screen.findByText('Card deleted');
+
+    await typeText('Text', 'Sea air');
+
+    expect(screen.queryByText('Card deleted')).toBeNull();
+  });
+
+  test('opens the comments from a comment’s notification', async () => {
+    const { owner, user, pageId } = await createSharedPage('comment');
+    await user.post(`/pages/${pageId}/comments`, { body: 'Too simple?' });
+    await launchApp(owner, '/notifications');
+
+    await pressButton(/commented on/);
+
+    expect(await screen.findByText('Too simple?')).toBeOnTheScreen();
   });
 
   test('applies a saved look, with its word spacing', async () => {

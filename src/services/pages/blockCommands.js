@@ -79,13 +79,13 @@ export function dropBlock(editor, move) {
 }
 
 export function stepBlock(editor, blockId, step) {
-  const { rows } = editor.getState();
-  if (rows.some((row) => row.id === blockId)) {
-    moveToPosition(editor, blockId, findStepPosition(rows, blockId, step));
-  }
+  moveToPosition(editor, blockId, findStepPosition(editor.getState().rows, blockId, step));
 }
 
-/** Adds a block after `afterId`, the selected block or the last. It replaces an empty paragraph. */
+/**
+ * Adds a block after `afterId`, the selected block or the last, and returns its id. It replaces an
+ * empty paragraph.
+ */
 export function addBlock(editor, fields, afterId) {
   const { content, selection } = editor.getState();
   const selectedId = findBlock(content.blocks, afterId ?? selection?.field.blockId)?.id;
@@ -102,6 +102,7 @@ export function addBlock(editor, fields, afterId) {
     editor.clearSelection();
     editor.revealBlock(block.id);
   }
+  return block.id;
 }
 
 /** Puts the cursor in an empty block at the end of the page, adding one of `type` if needed. */

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getPageTitle } from '../../utils/pages/pageLabels';
 import { removeCachedPageData } from './cachedPageData';
 import { createPageFetcher } from './pageFetcher';
-import { createPageRecords, hasUnsentChange, hasUnsentContent } from './pageRecords';
+import { createPageRecords, hasUnsentChange } from './pageRecords';
 import { searchPages } from './pageSearch';
 import { createPageSender } from './pageSender';
 
@@ -132,7 +132,6 @@ export function openPageStore({ account, onPageCopied }) {
     refreshPage: fetcher.refreshPage,
     refreshPageList: fetcher.refreshPageList,
     searchPages: (query) => searchPages(store.getState(), query),
-    hasUnsentContent: () => listRecords().some(hasUnsentContent),
     dismissConflict: (pageId) => saveRecord(pageId, { conflictVersion: undefined }),
 
     /** Resolves once the server has the page as it is now. Call it before the server reads it. */

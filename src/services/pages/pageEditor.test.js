@@ -92,6 +92,17 @@ describe('typing', () => {
     expect(getBlocks(editor)[1].type).toBe(expectedType);
   });
 
+  test.each([
+    ['character', 'elsa', 'ELSA'],
+    ['parenthetical', '(quietly', '(quietly)'],
+  ])('completes a %s on Return', (type, text, expectedText) => {
+    const editor = openEditor(createBlock('a', { type, text }));
+
+    pressReturnAt(editor, text.length);
+
+    expect(getBlocks(editor)[0].text).toBe(expectedText);
+  });
+
   test('moves the rest of a song pasted into the title onto the page', () => {
     const editor = openEditor();
 
@@ -110,6 +121,13 @@ describe('typing', () => {
     pressBackspaceAtStart(editor, { blockId: 'b' });
 
     expect(listLines(editor)).toEqual(['a\nb', '>c']);
+  });
+
+  test('puts the cursor at the join of two stanzas', () => {
+    const editor = openEditor(createBlock('a'), createBlock('b'));
+
+    pressBackspaceAtStart(editor, { blockId: 'b' });
+
     expect(editor.getState().focusRequest).toEqual({ field: FIELD, start: 2, end: 2 });
   });
 });

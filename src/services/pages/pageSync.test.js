@@ -14,6 +14,7 @@ import { createStarterContent } from '../../utils/pages/starters';
 import { openAccount } from '../openAccount';
 import { createConnectivityStore } from '../sync/connectivity';
 import { openPageStore } from './openPageStore';
+import { hasUnsentContent } from './pageRecords';
 
 const clients = [];
 afterEach(() => clients.splice(0).forEach((client) => client.quit()));
@@ -37,6 +38,8 @@ async function launchClient(user, pageId) {
     network,
     keyValueStore,
     getRecord: () => client.pages.getRecord(pageId),
+    hasUnsentContent: () =>
+      Object.values(client.pages.store.getState().records).some(hasUnsentContent),
     async launch() {
       account = await openAccount({
         services: { apiUrl: process.env.TEST_API_URL, fetch: fetchWithLoss, keyValueStore },
@@ -64,7 +67,7 @@ async function launchClient(user, pageId) {
       client.pages.editPage(pageId, { blocks });
       return client.pages.flushPage(pageId);
     },
-    waitUntilSent: () => waitFor(() => expect(client.pages.hasUnsentContent()).toBe(false)),
+    waitUntilSent: () => waitFor(() => expect(client.hasUnsentContent()).toBe(false)),
   };
   await client.launch();
   clients.push(client);
@@ -219,7 +222,7 @@ test.each([11, 222, 3333])(
       // Deleting one's own unsent word would rightly leave it out of the history.
       (client, blocks, index) =>
         blocks.length > 1 &&
-        !client.pages.hasUnsentContent() &&
+        !client.hasUnsentContent() &&
         client.editBlocks(spliceItems(blocks, index, 1)),
       (client) => Object.assign(client, { shouldDropResponse: true }),
       (client) =>
@@ -240,7 +243,7 @@ test.each([11, 222, 3333])(
     await waitFor(async () => {
       const serverBlocks = await readBlocks(user, pageId);
       for (const client of clients) {
-        expect(client.pages.hasUnsentContent()).toBe(false);
+        expect(client.hasUnsentContent()).toBe(false);
         expect(client.getRecord().content.blocks).toEqual(serverBlocks);
       }
     });

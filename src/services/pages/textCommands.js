@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { createBlock, hasText } from '../../utils/pages/blocks';
-import { readField, writeField } from '../../utils/pages/fields';
+import { readField, TITLE_FIELD, writeField } from '../../utils/pages/fields';
 import {
   applyTextEdit,
   findTextEdit,
@@ -20,12 +20,21 @@ function applyChange(editor, { cursor, ...changes }, options) {
 }
 
 /** Goes to the first block, past a leading heading when an empty block follows it. */
-function leaveTitle(editor) {
+function focusFirstBlock(editor) {
   const { blocks } = editor.getState().content;
   const target = blocks.slice(0, 2).find((block) => block.text === '') ?? blocks[0];
   const block = hasText(target) ? target : createBlock({ type: 'text' });
   const cursor = { blockId: block.id, index: 0 };
   applyChange(editor, { blocks: block === target ? blocks : [block, ...blocks], cursor });
+}
+
+/** Puts the cursor where writing starts: in the title, or below it when there is one. */
+export function focusPageStart(editor) {
+  if (editor.getState().content.title) {
+    focusFirstBlock(editor);
+  } else {
+    editor.requestFocus(createCursor(TITLE_FIELD, 0));
+  }
 }
 
 /** What does not fit in the title, such as the rest of a pasted song, starts the page. */
@@ -50,7 +59,7 @@ function editText(editor, field, edit) {
     return;
   }
   if (!field.blockId && edit.insertedText === '\n') {
-    leaveTitle(editor);
+    focusFirstBlock(editor);
     return;
   }
   const { content, typingMarks } = editor.getState();

@@ -97,13 +97,25 @@ function shiftDepths(entries, step) {
   return entries.map(({ block, depth }) => ({ block, depth: depth + step }));
 }
 
-/** Indents (`step` 1) or outdents (-1) a block with its children, where that is possible. */
-export function shiftBlock(blocks, blockId, step) {
+/** True when the page has the block, and it can be indented (`step` 1) or outdented (-1). */
+export function canShiftBlock(blocks, blockId, step) {
+  if (!findBlock(blocks, blockId)) {
+    return false;
+  }
   const { entries, index, endIndex, depth } = locateBlock(blocks, blockId);
-  const subtree = shiftDepths(entries.slice(index, endIndex), step);
   const hasParent = step < 0 ? depth > 0 : entries[index - 1]?.depth >= depth;
-  const isPossible = hasParent && subtree.every((entry) => entry.depth < MAX_BLOCK_DEPTH);
-  return isPossible ? buildTree(spliceItems(entries, index, subtree.length, subtree)) : blocks;
+  const subtree = entries.slice(index, endIndex);
+  return hasParent && subtree.every((entry) => entry.depth + step < MAX_BLOCK_DEPTH);
+}
+
+/** Indents or outdents a block with its children, where that is possible. */
+export function shiftBlock(blocks, blockId, step) {
+  if (!canShiftBlock(blocks, blockId, step)) {
+    return blocks;
+  }
+  const { entries, index, endIndex } = locateBlock(blocks, blockId);
+  const subtree = shiftDepths(entries.slice(index, endIndex), step);
+  return buildTree(spliceItems(entries, index, subtree.length, subtree));
 }
 
 /** Moves `entryCount` entries, starting at a block, in front of `beforeId` or to the end. */

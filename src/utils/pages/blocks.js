@@ -26,6 +26,7 @@ export function createItemId() {
 
 export const createColumn = (title = '') => ({ id: createItemId(), title });
 export const createRow = () => ({ id: createItemId(), cells: {} });
+export const createPoint = () => ({ id: createItemId(), label: '', value: 0 });
 
 function createDefaultFields(type) {
   switch (type) {
@@ -34,7 +35,7 @@ function createDefaultFields(type) {
     case 'kanban':
       return { columns: ['To do', 'Doing', 'Done'].map(createColumn), cards: [] };
     case 'graph':
-      return { chartType: 'bar', points: [] };
+      return { chartType: 'bar', points: [createPoint(), createPoint()] };
     case 'checklist':
       return { text: '', checked: false };
     case 'divider':
@@ -52,6 +53,11 @@ export function createBlock(fields) {
 
 export function hasText(block) {
   return block?.text !== undefined;
+}
+
+/** True for the YAML header of an imported Markdown file. */
+export function isFrontMatter({ type, text }) {
+  return type === 'raw' && text.startsWith('---');
 }
 
 /** Returns a text block as another type, keeping its id, text and children. */

@@ -94,9 +94,12 @@ export function findDropPosition(rows, { fromIndex, toIndex, offsetX }) {
   };
 }
 
-/** Returns the position one sibling up (`step` -1) or down (1), or null at the page's edge. */
+/** Returns the position one sibling up (`step` -1) or down (1), or null when there is none. */
 export function findStepPosition(rows, blockId, step) {
   const index = rows.findIndex((row) => row.id === blockId);
+  if (index < 0) {
+    return null;
+  }
   const { depth, groupSize, entryCount } = rows[index];
   const neighbor =
     step < 0 ? rows.slice(0, index).findLast((row) => row.depth <= depth) : rows[index + groupSize];

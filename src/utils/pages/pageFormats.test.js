@@ -66,3 +66,19 @@ test('prints a picture from its URL', () => {
 
   expect(html).toContain('<img src="https://example.com/cover"');
 });
+
+test('leaves imported front matter out of a print', () => {
+  const blocks = [{ id: 'a', type: 'raw', text: '---\ntemplateKey: song\n---' }];
+
+  const { html } = buildPrintOptions({ title: 'Ferry', kind: 'blank', blocks });
+
+  expect(html).not.toContain('templateKey');
+});
+
+test('prints a screenplay’s credits on its title page', () => {
+  const blocks = [{ id: 'a', type: 'raw', text: 'Credit: Written by\nAuthor: Ada' }];
+
+  const { html } = buildPrintOptions({ title: 'Ferry', kind: 'screenplay', blocks });
+
+  expect(html).toContain('<p>Written by</p><p>Ada</p></header></body>');
+});

@@ -8,11 +8,18 @@ const ORIGIN_LABELS = {
   edit: 'Edited',
   import: 'Imported',
   restore: 'Restored',
-  assistant: 'Refined with the assistant',
 };
 
 export function getPageTitle({ title }) {
   return title.trim() || 'Untitled';
+}
+
+/** Returns the first line below any headings, which stands in for a missing title in the list. */
+export function findFirstLine(blocks) {
+  const entry = flattenBlocks(blocks).find(
+    ({ block }) => !['heading', 'raw'].includes(block.type) && block.text?.trim()
+  );
+  return entry?.block.text.trim().split('\n')[0];
 }
 
 /** Returns the title without the characters that file systems reserve. */
@@ -46,15 +53,20 @@ export function describePage(
   if (hidden) {
     return `Hidden · ${names ? `shared with ${names}` : 'only you'}`;
   }
-  const lead =
+  const prefix =
     (isUpdated && editor && `${getFirstName(editor)} edited`) ||
     (owner && `From ${getFirstName(owner)}`) ||
     (names && `With ${names}`) ||
     progress ||
     'Only you';
-  return `${lead} · ${formatRelativeTime(updatedAt)}`;
+  // No-break spaces keep the time on one line.
+  return `${prefix} · ${formatRelativeTime(updatedAt).replaceAll(' ', '\u00a0')}`;
 }
 
 export function describeVersion({ origin, isMerge, author }) {
-  return `${isMerge ? 'Merged' : ORIGIN_LABELS[origin]} by ${author?.displayName ?? 'someone'}`;
+  const authorName = author?.displayName ?? 'someone';
+  if (origin === 'assistant') {
+    return `Assistant, for ${authorName}`;
+  }
+  return `${isMerge ? 'Merged' : ORIGIN_LABELS[origin]} by ${authorName}`;
 }

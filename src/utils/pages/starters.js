@@ -1,6 +1,8 @@
 import { formatLongDay } from '../dates';
 import { createBlock, createColumn } from './blocks';
 
+const starterContents = new WeakSet();
+
 const createSection = (text, ...blocks) => [{ type: 'heading', level: 2, text }, ...blocks];
 const createTask = (text) => ({ type: 'checklist', text });
 
@@ -33,12 +35,17 @@ function listStarterFields(kind) {
   }
 }
 
-export function createStarterContent(kind) {
-  return {
-    title: kind === 'checklist' ? formatLongDay(new Date()) : '',
-    titleMarks: [],
-    kind,
-    fontLook: null,
-    blocks: listStarterFields(kind).map(createBlock),
-  };
+export function createStarterContent(
+  kind,
+  title = kind === 'checklist' ? formatLongDay(new Date()) : ''
+) {
+  const blocks = listStarterFields(kind).map(createBlock);
+  const content = { title, titleMarks: [], kind, fontLook: null, blocks };
+  starterContents.add(content);
+  return content;
+}
+
+/** True for a page that was started in this launch and has not been edited. */
+export function isStarterContent(content) {
+  return starterContents.has(content);
 }

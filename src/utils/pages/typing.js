@@ -78,6 +78,15 @@ function demoteBlock(blocks, block) {
   return createChange(replaceBlock(blocks, convertBlock(block, { type })), block);
 }
 
+/** Gives a finished screenplay element its upper case, or its closing parenthesis. */
+function completeElement(block) {
+  const { type, text } = block;
+  if (type === 'parenthetical' && /^\([^)]*$/.test(text)) {
+    return { ...block, text: `${text})` };
+  }
+  return SCREENPLAY_ELEMENTS[type] ? convertBlock(block, { type }) : block;
+}
+
 function splitBlock(blocks, block, { breaks, cursorIndex }) {
   const [firstPart, ...otherParts] = [{ end: 0 }, ...breaks].map(({ end }, index) =>
     sliceRichText(block, end, breaks[index]?.start)
@@ -99,7 +108,7 @@ function splitBlock(blocks, block, { breaks, cursorIndex }) {
   const newBlocks = otherParts.map((part) =>
     createBlock({ type: getNextType(block, part.text !== ''), ...part })
   );
-  const shortenedBlocks = replaceBlock(blocks, { ...block, ...firstPart });
+  const shortenedBlocks = replaceBlock(blocks, completeElement({ ...block, ...firstPart }));
   const allBlocks = insertBlocks(shortenedBlocks, block.id, newBlocks);
   return createChange(allBlocks, newBlocks.at(-1), lastIndex);
 }

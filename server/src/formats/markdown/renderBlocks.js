@@ -84,7 +84,7 @@ function isPlainText({ type, text, marks = [] }) {
 }
 
 /** Returns the first rendering of `block` that parses back to the same type, text and marks. */
-function findFaithfulSource(block, renderers) {
+function findLosslessSource(block, renderers) {
   if (isPlainText(block)) {
     return renderers[0]();
   }
@@ -107,7 +107,7 @@ function findFaithfulSource(block, renderers) {
 /** Renders a block without its children. `marker` starts a list item or a quote. */
 function renderOwnContent(block, marker) {
   const renderWith = (render, preferredRenderers = []) =>
-    findFaithfulSource(block, [
+    findLosslessSource(block, [
       ...preferredRenderers,
       ...INLINE_RENDERERS.map((renderInline) => () => render(renderInline)),
     ]);

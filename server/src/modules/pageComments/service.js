@@ -14,7 +14,7 @@ function announceComment(transaction, page, { author, cardId }) {
     userIds: page.readerIds,
     actorId: author.id,
     text: `${author.displayName} commented on “${page.title || 'Untitled'}”`,
-    linkPath: `/pages/${page.id}${cardId ? `?cardId=${encodeURIComponent(cardId)}` : ''}`,
+    linkPath: `/pages/${page.id}?${cardId ? `cardId=${encodeURIComponent(cardId)}` : 'panel=comments'}`,
   });
 }
 

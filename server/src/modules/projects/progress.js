@@ -44,6 +44,11 @@ export function addProgress({ state: itemState, ...project }) {
   return {
     ...project,
     completedStages: listCompletedStages(state),
-    nextStep: { ...chooseNextStep(state), projectId: project.id, projectName: project.name },
+    nextStep: {
+      ...chooseNextStep(state),
+      projectId: project.id,
+      projectName: project.name,
+      isFilm: state.isFilm,
+    },
   };
 }

@@ -46,6 +46,9 @@ const FROM_RECORDINGS = sql`
 const FROM_OPEN_PRODUCTS = sql`${FROM_PRODUCTS} AND cancelled_at IS NULL AND taken_down_at IS NULL`;
 
 const PROJECT_STATE = sql`json_build_object(
+  'isFilm', (
+    SELECT bool_or(kind = 'screenplay') AND NOT bool_or(kind = 'lyrics') ${FROM_PAGES}
+  ) IS TRUE,
   'bookedSessionId', (
     SELECT id ${FROM_SESSIONS} AND is_scheduled ORDER BY status = 'done', start_at LIMIT 1
   ),
