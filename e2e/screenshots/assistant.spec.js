@@ -1,10 +1,11 @@
 import { createProjectOwner, formatEvents, setCreditCount } from '../../test/support/assistant';
 import { createUser } from '../../test/support/serverApi';
-import { clickButtons, openApp, stubRoute, test } from '../support/preview';
+import { clickButtons, clickControl, openApp, stubRoute, test } from '../support/preview';
 import {
   captureScreen,
   captureScreenStates,
   captureSheets,
+  captureSheetStates,
   captureView,
   signInDemoUser,
 } from '../support/screenshots';
@@ -28,10 +29,21 @@ captureScreenStates('projects', '/draft?segment=projects');
 captureScreenStates('project', findProjectPath);
 captureScreenStates('search', '/search?query=ferry', { hasEmptyState: false });
 captureView('search-empty', '/search?query=zither');
+captureSheetStates('project-item-picker', findProjectPath, { buttonNames: ['Add'] });
+captureSheetStates('project-add-to', '/draft', {
+  buttonNames: ['Actions for Studio day', 'Add to project'],
+});
+captureSheetStates(
+  'assistant-panel',
+  async (user) => `/pages/${(await user.get('/pages')).items[0].id}`,
+  { buttonNames: ['Ask the assistant'] }
+);
 
 test('search before typing', async ({ page }) => {
   await openApp(page, await signInDemoUser('mira'), '/search');
   await captureOnText(page, 'Recent Pages', 'search-recent');
+  await clickControl(page, 'radio', 'Sessions');
+  await captureScreen(page, 'search-one-type');
 });
 
 test('project sheets', async ({ page }) => {
@@ -43,9 +55,9 @@ test('project sheets', async ({ page }) => {
   await captureOnText(page, 'Delete project', 'project-delete');
 });
 
-test('project with nothing in it and a long name', async ({ page }) => {
+test('project with nothing in it', async ({ page }) => {
   const user = await createUser();
-  const name = 'Songs for the long way round, recorded in a borrowed kitchen';
+  const name = 'Winter EP';
   await openApp(page, user, `/projects/${(await user.post('/projects', { name })).id}`);
   await captureOnText(page, 'Nothing in it yet', 'project-empty');
 });
@@ -75,6 +87,20 @@ test('assistant panel', async ({ page }) => {
 test('assistant draft', async ({ page }) => {
   await openApp(page, await createUser(), '/assistant/draft');
   await captureOnText(page, '20 credits', 'assistant-draft');
+  const routePromise = new Promise((resolve) => page.route('**/assistant/drafts', resolve));
+  await page.getByLabel('What is it about?').fill('A lighthouse keeper’s last night');
+  await clickButtons(page, ['Write a first draft']);
+  await captureOnText(page, 'Working on it', 'assistant-draft-running');
+  await (
+    await routePromise
+  ).fulfill({
+    body: formatEvents({ error: { code: 'assistant_busy' } }),
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  });
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'assistant-draft-failed');
+  await page.context().setOffline(true);
+  await captureOnText(page, 'needs a connection', 'assistant-draft-offline');
 });
 
 test('assistant at work', async ({ page }) => {

@@ -1,7 +1,15 @@
 import { createPage, createTextBlocks, savePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
-import { clickButton, openApp, test } from '../support/preview';
 import {
+  clickButton,
+  clickButtons,
+  clickControl,
+  openApp,
+  stubRoute,
+  test,
+} from '../support/preview';
+import {
+  captureLoadingAndFailed,
   captureScreen,
   captureScreenStates,
   captureSheets,
@@ -43,6 +51,8 @@ test('pages sheets', async ({ page }) => {
   await clickButton(page, 'Search pages');
   await page.getByLabel('Search titles and lines').fill('porch');
   await captureScreen(page, 'pages-search');
+  await page.getByLabel('Search titles and lines').fill('zither');
+  await captureScreen(page, 'pages-search-empty');
 });
 
 test('editor sheets', async ({ page }) => {
@@ -57,10 +67,16 @@ test('editor sheets', async ({ page }) => {
 });
 
 test('release plan sheets', async ({ page }) => {
+  test.slow();
   await openDemoPage(page, 'EP release plan');
   await page.getByText('Sign off the master').waitFor();
   await captureScreen(page, 'page-kanban');
-  await captureSheet(page, /Sign off the master/, 'page-card');
+  await clickButton(page, /Sign off the master/);
+  await captureScreen(page, 'page-card');
+  await captureSheet(page, 'Due date', 'page-card-date');
+  await page.getByLabel('Add a comment').click();
+  await captureScreen(page, 'page-card-end');
+  await clickButton(page, 'Close');
   await captureSheet(page, 'Edit values', 'page-graph-values');
   await page.getByRole('button', { name: 'Write at the end' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'page-graph');
@@ -70,12 +86,17 @@ test('screenplay page', async ({ page }) => {
   await openDemoPage(page, 'Video, opening scene');
   await page.getByLabel('Title').waitFor();
   await captureScreen(page, 'page-screenplay');
+  await page.getByRole('textbox', { name: 'Dialogue' }).first().click();
+  await captureScreen(page, 'page-screenplay-typing');
 });
 
 test('import results', async ({ page }) => {
   const user = await createUser();
   await createPage(user, { title: 'Last Ferry' });
-  const textsByName = { 'Last Ferry.md': 'New verse', 'Set list.txt': 'Opener', 'Scan.md': '\0' };
+  for (const line of ['Capo on two', 'Slower, in D']) {
+    await createPage(user, { title: 'Demo', blocks: createTextBlocks({ line }) });
+  }
+  const textsByName = { 'Last Ferry.md': 'New verse', 'Demo.txt': 'Opener', 'Scan.md': '\0' };
   await openApp(page, user, '/draft');
   await clickButton(page, 'Import');
   const fileChooserPromise = page.waitForEvent('filechooser');
@@ -90,6 +111,52 @@ test('import results', async ({ page }) => {
   );
   await page.getByText("Couldn't read this file").waitFor();
   await captureScreen(page, 'pages-import-results');
+});
+
+test('a new page', async ({ page }) => {
+  await openApp(page, await createUser(), '/draft?segment=shared');
+  await page.getByText('Nothing shared yet').waitFor();
+  await captureScreen(page, 'pages-shared-empty');
+  await clickButtons(page, ['New page', 'Lyrics']);
+  await page.getByText('Saved').waitFor();
+  await captureScreen(page, 'page-empty');
+  await clickButton(page, 'Share');
+  await clickControl(page, 'tab', 'Edit');
+  await captureScreen(page, 'page-share-empty');
+  await page.getByLabel('Name, @handle or email').fill('jonas');
+  await page.getByText('Jonas Weber').waitFor();
+  await captureScreen(page, 'page-share-search');
+  await clickButton(page, 'Close');
+
+  await stubRoute(page, '/pages/*', { status: 413, json: { status: 413, code: 'page_too_large' } });
+  await page.getByLabel('Title', { exact: true }).fill('Slack Water');
+  await page.getByText('Not saved').waitFor();
+  await captureScreen(page, 'page-not-saved');
+});
+
+test('an imported page with a lifted block', async ({ page }) => {
+  const user = await createUser();
+  const blocks = [
+    { type: 'raw', text: '---\nkey: G\ntempo: 84\n---' },
+    { type: 'heading', level: 1, text: 'Arrangement' },
+    {
+      type: 'numbered',
+      text: 'Guitar alone',
+      children: [{ id: 'child', type: 'bullet', text: 'Capo on two' }],
+    },
+    { type: 'numbered', text: 'Strings from the chorus' },
+    { type: 'quote', text: 'Play it like the last bus has gone.' },
+    { type: 'divider' },
+    { type: 'code', text: 'G       Em\nKettle on, dial low' },
+  ].map((block, index) => ({ id: `b${index}`, ...block }));
+  await openApp(page, user, `/pages/${await createPage(user, { title: 'Kitchen Radio', blocks })}`);
+  await page.getByText('File details').waitFor();
+  await captureScreen(page, 'page-imported');
+  await page.getByRole('textbox', { name: 'Numbered list' }).first().hover();
+  await page.mouse.down();
+  await page.getByText('Capo on two').nth(2).waitFor();
+  await page.mouse.move(200, 400, { steps: 4 });
+  await captureScreen(page, 'page-dragging');
 });
 
 test('conflict on a page with charts', async ({ page }) => {
@@ -178,4 +245,18 @@ test('page history version group', async ({ page }) => {
   await clickButton(page, /^\d+ versions$/);
   await page.getByText('Version 4').waitFor();
   await captureScreen(page, 'page-history-versions');
+});
+
+test('page comments loading, failed and offline', async ({ page }) => {
+  const user = await createUser();
+  const pageId = await createPage(user);
+  const pendingRoutes = [];
+  await page.route('**/comments?*', (route) => pendingRoutes.push(route));
+  await openApp(page, user, `/pages/${pageId}?panel=comments`);
+  await page.getByRole('dialog').waitFor();
+  await captureLoadingAndFailed(page, 'page-comments', pendingRoutes);
+  await page.route(`${process.env.TEST_API_URL}/**`, (route) => route.abort());
+  await page.getByLabel('Add a comment').fill('Try it a tone lower');
+  await clickButton(page, 'Send');
+  await captureScreen(page, 'page-comments-offline');
 });

@@ -82,7 +82,7 @@ function interceptRequests(page, handleRoute) {
   return page.route(`${process.env.TEST_API_URL}/**`, handleRoute);
 }
 
-async function captureLoadingAndFailed(page, name, pendingRoutes) {
+export async function captureLoadingAndFailed(page, name, pendingRoutes) {
   await captureScreen(page, `${name}-loading`, { isLoading: true });
 
   await interceptRequests(page, failRequest);
