@@ -124,7 +124,9 @@ describe('check-in', () => {
 
     await scanCode(code);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Already checked in.*\d\d:\d\d/);
+    expect(
+      await screen.findByRole('alert', { name: /Already checked in.*\d\d:\d\d/ })
+    ).toBeVisible();
   });
 
   test('shows the result of each of two codes that are read together', async () => {
