@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
-import { processStoredObject } from '../src/modules/storedObjects/service.js';
+import { processMedia } from '../src/modules/files/processing.js';
 
 /** Transcodes the current version of one file, without waiting for the job queue. */
 export async function createFileStream({ context }, file) {
   const { storedObjectId } = await context.database.queryRow(sql`
     SELECT stored_object_id FROM files WHERE id = ${file.id}
   `);
-  await processStoredObject(context, storedObjectId, async () => {});
+  await processMedia(context, { storedObjectId });
 }
 
 export async function createPostStream(server, post) {
