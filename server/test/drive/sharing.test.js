@@ -217,6 +217,14 @@ describe('review links', () => {
     ]);
   });
 
+  test('sends a comment that was typed before approving', async () => {
+    const { filePath, sendFeedback } = await createReview();
+
+    await sendFeedback({ intent: 'approve', text: 'Ship it' }).expect(303);
+
+    expect(await listItems(owner, `${filePath}/comments`)).toMatchObject([{ text: 'Ship it' }]);
+  });
+
   test('hides an approval from the visitors of another link', async () => {
     const { filePath, sendFeedback } = await createReview();
     const { body: otherLink } = await owner.post(`${filePath}/review-links`, {});

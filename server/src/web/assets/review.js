@@ -23,10 +23,11 @@ async function sendFeedback(submitter) {
   for (const element of document.querySelectorAll('[data-refreshed]')) {
     element.replaceChildren(...nextDocument.getElementById(element.id).childNodes);
   }
+  if (response.ok) {
+    textField.value = '';
+  }
   if (response.ok && submitter.value === 'approve') {
     document.querySelector('#approvals').scrollIntoView({ block: 'center' });
-  } else if (response.ok) {
-    textField.value = '';
   }
 }
 

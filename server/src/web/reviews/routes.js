@@ -37,12 +37,18 @@ function sendReviewPage(request, response, { review, errorMessage }) {
   });
 }
 
-function saveFeedback(context, { body, ip }, review) {
+/** Approving also sends a comment that the visitor has typed. */
+async function saveFeedback(context, { body, ip }, review) {
   const form = readForm(body);
   const target = { review, ipAddress: ip, versionId: readId(body, 'versionId') };
-  return readField(body, 'intent') === 'approve'
-    ? approveVersion(context, { ...target, ...parseApproval(form) })
-    : addGuestComment(context, { ...target, ...parseComment(form, review.version) });
+  const isApproval = readField(body, 'intent') === 'approve';
+  const comment = isApproval && form.text === '' ? null : parseComment(form, review.version);
+  if (isApproval) {
+    await approveVersion(context, { ...target, ...parseApproval(form) });
+  }
+  if (comment) {
+    await addGuestComment(context, { ...target, ...comment });
+  }
 }
 
 export default function registerReviewRoutes(router, context) {
