@@ -74,6 +74,7 @@ test('record without the microphone', async ({ page, context }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);
   await openApp(page, await createUser(), '/make');
+  await clickButton(page, 'Record a take');
   await page.getByText('The microphone is off').waitFor();
   await captureScreen(page, 'record-denied');
 });
@@ -178,6 +179,7 @@ test('storage sheets and full drive', async ({ page }) => {
   ).setFiles({ name: 'Rooftop.mov', mimeType: 'video/quicktime', buffer: Buffer.alloc(90_000) });
   await page.getByRole('button', { name: 'Drive full – buy space' }).waitFor();
   await captureScreen(page, 'drive-full');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await page
     .getByRole('button', { name: /of 500 MB/ })
     .last()

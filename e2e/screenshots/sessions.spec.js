@@ -100,7 +100,7 @@ test('session form and sheets', async ({ page }) => {
 });
 
 test('session long names, overtime and recorder', async ({ page }) => {
-  const owner = await createUser();
+  const owner = await createUser({ displayName: 'Rosa Lindqvist' });
   const client = await createUser({ displayName: 'Maximiliane Oyelaran-Featherstonehaugh' });
   const members = [{ userId: client.id, role: 'Musical director' }];
   const session = await createSession(owner, { name: LONG_NAME, room: LONG_ROOM_NAME, members });
@@ -127,7 +127,7 @@ test('session long names, overtime and recorder', async ({ page }) => {
 
 test('session cancelled and without file access', async ({ page }) => {
   const owner = await createUser({ displayName: 'Rosa Lindqvist' });
-  const client = await createUser();
+  const client = await createUser({ displayName: 'Kemi Adeyemi' });
   const members = [{ userId: client.id, role: 'Client' }];
   const session = await createSession(owner, { startAt: '2031-03-01T10:00Z', members });
   await owner.post(`${session.path}/cancel`);

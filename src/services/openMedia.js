@@ -20,6 +20,8 @@ function hasLostDestination(upload, file) {
 export async function openMedia({ account, services, nativeRecorder, showToast, showError }) {
   const { apiUrl, deviceFileStore, scratchFiles } = services;
   const accountDirectoryPath = `accounts/${account.userId}`;
+  // Transfers write temporary files, so this comes before any of them starts.
+  await Promise.allSettled([deviceFileStore.deleteTemporaryFiles()]);
 
   const offlineFiles = await createOfflineFiles({
     account,
@@ -59,7 +61,6 @@ export async function openMedia({ account, services, nativeRecorder, showToast, 
   if ((await takeJournal.recoverTakes()) > 0) {
     showToast('Your last take was cut short. What was recorded is saved.');
   }
-  await Promise.allSettled([deviceFileStore.deleteTemporaryFiles()]);
 
   const recorder = createRecorder({ nativeRecorder, takeJournal, player, onError: showError });
   recorder.subscribeToTakes(({ name, wasInterrupted }) => {

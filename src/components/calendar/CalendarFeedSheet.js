@@ -91,7 +91,7 @@ function FeedContent() {
 
 export default function CalendarFeedSheet(sheetProps) {
   return (
-    <Sheet {...sheetProps} title="Add to your calendar app">
+    <Sheet {...sheetProps} title="Your calendar app">
       <AppText color={COLORS.textMuted}>
         Subscribe to see your sessions, launches and due cards there. Anyone with the link can read
         their titles and times.

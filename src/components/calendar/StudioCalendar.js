@@ -17,6 +17,7 @@ import ChoicePills from '../ui/ChoicePills';
 import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
 import PagedList from '../ui/PagedList';
+import RefreshFailure from '../ui/RefreshFailure';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import Stack from '../ui/Stack';
@@ -72,6 +73,8 @@ export default function StudioCalendar() {
                 onPress={feedSheet.open}
               />
             </Stack>
+            {/* Without it, a month that did not load would look free. */}
+            {isMonthView && !itemsQuery.data ? <RefreshFailure query={itemsQuery} /> : null}
             {isMonthView ? (
               <CalendarMonth
                 entries={entries}

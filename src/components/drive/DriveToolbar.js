@@ -1,4 +1,7 @@
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
@@ -6,13 +9,17 @@ import Button from '../ui/Button';
 import MenuSheet from '../ui/MenuSheet';
 import Stack from '../ui/Stack';
 
-const SORT_LABELS = { recent: 'Newest first', name: 'By name', size: 'Largest first' };
+const SORT_ORDERS = {
+  recent: { label: 'Newest first', icon: Clock },
+  name: { label: 'By name', icon: ArrowDownAZ },
+  size: { label: 'Largest first', icon: ArrowDownWideNarrow },
+};
 
 /** @param {object} [props.action] The props of a link button at the end. */
 export default function DriveToolbar({ sort, onChangeSort, action }) {
   const menu = useSheet();
-  const sortItems = Object.entries(SORT_LABELS).map(([value, label]) => ({
-    label,
+  const sortItems = Object.entries(SORT_ORDERS).map(([value, appearance]) => ({
+    ...appearance,
     isSelected: value === sort,
     onPress: () => onChangeSort(value),
   }));
@@ -22,8 +29,8 @@ export default function DriveToolbar({ sort, onChangeSort, action }) {
         <Button
           variant="link"
           icon={ArrowDownUp}
-          label={SORT_LABELS[sort]}
-          accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}
+          label={SORT_ORDERS[sort].label}
+          accessibilityLabel={`Sort: ${SORT_ORDERS[sort].label}`}
           requiresConnection
           onPress={menu.open}
         />

@@ -16,7 +16,7 @@ export default function FileCommentList({ file, playback, onOpenReviewLinks }) {
     .sort((first, second) => (first.timeMs ?? 0) - (second.timeMs ?? 0));
   const menu = useSheet();
   const reviewPromptProps = file.permission === 'owner' && {
-    subtitle: 'Send a review link to get some.',
+    subtitle: 'Ask with a review link',
     hasChevron: true,
     onPress: onOpenReviewLinks,
   };

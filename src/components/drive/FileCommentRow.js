@@ -53,7 +53,7 @@ export default function FileCommentRow({ comment, shownVersion, onSelectTime, on
 const styles = StyleSheet.create({
   // A control's hit slop ends at the edge of its parent.
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  author: { flex: 1 },
+  author: { flex: 1, minWidth: 0 },
   time: { alignSelf: 'center', flexShrink: 0 },
   text: {
     marginTop: -SPACING.xs,

@@ -1,17 +1,26 @@
 import Music from 'lucide-react-native/icons/music';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FILE_KINDS } from '../../constants/fileKinds';
 import { COLORS, RADII } from '../../constants/theme';
 import { useOfflineFile } from '../../hooks/useDriveFile';
 import { formatByteSize } from '../../utils/byteSizes';
+import { formatDuration } from '../../utils/dates';
 import { formatCount, getFirstName } from '../../utils/text';
 import IconCircle from '../ui/IconCircle';
 import Row from '../ui/Row';
 import ServerImage from '../ui/ServerImage';
 
 function FileThumbnail({ file: { previewPath, kind, mediaType } }) {
-  if (previewPath) {
-    return <ServerImage path={previewPath} style={styles.thumbnail} />;
+  const [failedPath, setFailedPath] = useState(null);
+  if (previewPath && previewPath !== failedPath) {
+    return (
+      <ServerImage
+        path={previewPath}
+        onError={() => setFailedPath(previewPath)}
+        style={styles.thumbnail}
+      />
+    );
   }
   const { icon, tint } = FILE_KINDS[kind];
   const isUnclassifiedAudio = mediaType === 'audio' && ['draft', 'other'].includes(kind);
@@ -22,6 +31,7 @@ function FileThumbnail({ file: { previewPath, kind, mediaType } }) {
 export default function FileRow({ file, ...rowProps }) {
   const offlineFile = useOfflineFile(file.id);
   const details = [
+    file.mediaType === 'video' && file.durationMs && formatDuration(file.durationMs),
     formatByteSize(file.sizeBytes),
     file.versionCount > 1 && formatCount(file.versionCount, 'version'),
     file.owner && file.permission !== 'owner' && getFirstName(file.owner),

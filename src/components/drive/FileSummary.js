@@ -22,7 +22,7 @@ export default function FileSummary({ file, version }) {
     <Stack isRow gap="lg">
       {version.mediaType === 'audio' ? <Artwork id={file.id} size={96} /> : null}
       <Stack gap="xs" isFlexible>
-        <AppText role="heading" variant="heading" numberOfLines={3}>
+        <AppText role="heading" variant="heading" numberOfLines={5}>
           {removeExtension(file.name)}
         </AppText>
         <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>

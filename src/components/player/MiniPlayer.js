@@ -35,18 +35,21 @@ function PlaybackBar({ track }) {
 /**
  * What is playing or being recorded, if anything.
  *
- * @param {object} [props.hiddenTrack] The track for which the screen has its own controls.
+ * @param {object} [props.screenTrack] A track for which the screen has its own controls. The bar
+ *   then shows only while another one plays.
  * @param {() => void} [props.onOpenRecorder] For a screen that has its own recorder.
  */
-export default function MiniPlayer({ hiddenTrack, onOpenRecorder }) {
+export default function MiniPlayer({ screenTrack, onOpenRecorder }) {
   const { player, recorder } = useMedia();
-  const track = useStore(player.store, (state) =>
-    hiddenTrack && isTrackLoaded(state, hiddenTrack) ? null : state.track
+  const track = useStore(player.store, (state) => state.track);
+  const isHidden = useStore(
+    player.store,
+    (state) => screenTrack && (!state.isPlaying || isTrackLoaded(state, screenTrack))
   );
   const isRecording = useIsRecording();
   const isPanelVisible = useStore(recorder.store, (state) => state.visiblePanelCount > 0);
   if (isRecording) {
     return isPanelVisible ? null : <RecordingBar onOpenRecorder={onOpenRecorder} />;
   }
-  return track ? <PlaybackBar track={track} /> : null;
+  return track && !isHidden ? <PlaybackBar track={track} /> : null;
 }

@@ -37,7 +37,7 @@ export default function RecordSegment() {
           icon={Mic}
           tint={COLORS.accent}
           title="No takes yet"
-          message="Tap the red button. A take is saved the moment you stop."
+          message="Each one is saved when you stop."
         />
       }
     />

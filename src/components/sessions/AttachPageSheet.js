@@ -5,6 +5,7 @@ import { PAGE_KINDS } from '../../constants/pageKinds';
 import { formatRelativeTime } from '../../utils/dates';
 import { getPageTitle } from '../../utils/pages/pageLabels';
 import { matchesSearch } from '../../utils/text';
+import AppText from '../ui/AppText';
 import EmptyState from '../ui/EmptyState';
 import PagedList from '../ui/PagedList';
 import Row from '../ui/Row';
@@ -25,11 +26,14 @@ function OwnPageList({ excludedIds, onSelect }) {
       query={query}
       items={attachablePages}
       header={
-        <SearchField
-          placeholder="Search your pages"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <>
+          <AppText variant="caption">Everyone in the session can then read it.</AppText>
+          <SearchField
+            placeholder="Search your pages"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </>
       }
       renderItem={(page) => (
         <Row

@@ -16,7 +16,7 @@ export default function RoomAvailability({ roomName, bookings, date }) {
   if (bookings.length === 0) {
     return (
       <AppText variant="caption" color={COLORS.success}>
-        Nothing else is booked in {roomName} that day.
+        Nothing else in {roomName} that day.
       </AppText>
     );
   }

@@ -9,10 +9,12 @@ import { findOverlap, formatTimeRange } from '../../utils/sessionTimes';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
-export const HOUR_HEIGHT = 48;
+export const HOUR_HEIGHT = 56;
 
 const HOUR_MS = 3_600_000;
-const MIN_BOOKING_HEIGHT = 24;
+const MIN_BOOKING_HEIGHT = 28;
+// A booking's height is its length, so its text cannot grow further.
+const MAX_BOOKING_FONT_SCALE = 1.3;
 
 function getVerticalOffset(hours, instant) {
   const bounds = { start: hours[0].startAt, end: hours.at(-1).endAt };
@@ -36,10 +38,19 @@ function BookingBlock({ booking, hours }) {
           { borderColor: tint, backgroundColor: applyOpacity(tint, 0.16) },
         ]}
       >
-        <AppText variant="captionStrong" numberOfLines={height > HOUR_HEIGHT * 1.4 ? 2 : 1}>
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_BOOKING_FONT_SCALE}
+          numberOfLines={height > HOUR_HEIGHT * 1.4 ? 2 : 1}
+        >
           {booking.name}
         </AppText>
-        <AppText variant="label" color={tint} numberOfLines={1}>
+        <AppText
+          variant="label"
+          color={tint}
+          maxFontSizeMultiplier={MAX_BOOKING_FONT_SCALE}
+          numberOfLines={1}
+        >
           {formatTimeRange(booking)}
         </AppText>
       </View>

@@ -35,7 +35,13 @@ export default function RoomDayView() {
         </View>
       ) : null}
       {bookings && visibleRooms.length > 0 ? (
-        <RoomTimeline day={day} rooms={visibleRooms} bookings={bookings} onRefresh={refetchDay} />
+        <RoomTimeline
+          key={day}
+          day={day}
+          rooms={visibleRooms}
+          bookings={bookings}
+          onRefresh={refetchDay}
+        />
       ) : (
         <ScrollContent onRefresh={refetchDay}>
           <QueryView

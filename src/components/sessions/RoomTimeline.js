@@ -2,15 +2,16 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { formatTime } from '../../utils/dates';
 import { findOverlap, listDaySlots } from '../../utils/sessionTimes';
 import AppText from '../ui/AppText';
-import ScrollContent from '../ui/ScrollContent';
 import RoomColumn, { HOUR_HEIGHT } from './RoomColumn';
 
 const TIME_COLUMN_WIDTH = 48;
 const MIN_COLUMN_WIDTH = 100;
 const FIRST_DEFAULT_HOUR = 8;
+const VISIBLE_PAST_HOUR_COUNT = 2;
 
 /** The day starts at 08:00, or with its first booking if that is earlier. */
 function listVisibleHours(day, bookings) {
@@ -44,10 +45,18 @@ function TimeColumn({ hours }) {
 /** One day with a column for each room, whose names stay in view. It fills a Screen. */
 export default function RoomTimeline({ day, rooms, bookings, onRefresh }) {
   const currentTime = useCurrentMinute();
+  const refreshControl = useRefreshControl(onRefresh);
   const roomNamesRef = useRef(null);
+  const hoursRef = useRef(null);
   const availableWidth = useWindowDimensions().width - 2 * SPACING.gutter - TIME_COLUMN_WIDTH;
   const width = Math.max(availableWidth / rooms.length, MIN_COLUMN_WIDTH);
   const hours = listVisibleHours(day, bookings);
+
+  function scrollToCurrentHour() {
+    const hourIndex = hours.findIndex((hour) => hour.endAt > currentTime);
+    const y = Math.max(hourIndex - VISIBLE_PAST_HOUR_COUNT, 0) * HOUR_HEIGHT;
+    hoursRef.current?.scrollTo({ y, animated: false });
+  }
 
   function scrollRoomNames({ nativeEvent }) {
     roomNamesRef.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false });
@@ -75,7 +84,11 @@ export default function RoomTimeline({ day, rooms, bookings, onRefresh }) {
           </AppText>
         ))}
       </ScrollView>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollView
+        ref={hoursRef}
+        refreshControl={refreshControl}
+        onContentSizeChange={scrollToCurrentHour}
+      >
         <View style={styles.timeline}>
           <TimeColumn hours={hours} />
           <ScrollView
@@ -98,7 +111,7 @@ export default function RoomTimeline({ day, rooms, bookings, onRefresh }) {
             ))}
           </ScrollView>
         </View>
-      </ScrollContent>
+      </ScrollView>
     </>
   );
 }
@@ -111,7 +124,7 @@ const styles = StyleSheet.create({
     marginRight: SPACING.gutter,
   },
   roomName: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
-  timeline: { flexDirection: 'row' },
+  timeline: { flexDirection: 'row', paddingHorizontal: SPACING.gutter },
   timeColumn: { width: TIME_COLUMN_WIDTH },
   time: { height: HOUR_HEIGHT },
   // Puts each hour's line level with the middle of its label.

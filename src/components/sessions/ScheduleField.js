@@ -89,7 +89,7 @@ export default function ScheduleField({
       />
       <InstantFields
         name="Start"
-        hint={range ? null : 'Without a day, the session is saved as a draft.'}
+        hint={range ? null : 'Without a day, it’s saved as a draft.'}
         value={range?.startAt}
         bookings={bookings}
         onChange={(startAt) => onChange(createRange(startAt, minuteCount || defaultMinutes))}

@@ -56,7 +56,7 @@ function describeAction(actionName, { startAt, endAt } = {}) {
   return {
     ...CONFIRMATIONS[actionName],
     ...(movesBooking && {
-      message: `Booked: ${formatDayAndTime(startAt)}. Starting moves the booking to now, keeps its length and tells everyone you invited.`,
+      message: `This moves the booking (${formatDayAndTime(startAt)}) to now and tells everyone you invited. It keeps its length.`,
     }),
   };
 }

@@ -49,7 +49,7 @@ export default function SessionFiles({ session, header }) {
             icon={Mic}
             tint={COLORS.accent}
             title="No takes yet"
-            message="What you record here is saved to this session."
+            message="Record one, or upload stems."
           />
         }
       />

@@ -89,7 +89,7 @@ export default function SessionPages({ session, header }) {
             isCompact
             icon={Paperclip}
             title="No pages attached"
-            message="Everyone in the session can read the lyrics, charts and scripts attached here."
+            message="Lyrics, charts and scripts go here."
           />
         }
       />

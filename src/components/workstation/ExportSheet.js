@@ -72,7 +72,8 @@ function ExportForm({ onExported }) {
   const [error, setError] = useState(null);
   const sizeBytes = useMixContent((content) => getExportSize(content, format));
   const previousExport = usePreviousExport(format);
-  const [isNewVersion, setIsNewVersion] = useState(true);
+  // Off by default, because a file with the same name may be on a public page.
+  const [isNewVersion, setIsNewVersion] = useState(false);
 
   async function exportTo(target) {
     setError(null);
@@ -108,7 +109,7 @@ function ExportForm({ onExported }) {
       {previousExport ? (
         <SwitchRow
           title={`Save as version ${previousExport.version + 1}`}
-          subtitle={`Everyone who has “${previousExport.name}” or a review link to it gets this one.`}
+          subtitle={`Whoever can hear “${previousExport.name}” then hears this one.`}
           value={isNewVersion}
           onChange={setIsNewVersion}
         />

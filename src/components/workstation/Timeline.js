@@ -99,6 +99,11 @@ export default function Timeline({ selectedId, onSelect, onAddTrack }) {
       listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 1 });
     }
   }, [selectedIndex, height]);
+  useEffect(() => {
+    if (isRecording) {
+      listRef.current.scrollToEnd();
+    }
+  }, [isRecording]);
 
   return (
     <ViewportContext value={viewport}>

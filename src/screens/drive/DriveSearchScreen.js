@@ -46,9 +46,7 @@ export default function DriveSearchScreen({ navigation, route }) {
             isCompact
             icon={SearchX}
             title={query ? 'No matches' : 'No files here yet'}
-            message={
-              query ? 'Try another name or kind.' : 'Your own files and shared ones show here.'
-            }
+            message={query ? 'Try another name or kind.' : 'Yours and shared ones show here.'}
           />
         }
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayersPlus from 'lucide-react-native/icons/layers-plus';
 import Link from 'lucide-react-native/icons/link';
-import Upload from 'lucide-react-native/icons/upload';
 import AddVersionMenu from '../../components/drive/AddVersionMenu';
 import DriveItemMenu from '../../components/drive/DriveItemMenu';
 import FileCommentComposer from '../../components/drive/FileCommentComposer';
@@ -32,7 +32,7 @@ function LoadedFile({ file, initialVersionId }) {
       header={
         <Header>
           {canEdit(file) ? (
-            <IconButton icon={Upload} label="Add a version" onPress={versionMenu.open} />
+            <IconButton icon={LayersPlus} label="Add a version" onPress={versionMenu.open} />
           ) : null}
           {file.permission === 'owner' ? (
             <IconButton icon={Link} label="Review links" onPress={linksSheet.open} />
@@ -57,7 +57,7 @@ function LoadedFile({ file, initialVersionId }) {
           <FilePreview file={file} playback={playback} />
         </ScrollContent>
       )}
-      <MiniPlayer hiddenTrack={playback.track} />
+      <MiniPlayer screenTrack={playback.track} />
       <AddVersionMenu {...versionMenu.props} file={file} />
       <ReviewLinksSheet {...linksSheet.props} file={file} />
       <DriveItemMenu {...menu.props} item={file} onDeleted={() => navigation.goBack()} />

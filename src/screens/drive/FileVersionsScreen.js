@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
-import Upload from 'lucide-react-native/icons/upload';
+import LayersPlus from 'lucide-react-native/icons/layers-plus';
 import { useFile, useFileVersions } from '../../api/files';
 import AddVersionMenu from '../../components/drive/AddVersionMenu';
 import PendingVersions from '../../components/drive/PendingVersions';
@@ -72,7 +72,9 @@ export default function FileVersionsScreen({ navigation, route }) {
     <Screen
       header={<Header title="Version history" subtitle={file?.name} />}
       footer={
-        isEditable ? <Button icon={Upload} label="Add a version" onPress={sourceMenu.open} /> : null
+        isEditable ? (
+          <Button icon={LayersPlus} label="Add a version" onPress={sourceMenu.open} />
+        ) : null
       }
     >
       <PagedList

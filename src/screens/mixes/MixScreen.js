@@ -62,7 +62,11 @@ export default function MixScreen({ navigation, route }) {
     );
   }
   return (
-    <QueryScreen query={mixQuery} title="Mix" skeleton={<Skeleton cardHeights={[56]} />}>
+    <QueryScreen
+      query={mixQuery}
+      title="Mix"
+      skeleton={<Skeleton cardHeights={[88, 64, 64, 64, 64]} rowCount={0} />}
+    >
       {() => <OpenMix mixId={mixId} />}
     </QueryScreen>
   );

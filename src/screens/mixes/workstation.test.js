@@ -270,8 +270,8 @@ describe('export', () => {
     const { user } = await openNewMix();
     const file = await uploadFile(user, { name: 'Demo.wav' });
     await pressButton('Export');
-    await screen.findByRole('switch', { name: 'Save as version 2' });
 
+    await pressControl('switch', 'Save as version 2');
     await pressButton('Save to Drive');
 
     await waitFor(async () =>

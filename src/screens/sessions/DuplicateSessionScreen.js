@@ -1,5 +1,6 @@
 import { useSession } from '../../api/sessions';
 import NewSessionForm from '../../components/sessions/NewSessionForm';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import QueryScreen from '../../components/ui/QueryScreen';
 import { buildSessionFormValues } from '../../utils/sessionFormValues';
 import { convertToInvitee, listActiveMembers } from '../../utils/sessionMembers';
@@ -20,7 +21,7 @@ function buildCopyValues(session) {
 export default function DuplicateSessionScreen({ route }) {
   const sessionQuery = useSession(route.params.sessionId);
   return (
-    <QueryScreen query={sessionQuery} title={TITLE}>
+    <QueryScreen query={sessionQuery} title={TITLE} skeleton={<FormSkeleton />}>
       {(session) => (
         <NewSessionForm
           title={TITLE}

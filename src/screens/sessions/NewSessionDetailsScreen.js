@@ -1,5 +1,6 @@
 import { useSessionTemplates } from '../../api/sessions';
 import NewSessionForm from '../../components/sessions/NewSessionForm';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import QueryScreen from '../../components/ui/QueryScreen';
 import { buildSessionFormValues } from '../../utils/sessionFormValues';
 
@@ -15,7 +16,7 @@ export default function NewSessionDetailsScreen({ route: { params } }) {
     error: templates && !data ? UNKNOWN_TEMPLATE_ERROR : error,
   };
   return (
-    <QueryScreen query={templateQuery} title={TITLE}>
+    <QueryScreen query={templateQuery} title={TITLE} skeleton={<FormSkeleton />}>
       {(template) => (
         <NewSessionForm
           title={TITLE}

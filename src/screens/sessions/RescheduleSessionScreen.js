@@ -1,5 +1,6 @@
 import { useSession, useUpdateSession } from '../../api/sessions';
 import SessionForm from '../../components/sessions/SessionForm';
+import FormSkeleton from '../../components/ui/FormSkeleton';
 import QueryScreen from '../../components/ui/QueryScreen';
 import { buildSessionFormValues } from '../../utils/sessionFormValues';
 
@@ -16,7 +17,7 @@ export default function RescheduleSessionScreen({ navigation, route }) {
   }
 
   return (
-    <QueryScreen query={sessionQuery} title={TITLE}>
+    <QueryScreen query={sessionQuery} title={TITLE} skeleton={<FormSkeleton />}>
       {(session) => (
         <SessionForm
           title={TITLE}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useSessionTemplates } from '../../api/sessions';
 import TemplatePreviewSheet from '../../components/sessions/TemplatePreviewSheet';
 import AppText from '../../components/ui/AppText';
-import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import PagedList from '../../components/ui/PagedList';
@@ -42,20 +41,21 @@ export default function SessionTemplatesScreen({ navigation, route }) {
   const previewSheet = useSheet();
   const templates =
     templatesQuery.data && filterTemplates(templatesQuery.data, { category, query });
-  const showAllAction =
-    category === ALL_CATEGORY
-      ? null
-      : {
-          label: 'All categories',
-          onPress: () => navigation.setParams({ category: ALL_CATEGORY }),
-        };
+  const isAllCategories = category === ALL_CATEGORY;
+  const widerSearchAction = isAllCategories
+    ? { label: 'Show all templates', onPress: () => setQuery('') }
+    : {
+        label: 'Search all categories',
+        onPress: () => navigation.setParams({ category: ALL_CATEGORY }),
+      };
 
   return (
     <Screen
       header={
-        <Header title={category} subtitle={templates && formatCount(templates.length, 'template')}>
-          {showAllAction ? <Button variant="link" {...showAllAction} /> : null}
-        </Header>
+        <Header
+          title={isAllCategories ? 'All categories' : category}
+          subtitle={templates && formatCount(templates.length, 'template')}
+        />
       }
       controls={
         <SearchField placeholder="Search templates" value={query} onChangeText={setQuery} />
@@ -64,7 +64,7 @@ export default function SessionTemplatesScreen({ navigation, route }) {
       <PagedList
         query={templatesQuery}
         items={templates}
-        getSectionTitle={category === ALL_CATEGORY ? (template) => template.category : undefined}
+        getSectionTitle={isAllCategories ? (template) => template.category : undefined}
         renderItem={(template) => (
           <TemplateRow template={template} onPress={() => previewSheet.openWith(template)} />
         )}
@@ -74,7 +74,7 @@ export default function SessionTemplatesScreen({ navigation, route }) {
             icon={SearchX}
             title="No template matches"
             message="Pick the nearest one. You can rewrite its plan."
-            action={showAllAction ?? { label: 'Show all templates', onPress: () => setQuery('') }}
+            action={widerSearchAction}
           />
         }
       />
