@@ -152,7 +152,7 @@ test('an imported page with a lifted block', async ({ page }) => {
   await openApp(page, user, `/pages/${await createPage(user, { title: 'Kitchen Radio', blocks })}`);
   await page.getByText('File details').waitFor();
   await captureScreen(page, 'page-imported');
-  await page.getByRole('textbox', { name: 'Numbered list' }).first().hover();
+  await page.getByRole('textbox', { name: 'Numbers' }).first().hover();
   await page.mouse.down();
   await page.getByText('Capo on two').nth(2).waitFor();
   await page.mouse.move(200, 400, { steps: 4 });

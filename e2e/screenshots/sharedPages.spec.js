@@ -62,7 +62,9 @@ test('a page with long names, for its owner', async ({ page }) => {
   }
   await page.getByRole('button', { name: 'Write at the end' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'page-graph-long');
-  await clickButtons(page, ['Font', `Use ${LONG_TITLE}`]);
+  await clickButtons(page, ['Font', `Use ${LONG_TITLE}`, 'Close']);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await clickButton(page, 'Font');
   await captureScreen(page, 'page-font-long');
   await clickButtons(page, ['Close', 'Version history']);
   await page.getByText(/Current$/).waitFor();
@@ -79,7 +81,7 @@ test('a page with long names, for a guest whose access shrinks', async ({ page }
   await page.getByText('Updated', { exact: true }).waitFor();
   await captureScreen(page, 'pages-long');
   await clickButton(page, /^Songs for/);
-  await page.getByText('Tap a line to comment').waitFor();
+  await page.getByText('Tap to comment').waitFor();
   await captureScreen(page, 'page-commenter');
   await page.getByText('The kettle keeps the tempo').click();
   await captureScreen(page, 'page-comments-empty');

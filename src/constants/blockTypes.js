@@ -27,10 +27,10 @@ export const TEXT_CHOICES = [
   { label: 'Text', icon: Pilcrow, fields: { type: 'text' } },
   { label: 'Big heading', icon: Heading1, fields: { type: 'heading', level: 1 } },
   { label: 'Heading', icon: Heading2, fields: { type: 'heading', level: 2 } },
-  { label: 'Small heading', icon: Heading3, fields: { type: 'heading', level: 3 } },
+  { label: 'Subheading', icon: Heading3, fields: { type: 'heading', level: 3 } },
   { label: 'Checklist', icon: ListChecks, fields: { type: 'checklist' } },
-  { label: 'Bulleted list', icon: List, fields: { type: 'bullet' } },
-  { label: 'Numbered list', icon: ListOrdered, fields: { type: 'numbered' } },
+  { label: 'Bullets', icon: List, fields: { type: 'bullet' } },
+  { label: 'Numbers', icon: ListOrdered, fields: { type: 'numbered' } },
   { label: 'Quote', icon: Quote, fields: { type: 'quote' } },
   { label: 'Code', icon: Code, fields: { type: 'code' } },
 ];

@@ -39,7 +39,8 @@ function Introduction({ subject, action }) {
  */
 export default function ChatThread({ chat, subject, nextStep, emptyAction, onOpenPage }) {
   const { query, messages, isRunning } = chat;
-  const isAvailable = useAssistantAvailability() === 'available';
+  const availability = useAssistantAvailability();
+  const isAvailable = availability === 'available';
   const listRef = useRef(null);
   const stepCard =
     nextStep && !chat.hasSentRequest ? <NextStepCard step={nextStep} hasStageBar /> : null;
@@ -57,7 +58,7 @@ export default function ChatThread({ chat, subject, nextStep, emptyAction, onOpe
       ) : null;
     return (
       <ScrollContent contentStyle={styles.placeholder}>
-        {query.isEnabled ? (
+        {query.isEnabled && availability !== 'offline' ? (
           <QueryView
             query={query}
             isCompact

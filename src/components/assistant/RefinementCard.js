@@ -2,8 +2,9 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUndoRefinement } from '../../api/assistant';
-import { usePageFontFamily } from '../../hooks/usePageFontFamily';
+import { usePageLook } from '../../hooks/usePageLook';
 import { getPageTitle } from '../../utils/pages/pageLabels';
+import { getTextStyle } from '../../utils/pages/typography';
 import { formatCount } from '../../utils/text';
 import ChangedText from '../pages/ChangedText';
 import AppText from '../ui/AppText';
@@ -16,7 +17,7 @@ const INITIAL_CHANGE_COUNT = 3;
 export default function RefinementCard({ message }) {
   const { refinement, pages, isUndone, modelName } = message;
   const undoRefinement = useUndoRefinement();
-  const fontFamily = usePageFontFamily(refinement.pageId);
+  const look = usePageLook(refinement.pageId);
   const [isExpanded, setIsExpanded] = useState(false);
   const changes = refinement.changes.slice(0, isExpanded ? undefined : INITIAL_CHANGE_COUNT);
   const hiddenCount = refinement.changes.length - changes.length;
@@ -27,7 +28,7 @@ export default function RefinementCard({ message }) {
         {[getPageTitle(pages[0]), refinement.sectionTitle].filter(Boolean).join(' · ')}
       </AppText>
       {changes.map(({ id, parts }) => (
-        <AppText key={id} selectable style={[styles.change, { fontFamily }]}>
+        <AppText key={id} selectable style={look && getTextStyle(look)}>
           <ChangedText parts={parts} />
         </AppText>
       ))}
@@ -59,6 +60,5 @@ export default function RefinementCard({ message }) {
 }
 
 const styles = StyleSheet.create({
-  change: { fontSize: 16, lineHeight: 26 },
   status: { flex: 1 },
 });

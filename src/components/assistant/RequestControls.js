@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Square from 'lucide-react-native/icons/square';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { COLORS } from '../../constants/theme';
 import { useAssistantAvailability } from '../../hooks/useAssistantAvailability';
@@ -37,7 +37,7 @@ export default function RequestControls({ isRunning, onStop, onNavigate, childre
   const navigation = useNavigation();
   const availability = useAssistantAvailability();
   if (isRunning) {
-    return <Button icon={Square} label="Stop" variant="secondary" isCompact onPress={onStop} />;
+    return <Button icon={CircleStop} label="Stop" variant="secondary" isCompact onPress={onStop} />;
   }
   if (availability === 'available') {
     return children;

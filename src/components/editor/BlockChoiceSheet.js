@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surface,

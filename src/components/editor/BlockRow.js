@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { INDENT_WIDTH, SCREENPLAY_ELEMENTS } from '../../constants/blockTypes';
 import { COLORS, SPACING } from '../../constants/theme';
 import { getBlockLabel, hasText, isFrontMatter } from '../../utils/pages/blocks';
@@ -66,13 +66,14 @@ function getSpacingStyle({ type }) {
 export default function BlockRow({ row, accessibilityProps }) {
   const { editor, look: pageLook, canEdit, canComment, openBlockMenu } = useEditor();
   const block = useEditorState(({ content }) => findBlock(content.blocks, row.id));
+  const { fontScale } = useWindowDimensions();
   if (!block) {
     return null;
   }
   const Content =
     COMPONENTS_BY_TYPE[block.type] ?? (isFrontMatter(block) ? FrontMatterBlock : TextBlock);
   const look = getBlockLook(pageLook, block);
-  const { lineHeight } = getTextStyle(look);
+  const lineHeight = getTextStyle(look).lineHeight * fontScale;
   const isFolded = row.hiddenLineCount > 0;
   const needsDragHandle = canEdit && !CAN_DRAG_FROM_INPUT && !row.isFoldable;
   const hasMenuButton = hasText(block) ? needsDragHandle : canComment;

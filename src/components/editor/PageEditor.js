@@ -23,6 +23,8 @@ import { CommentsContext, EditorContext } from './EditorContext';
 import EditorToolbar from './EditorToolbar';
 import SaveStatus from './SaveStatus';
 
+const DELETED_PAGE_ERROR = { status: 410, code: 'page_deleted' };
+
 function LoadedEditor({ pageId, cardId, panel, mainAction, ...listProps }) {
   const pageStore = usePageStore();
   const [editor] = useState(() => createPageEditor(pageStore, pageId));
@@ -117,8 +119,14 @@ function LoadedEditor({ pageId, cardId, panel, mainAction, ...listProps }) {
 export default function PageEditor({ pageId, hasTitle = true, ...editorProps }) {
   const { refreshPage, retryFetch } = usePageStore();
   const [areFontsLoaded, fontError] = useFonts(PAGE_FONT_ASSETS);
-  const hasContent = usePageRecord(pageId, (record) => record.content !== null);
-  const error = usePageState((state) => state.fetchErrors[pageId]);
+  // A link can still lead to a page that was deleted offline. Edits to it would never be sent.
+  const hasContent = usePageRecord(
+    pageId,
+    ({ content, isDeleted }) => content !== null && !isDeleted
+  );
+  const error = usePageState(({ records, fetchErrors }) =>
+    records[pageId]?.isDeleted ? DELETED_PAGE_ERROR : fetchErrors[pageId]
+  );
   useEffect(() => {
     refreshPage(pageId);
   }, [refreshPage, pageId]);

@@ -45,7 +45,7 @@ function describeStatus({ error, isUnsent, isWriting, isOnline, canEdit, canComm
     return isUnsent ? { icon: CloudUpload, label: 'Saving…' } : { icon: Check, label: 'Saved' };
   }
   return canComment
-    ? { icon: MessageCircle, label: 'Tap a line to comment' }
+    ? { icon: MessageCircle, label: 'Tap to comment' }
     : { icon: Eye, label: 'View only' };
 }
 

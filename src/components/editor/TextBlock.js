@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SCREENPLAY_ELEMENTS } from '../../constants/blockTypes';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { playHaptic } from '../../services/device/haptics';
@@ -40,9 +40,10 @@ function Checkbox({ block }) {
 
 function ListMarker({ block, number, look }) {
   const textStyle = getTextStyle(look);
+  const { fontScale } = useWindowDimensions();
   if (block.type === 'checklist') {
     return (
-      <View style={[styles.checkboxFrame, { minHeight: textStyle.lineHeight }]}>
+      <View style={[styles.checkboxFrame, { minHeight: textStyle.lineHeight * fontScale }]}>
         <Checkbox block={block} />
       </View>
     );

@@ -51,6 +51,7 @@ export default function AxisChart({ points, chartType }) {
           <AppText
             variant="label"
             isTabular
+            maxFontSizeMultiplier={1.2}
             numberOfLines={1}
             style={[styles.value, { top: getLabelTop(value) }]}
           >

@@ -11,7 +11,7 @@ const RING = { cx: 21, cy: 21, r: PIE_RADIUS, fill: 'none', strokeWidth: 10 };
 export default function PieChart({ points }) {
   const slices = buildSlices(points);
   return (
-    <Stack isRow gap="lg">
+    <Stack isRow isWrapping gap="lg" style={styles.chart}>
       <Svg width={104} height={104} viewBox="0 0 42 42">
         <Circle {...RING} stroke={COLORS.track} />
         {slices.map(({ id, percent, startAngle, color }) => (
@@ -24,11 +24,11 @@ export default function PieChart({ points }) {
           />
         ))}
       </Svg>
-      <Stack gap="xs" isFlexible>
+      <Stack gap="xs" style={styles.legend}>
         {slices.map(({ id, label, value, color }) => (
           <Stack key={id} accessible isRow gap="sm">
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText variant="caption" numberOfLines={1} style={styles.label}>
+            <AppText variant="caption" numberOfLines={2} style={styles.label}>
               {label}
             </AppText>
             <AppText variant="label" isTabular>
@@ -42,6 +42,9 @@ export default function PieChart({ points }) {
 }
 
 const styles = StyleSheet.create({
+  chart: { justifyContent: 'center' },
+  // With less room than this, the legend goes below the ring.
+  legend: { flexGrow: 1, flexBasis: 150 },
   swatch: { width: 10, height: 10, borderRadius: RADII.pill },
   label: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
@@ -22,6 +23,7 @@ export default function CardChoices({ title, options, values = [], onChange, chi
               variant={isChecked ? 'primary' : 'secondary'}
               isCompact
               onPress={() => onChange(isChecked ? otherValues : [...values, value])}
+              style={styles.pill}
             />
           );
         })}
@@ -30,3 +32,7 @@ export default function CardChoices({ title, options, values = [], onChange, chi
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { maxWidth: '100%' },
+});

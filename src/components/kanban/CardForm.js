@@ -2,8 +2,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
 import { usePageReaders } from '../../api/pages';
-import { COLORS } from '../../constants/theme';
+import { COLORS, FONTS } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { updateBlock } from '../../services/pages/blockCommands';
 import { removeItem, updateItem } from '../../utils/arrays';
@@ -64,11 +65,14 @@ export default function CardForm({ board, card, onDeleted }) {
       <TextField
         accessibilityLabel="Card title"
         placeholder="Title"
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        inputStyle={styles.title}
         value={card.title}
         onChangeText={(title) => changeCard({ title })}
       />
       <ChoicePills
-        isScrollable
         options={board.columns.map(({ id, title }) => ({ value: id, label: title }))}
         value={card.column}
         onChange={(columnId) => moveTo({ columnId })}
@@ -134,3 +138,7 @@ export default function CardForm({ board, card, onDeleted }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: 0, fontFamily: FONTS.semiBold },
+});

@@ -13,7 +13,7 @@ export default function KanbanColumn({ title, cards, renderCard, onOpenMenu, onA
   const { canEdit } = useEditor();
   return (
     <View style={[styles.column, !canEdit && styles.readOnlyColumn]}>
-      <Stack isRow gap="sm" style={styles.header}>
+      <Stack isRow gap="sm" style={[styles.header, !canEdit && styles.readOnlyHeader]}>
         <AppText role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   column: { width: COLUMN_WIDTH, borderRadius: RADII.card, backgroundColor: COLORS.surface },
   readOnlyColumn: { paddingBottom: COLUMN_PADDING },
   header: { height: COLUMN_HEADER_HEIGHT, paddingLeft: SPACING.lg },
+  readOnlyHeader: { paddingRight: SPACING.lg },
   title: { flexShrink: 1 },
   count: { flexGrow: 1 },
   cards: { gap: CARD_GAP, paddingHorizontal: COLUMN_PADDING },

@@ -8,7 +8,7 @@ export default function CommentsSheet({ pageId, blockId, ...sheetProps }) {
   const target = { blockId };
   return (
     <Sheet
-      title={blockId ? 'Comments on this block' : 'Comments'}
+      title="Comments"
       footer={<CommentComposer pageId={pageId} target={target} />}
       {...sheetProps}
     >
@@ -19,7 +19,7 @@ export default function CommentsSheet({ pageId, blockId, ...sheetProps }) {
           <EmptyState
             isCompact
             icon={MessageCircle}
-            title="No comments yet"
+            title={blockId ? 'No comments on this part yet' : 'No comments yet'}
             message="Everyone who can open this page can read its comments."
           />
         }

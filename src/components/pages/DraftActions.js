@@ -11,7 +11,8 @@ const MIN_WIDTH_WITH_ICONS = 390;
 
 export default function DraftActions({ onCreate, onImport }) {
   const navigation = useNavigation();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const actions = [
     { icon: Plus, label: 'New page', variant: 'primary', onPress: onCreate },
     {

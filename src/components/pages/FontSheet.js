@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSaveFontLook } from '../../api/fontLooks';
 import { PAGE_FONTS } from '../../constants/pageFonts';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, RADII } from '../../constants/theme';
 import { usePageRecord, usePageStore } from '../../contexts/PagesContext';
 import { useSheet } from '../../hooks/useSheet';
-import { getFontFamily, getTextStyle, resolveFontLook } from '../../utils/pages/typography';
+import { getTextStyle, resolveFontLook } from '../../utils/pages/typography';
 import TextRuns from '../editor/TextRuns';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -12,7 +12,7 @@ import PromptSheet from '../ui/PromptSheet';
 import Segments from '../ui/Segments';
 import Sheet from '../ui/Sheet';
 import SliderRow from '../ui/SliderRow';
-import Touchable from '../ui/Touchable';
+import FontChoices from './FontChoices';
 import SavedLooks from './SavedLooks';
 
 const SAMPLE = { text: 'Sing it once more\nfrom the top' };
@@ -42,24 +42,6 @@ function LookSlider({ step, value, onChange, ...sliderProps }) {
   );
 }
 
-function FontTile({ font, isSelected, onPress }) {
-  const { label } = PAGE_FONTS[font];
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      label={label}
-      onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
-    >
-      <AppText style={[styles.specimen, { fontFamily: getFontFamily({ font }) }]}>Aa</AppText>
-      <AppText variant="label" color={COLORS.textMuted}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
 export default function FontSheet({ pageId, ...sheetProps }) {
   const { editPage } = usePageStore();
   const look = usePageRecord(pageId, ({ content }) => resolveFontLook(content));
@@ -81,22 +63,7 @@ export default function FontSheet({ pageId, ...sheetProps }) {
           <TextRuns richText={SAMPLE} look={look} />
         </AppText>
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        showsHorizontalScrollIndicator={false}
-        style={styles.fontScroller}
-        contentContainerStyle={styles.fonts}
-      >
-        {Object.keys(PAGE_FONTS).map((font) => (
-          <FontTile
-            key={font}
-            font={font}
-            isSelected={font === look.font}
-            onPress={() => changeLook({ font })}
-          />
-        ))}
-      </ScrollView>
+      <FontChoices value={look.font} onChange={(font) => changeLook({ font })} />
       <Segments
         options={WEIGHT_OPTIONS.filter((option) => weights[option.value])}
         value={weights[look.weight] ? look.weight : 'regular'}
@@ -132,17 +99,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.background,
     overflow: 'hidden',
   },
-  fontScroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  fonts: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-  tile: {
-    minWidth: 76,
-    alignItems: 'center',
-    padding: SPACING.sm,
-    borderWidth: 1,
-    borderColor: COLORS.surface,
-    borderRadius: RADII.md,
-    backgroundColor: COLORS.surface,
-  },
-  selectedTile: { borderColor: COLORS.primaryText },
-  specimen: { fontSize: 26, lineHeight: 36 },
 });

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -70,8 +71,9 @@ function FailedImport({ name, error, onRetry }) {
       {candidates?.map((candidate) => (
         <Row
           key={candidate.id}
-          title={`Edited ${formatDayAndTime(candidate.updatedAt)}`}
-          subtitle={candidate.excerpt}
+          icon={CornerDownRight}
+          title={candidate.excerpt.trim() || 'An empty page'}
+          subtitle={formatDayAndTime(candidate.updatedAt)}
           hasChevron
           onPress={() => onRetry(candidate.id)}
         />

@@ -1,32 +1,34 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PAGE_KINDS } from '../../constants/pageKinds';
 import { COLORS, SPACING } from '../../constants/theme';
 import { usePageRecord } from '../../contexts/PagesContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
   describePage,
   findFirstLine,
   formatChecklistProgress,
   getPageTitle,
 } from '../../utils/pages/pageLabels';
+import HighlightedText from '../search/HighlightedText';
 import Chip from '../ui/Chip';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 
-// Below this width the chip goes under the text, which it would squeeze to a few letters a line.
-const MIN_WIDTH_WITH_TRAILING_CHIP = 360;
-
-/** @param {object} props.page A page summary. A search result's `excerpt` becomes the subtitle. */
-export default function PageRow({ page, onOpenMenu, ...rowProps }) {
+/**
+ * @param {object} props.page A page summary. A search result's `excerpt` becomes the subtitle.
+ * @param {string} [props.query] Search text to highlight.
+ */
+export default function PageRow({ page, query = '', onOpenMenu, ...rowProps }) {
   const { icon, tint } = PAGE_KINDS[page.kind];
   const firstLine = usePageRecord(
     page.id,
     ({ content }) => content?.title.trim() === '' && findFirstLine(content.blocks)
   );
   const title = firstLine || getPageTitle(page);
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_TRAILING_CHIP;
+  const isNarrow = useIsNarrow();
   const progress = usePageRecord(
     page.id,
     ({ content }) => content?.kind === 'checklist' && formatChecklistProgress(content.blocks)
@@ -53,8 +55,14 @@ export default function PageRow({ page, onOpenMenu, ...rowProps }) {
     <Row
       icon={icon}
       tint={tint}
-      title={title}
-      subtitle={page.excerpt ?? describePage(page, progress)}
+      title={<HighlightedText text={title} query={query} />}
+      subtitle={
+        page.excerpt ? (
+          <HighlightedText text={page.excerpt} query={query} />
+        ) : (
+          describePage(page, progress)
+        )
+      }
       trailing={marks}
       action={menuButton}
       onLongPress={onOpenMenu}

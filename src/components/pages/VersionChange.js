@@ -1,22 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { SCREENPLAY_ELEMENTS } from '../../constants/blockTypes';
 import { COLORS, SPACING } from '../../constants/theme';
-import { usePageFontFamily } from '../../hooks/usePageFontFamily';
 import { getBlockLabel } from '../../utils/pages/blocks';
 import { getIndentWidth } from '../../utils/pages/outline';
+import { getBlockLook, getTextStyle, getTitleLook } from '../../utils/pages/typography';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import ChangedText from './ChangedText';
 
 const TINTS = { added: COLORS.success, removed: COLORS.danger, changed: COLORS.highlight };
-const TEXT_VARIANTS = { title: 'title', heading: 'subheading', sceneHeading: 'bodyStrong' };
 const LABELLED_TYPES = ['table', 'kanban', 'graph', 'audio', 'image', 'divider'];
 
-/** One block of a version, with the words that were added and removed. */
-export default function VersionChange({ pageId, change }) {
+function getBlockStyle(look, change) {
+  const { leftInset = 0, textAlign } = SCREENPLAY_ELEMENTS[change.type] ?? {};
+  const blockLook = change.type === 'title' ? getTitleLook(look) : getBlockLook(look, change);
+  return { ...getTextStyle(blockLook), marginLeft: `${leftInset}%`, textAlign };
+}
+
+/**
+ * One block of a version, with the words that were added and removed.
+ *
+ * @param {object | null} props.look From usePageLook.
+ */
+export default function VersionChange({ change, look }) {
   const { type, checked, depth, status, parts } = change;
-  const fontFamily = usePageFontFamily(pageId, TEXT_VARIANTS[type] ? 'bold' : 'regular');
-  const { leftInset = 0, textAlign } = SCREENPLAY_ELEMENTS[type] ?? {};
+  const isLabelled = LABELLED_TYPES.includes(type);
   const marker = { bullet: '• ', numbered: '• ', checklist: checked ? '✓ ' : '○ ' }[type];
   const frameStyle = {
     marginLeft: getIndentWidth(depth),
@@ -24,13 +32,9 @@ export default function VersionChange({ pageId, change }) {
   };
   return (
     <View accessible accessibilityHint={status} style={[styles.block, frameStyle]}>
-      {LABELLED_TYPES.includes(type) ? <Chip label={getBlockLabel(change)} /> : null}
+      {isLabelled ? <Chip label={getBlockLabel(change)} /> : null}
       {parts.some((part) => part.text) ? (
-        <AppText
-          variant={TEXT_VARIANTS[type] ?? 'body'}
-          selectable
-          style={{ fontFamily, marginLeft: `${leftInset}%`, textAlign }}
-        >
+        <AppText selectable style={look && !isLabelled && getBlockStyle(look, change)}>
           {marker}
           <ChangedText parts={parts} />
         </AppText>

@@ -1,6 +1,8 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useState } from 'react';
 import { useUserSearch } from '../../api/users';
+import { COLORS } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { isEmailAddress } from '../../utils/text';
 import AppText from '../ui/AppText';
@@ -30,6 +32,7 @@ function UserResults({ query, excludedUserIds, onSelect }) {
             key={user.id}
             user={user}
             label={`Add ${user.displayName}`}
+            trailing={<CirclePlus size={22} color={COLORS.primaryText} />}
             requiresConnection
             onPress={() => onSelect({ userId: user.id }, user)}
           />

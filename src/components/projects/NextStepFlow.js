@@ -9,7 +9,7 @@ function getStepRoute({ action, targetId, projectId, projectName, isFilm }) {
     bookSession: ['NewSession', { name: projectName, projectId }],
     scheduleSession: ['RescheduleSession', { sessionId: targetId }],
     recordTake: ['Session', { sessionId: targetId, ...(isFilm && { segment: 'files' }) }],
-    shareRecording: ['NewPost', { fileId: targetId }],
+    shareRecording: ['NewPost', { fileId: targetId, title: projectName }],
     createLaunch: ['NewLaunch', { type: launchType, title: projectName, projectId }],
     publishLaunch: ['Launch', { productId: targetId }],
     promoteLaunch: ['Launch', { productId: targetId }],

@@ -30,8 +30,8 @@ export default function ProjectList() {
         emptyState={
           <EmptyState
             icon={FolderOpen}
-            title="One song or film, one project"
-            message="Keep its pages, sessions, takes and launch together, and see what comes next."
+            title="Keep it all together"
+            message="A project holds the pages, sessions and takes of one song or film, and shows what comes next."
             action={createAction}
           />
         }

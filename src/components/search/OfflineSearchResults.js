@@ -17,7 +17,11 @@ export default function OfflineSearchResults({ query }) {
       query={isLoaded ? { data: results } : { isPending: true }}
       header={<AppText variant="caption">Searching the pages on this phone.</AppText>}
       renderItem={(page) => (
-        <PageRow page={page} onPress={() => navigation.navigate('Page', { pageId: page.id })} />
+        <PageRow
+          page={page}
+          query={query}
+          onPress={() => navigation.navigate('Page', { pageId: page.id })}
+        />
       )}
       emptyState={<NoResults query={query} />}
       keyboardDismissMode="on-drag"

@@ -90,7 +90,7 @@ export default function AssistantDraftScreen({ navigation }) {
               name="text"
               label="What is it about?"
               placeholder={EXAMPLES_BY_KIND[kind]}
-              hint="One credit. The draft becomes a private page."
+              hint="One credit. It becomes a private page."
               rules={requireText('Describe it in a few words.')}
               maxLength={MAX_MESSAGE_LENGTH}
               multiline

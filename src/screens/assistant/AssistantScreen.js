@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Files from 'lucide-react-native/icons/files';
 import Folder from 'lucide-react-native/icons/folder';
 import { usePageList } from '../../api/pages';
@@ -58,6 +59,8 @@ function ScopeBar({ project }) {
         <Row
           icon={Files}
           title="All your pages"
+          aria-selected={!project}
+          trailing={!project && <Check size={20} color={COLORS.accent} />}
           onPress={() => selectProject({ id: NO_PROJECT_ID })}
         />
       </ProjectPickerSheet>

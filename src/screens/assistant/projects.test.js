@@ -93,6 +93,21 @@ test('Undo puts a removed item back', async () => {
   expect(await screen.findByRole('button', { name: 'Remove Ferry' })).toBeOnTheScreen();
 });
 
+test('a page that was deleted offline does not open from its project', async () => {
+  const { user, projectPath } = await createProjectOwner();
+  const device = await launchApp(user, projectPath);
+  await pressButton(/^Ferry/);
+  await screen.findByText('Saved');
+  await device.setIsOnline(false);
+  await pressButton('Page actions');
+  await pressButton('Delete');
+  await pressButton('Delete page');
+
+  await pressButton(/^Ferry/);
+
+  expect(await screen.findByText('This page was deleted.')).toBeOnTheScreen();
+});
+
 test('the list drops a deleted project', async () => {
   await launchApp((await createProjectOwner()).user, '/draft?segment=projects');
 
@@ -101,7 +116,7 @@ test('the list drops a deleted project', async () => {
   await pressButton('Delete');
   await pressButton('Delete project');
 
-  expect(await screen.findByText('One song or film, one project')).toBeOnTheScreen();
+  expect(await screen.findByText('Keep it all together')).toBeOnTheScreen();
 });
 
 test('a page’s menu starts a project with that page', async () => {

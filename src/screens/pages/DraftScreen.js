@@ -10,6 +10,7 @@ import NewPageMenu from '../../components/pages/NewPageMenu';
 import PageMenu from '../../components/pages/PageMenu';
 import PageRow from '../../components/pages/PageRow';
 import ProjectList from '../../components/projects/ProjectList';
+import NoResults from '../../components/search/NoResults';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
@@ -33,9 +34,9 @@ const SEGMENTS = [
   { value: 'projects', label: 'Projects', includesPage: () => true },
 ];
 
-function NoPages({ isSearching, segment, onCreate }) {
-  if (isSearching) {
-    return <EmptyState icon={Search} title="No matches" message="Try another word or line." />;
+function NoPages({ searchText, segment, onCreate }) {
+  if (searchText) {
+    return <NoResults query={searchText} />;
   }
   if (segment === 'shared') {
     return (
@@ -110,13 +111,14 @@ export default function DraftScreen({ navigation, route }) {
           renderItem={(page) => (
             <PageRow
               page={page}
+              query={searchText ?? ''}
               onPress={() => openPage(page.id)}
               onOpenMenu={() => pageMenu.openWith(page.id)}
             />
           )}
           emptyState={
             <NoPages
-              isSearching={isSearching}
+              searchText={searchText?.trim()}
               segment={segment.value}
               onCreate={newPageMenu.open}
             />

@@ -9,6 +9,7 @@ import Skeleton from '../../components/ui/Skeleton';
 import { usePageRecord } from '../../contexts/PagesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { usePageAccess } from '../../hooks/usePageAccess';
+import { usePageLook } from '../../hooks/usePageLook';
 import { formatDayAndTime } from '../../utils/dates';
 import { describeVersion } from '../../utils/pages/pageLabels';
 
@@ -18,6 +19,7 @@ export default function PageVersionScreen({ navigation, route }) {
   const query = useVersion({ pageId, version, compareTo: route.params.compareTo ?? version - 1 });
   const isCurrent = usePageRecord(pageId, (record) => record.baseVersion === version);
   const { canEdit } = usePageAccess(pageId);
+  const look = usePageLook(pageId);
   const restoreVersion = useRestoreVersion();
   const { showToast } = useToast();
 
@@ -53,7 +55,7 @@ export default function PageVersionScreen({ navigation, route }) {
         items={query.data?.changes ?? []}
         keyExtractor={(change) => `${change.type}:${change.id}`}
         isGrouped={false}
-        renderItem={(change) => <VersionChange pageId={pageId} change={change} />}
+        renderItem={(change) => <VersionChange change={change} look={look} />}
         skeleton={<Skeleton cardHeights={[48, 140, 140]} rowCount={0} />}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { getBlockText } from '../../utils/pages/blocks';
 import { flattenBlocks } from '../../utils/pages/blockTree';
-import { foldText, matchesSearch } from '../../utils/text';
+import { foldText } from '../../utils/text';
 
 const linesByContent = new WeakMap();
 
@@ -22,14 +22,22 @@ export function listPageSummaries({ records }) {
     .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
 }
 
-/** Returns the summaries of the pages that contain `query`, each with the line as `excerpt`. */
+/**
+ * Returns the summaries of the pages that have every word of `query`, as the server's search does.
+ * Each has its best line as `excerpt`.
+ */
 export function searchPages(state, query) {
-  const foldedQuery = foldText(query.trim());
+  const words = foldText(query).split(/\s+/).filter(Boolean);
   return listPageSummaries(state).flatMap((summary) => {
     const { content } = state.records[summary.id];
-    const line =
-      content && listLines(content).find(({ foldedText }) => foldedText.includes(foldedQuery));
-    const isMatch = line || matchesSearch(summary.title, query);
-    return isMatch ? [{ ...summary, excerpt: line?.text.trim() }] : [];
+    const lines = content ? listLines(content) : [];
+    const texts = [foldText(summary.title), ...lines.map((line) => line.foldedText)];
+    if (!words.every((word) => texts.some((text) => text.includes(word)))) {
+      return [];
+    }
+    const bestLine =
+      lines.find((line) => words.every((word) => line.foldedText.includes(word))) ??
+      lines.find((line) => words.some((word) => line.foldedText.includes(word)));
+    return [{ ...summary, excerpt: bestLine?.text.trim() }];
   });
 }

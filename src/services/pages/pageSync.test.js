@@ -157,6 +157,12 @@ test('downloads a page that was never opened, so that search finds its lines', a
   );
 });
 
+test('finds a page on the device by words from its title and its lines, in any order', async () => {
+  const { client } = await launchWithPage();
+
+  expect(client.pages.searchPages('two ferry')).toMatchObject([{ excerpt: 'two' }]);
+});
+
 test('does not report an edit as stored when the device is full', async () => {
   const { client } = await launchWithPage();
   client.network.setIsOnline(false);

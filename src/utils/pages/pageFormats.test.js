@@ -82,3 +82,19 @@ test('prints a screenplay’s credits on its title page', () => {
 
   expect(html).toContain('<p>Written by</p><p>Ada</p></header></body>');
 });
+
+test.each(['[[Cut this]]', '= Cut this'])('leaves %j out of a printed screenplay', (text) => {
+  const blocks = [{ id: 'a', type: 'raw', text }];
+
+  const { html } = buildPrintOptions({ title: 'Ferry', kind: 'screenplay', blocks });
+
+  expect(html).not.toContain('Cut this');
+});
+
+test('prints a screenplay’s centred line without its markers', () => {
+  const blocks = [{ id: 'a', type: 'raw', text: '> THE END <' }];
+
+  const { html } = buildPrintOptions({ title: 'Ferry', kind: 'screenplay', blocks });
+
+  expect(html).toMatch(/class="centered"[^>]*><p>THE END</);
+});

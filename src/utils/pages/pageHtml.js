@@ -1,16 +1,15 @@
 import { SCREENPLAY_ELEMENTS } from '../../constants/blockTypes';
 import { PAGE_FONTS } from '../../constants/pageFonts';
-import { getBlockLabel, hasText, isFrontMatter } from './blocks';
-import { flattenBlocks } from './blockTree';
+import { getBlockLabel, hasText } from './blocks';
 import { EMPTY_CELL } from './fields';
 import { renderGraph } from './graphHtml';
 import { escapeHtml, renderTable } from './html';
 import { listColumnCards } from './kanban';
 import { getHeadingLevel, listItemNumbers } from './outline';
+import { selectPrintedContent } from './printedContent';
 import { isSafeLink, splitIntoRuns } from './richText';
 import { resolveFontLook } from './typography';
 
-const TITLE_PAGE_KEY_PATTERN = /^[\w ]+:\s*/;
 const TAGS_BY_MARK_TYPE = { bold: 'b', italic: 'i', strikethrough: 's', code: 'code', link: 'a' };
 
 // In points. A screenplay is US Letter with a binding margin of an inch and a half; the rest is A4.
@@ -46,6 +45,8 @@ const SCREENPLAY_STYLES = `
   header { padding-top: 3in; text-align: center; break-after: page; }
   h1 { margin-bottom: 3em; }
   h1, h2, h3, h4 { font-size: 12pt; }
+  .centered p { margin: 1em 0 0; text-align: center; }
+  .divider { visibility: hidden; break-after: page; }
 `;
 
 function wrapInMark(html, { type, href }) {
@@ -107,27 +108,13 @@ function renderElementStyle([type, element]) {
   }`;
 }
 
-/** Returns the lines of an imported screenplay's title page without their keys, or null. */
-function listCredits({ kind, blocks: [block] }) {
-  const isTitlePage =
-    kind === 'screenplay' && block?.type === 'raw' && TITLE_PAGE_KEY_PATTERN.test(block.text);
-  return isTitlePage
-    ? block.text
-        .split('\n')
-        .map((line) => (/^\s/.test(line) ? line.trim() : line.replace(TITLE_PAGE_KEY_PATTERN, '')))
-    : null;
-}
-
 /** Returns the options with which expo-print turns a page into a PDF. */
 export function buildPrintOptions(content, { hasNativeMargins, imageUrlsByFileId = {} } = {}) {
   const isScreenplay = content.kind === 'screenplay';
   const paper = isScreenplay ? SCREENPLAY_PAPER : DEFAULT_PAPER;
   const { top, right, bottom, left } = paper.margins;
   const look = resolveFontLook(isScreenplay ? { kind: content.kind } : content);
-  const credits = listCredits(content);
-  const entries = flattenBlocks(content.blocks)
-    .slice(credits ? 1 : 0)
-    .filter(({ block }) => !isFrontMatter(block));
+  const { credits, entries } = selectPrintedContent(content);
   const numbers = listItemNumbers(entries);
   const styles = [
     hasNativeMargins ? '' : `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`,
@@ -148,7 +135,7 @@ export function buildPrintOptions(content, { hasNativeMargins, imageUrlsByFileId
     return `<div class="${block.type}" style="margin-left: ${depth * 1.5}em">${blockHtml}</div>`;
   });
   const title = renderRichText({ text: content.title, marks: content.titleMarks });
-  const creditsHtml = (credits ?? []).map((line) => `<p>${escapeHtml(line)}</p>`).join('');
+  const creditsHtml = credits.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
   const html = `<!DOCTYPE html>
     <html><head><meta charset="utf-8"><style>${styles.join('\n')}</style></head>
     <body><header><h1>${title}</h1>${creditsHtml}</header>${body.join('')}</body></html>`;
