@@ -6,6 +6,7 @@ import {
   captureScreen,
   captureScreenStates,
   captureSheets,
+  captureSheetStates,
   captureView,
 } from '../support/screenshots';
 
@@ -47,6 +48,7 @@ captureView('edit-post', findPostPath('/edit'));
 captureView('new-message', '/conversations', { buttonNames: ['New message'] });
 captureView('message-request', findConversationPath('ravi'));
 
+captureSheetStates('new-message', '/conversations', { buttonNames: ['New message'] });
 captureView('following', '/circle/following');
 captureView('inner-circle', '/circle/innerCircle');
 captureView('message-requests', '/conversations?segment=requests');
@@ -74,6 +76,7 @@ test('long names in a studio', async ({ page }) => {
       'circle-long': [],
       'followers-long': ['See all followers'],
       'post-long': ['Back', /^Winter/],
+      'post-listeners-empty': ['Not heard yet'],
     }
   );
 });

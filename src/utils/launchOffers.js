@@ -26,7 +26,7 @@ function describeCampOffer({ availability, application }) {
 }
 
 /**
- * Returns what the user can do on a launch page. Without a `step`, the button is disabled.
+ * Returns what the user can do on a launch page. Without a `step`, `label` is a status.
  *
  * @returns {{ label: string, step?: 'checkout' | 'apply' | 'manage' | 'open' | 'transfer',
  *   note?: string, canWithdraw?: boolean, maxQuantity?: number }}
@@ -56,10 +56,12 @@ export function describeOffer(page) {
   if (page.availability !== 'available') {
     return { label: UNAVAILABLE_LABELS[page.availability] };
   }
+  const hasTicket = page.type === 'ticket' && page.isOwned;
+  const buyLabel = hasTicket ? 'Get more tickets' : PRODUCT_TYPES[page.type].buyLabel;
   const maxTicketCount = Math.min(page.seatsLeft ?? Infinity, MAX_TICKET_QUANTITY);
   return {
     step: 'checkout',
-    label: page.hasDatePassed ? 'Buy' : PRODUCT_TYPES[page.type].buyLabel,
+    label: page.hasDatePassed ? 'Buy' : buyLabel,
     maxQuantity: page.type === 'ticket' ? maxTicketCount : 1,
   };
 }

@@ -13,3 +13,7 @@ export function formatSoldCount({ type, soldCount, seats }) {
     ? `${soldCount} of ${formatCount(seats, soldUnit)}`
     : formatCount(soldCount, soldUnit);
 }
+
+export function formatOrderTitle({ title, quantity }) {
+  return quantity > 1 ? `${title} ×\u00A0${quantity}` : title;
+}

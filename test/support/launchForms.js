@@ -1,9 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { pressButton } from './interactions';
 
-/** Picks the last day of the calendar's six weeks, which is always in the future. */
+/** Picks the 15th of next month. */
 export async function pickLaunchDay(label) {
   await pressButton(label);
-  const dayNumbers = await screen.findAllByText(/^\d{1,2}$/);
-  await fireEventAsync.press(dayNumbers.at(-1));
+  const monthHeader = await screen.findByRole('adjustable');
+  await fireEventAsync(monthHeader, 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await fireEventAsync.press(screen.getByText('15'));
 }

@@ -27,11 +27,15 @@ export function clearAuthCookie(response) {
   response.clearCookie(COOKIE_NAME);
 }
 
+export function buildSignInPath(request) {
+  return `/web/sign-in?next=${encodeURIComponent(request.originalUrl)}`;
+}
+
 /** Route middleware. After signing in, the visitor returns to this URL with a GET. */
 export function requireSignIn(request, response, next) {
   if (request.userId) {
     next();
     return;
   }
-  response.redirect(303, `/web/sign-in?next=${encodeURIComponent(request.originalUrl)}`);
+  response.redirect(303, buildSignInPath(request));
 }

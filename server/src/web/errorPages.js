@@ -1,10 +1,11 @@
+import { buildSignInPath } from './authCookie.js';
 import { sendPage } from './rendering.js';
 
 const MESSAGES_BY_STATUS = {
   403: {
     icon: 'lock',
     title: 'Not allowed',
-    text: 'This page is private. Ask its owner for access.',
+    text: 'This page is for another email address, or your access has ended, as it does after a refund.',
   },
   404: {
     icon: 'search-x',
@@ -26,9 +27,9 @@ export function sendErrorPage(response, { status }) {
     response.destroy();
     return;
   }
-  sendPage(
-    response.status(status),
-    'templates/message',
-    MESSAGES_BY_STATUS[status] ?? DEFAULT_MESSAGE
-  );
+  const signInAction = { label: 'Use another email', url: buildSignInPath(response.req) };
+  sendPage(response.status(status), 'templates/message', {
+    ...(MESSAGES_BY_STATUS[status] ?? DEFAULT_MESSAGE),
+    action: status === 403 ? signInAction : null,
+  });
 }

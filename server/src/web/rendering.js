@@ -23,6 +23,11 @@ function getVariantIndex(id) {
   return Number.parseInt(id.slice(0, 4), 16) % ARTWORK_VARIANT_COUNT;
 }
 
+/** Returns the `bodyClass` that tints a page like the artwork of `id`. */
+export function getGlowClass(id) {
+  return `glow variant-${getVariantIndex(id)}`;
+}
+
 /**
  * Renders a template inside the shared layout.
  *

@@ -171,6 +171,14 @@ describe('importing a statement', () => {
     await expect(importPromise).rejects.toThrow('expected BANK_IBAN');
   });
 
+  test('refunds a payment that arrives after an event that was brought forward', async () => {
+    const { seller, product, credit } = await createTransferOrder(server);
+    await seller.patch(`/products/${product.id}`, { date: getFutureDate(1) }).expect(200);
+    server.clock.advanceTime({ days: 2 });
+
+    expect(await importEntries([credit])).toEqual(['refunded']);
+  });
+
   test('refunds a payment that arrives after its seat has gone', async () => {
     const { product, credit } = await createTransferOrder(server, { seats: 1 });
     server.clock.advanceTime({ days: 4 });

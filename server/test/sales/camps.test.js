@@ -181,6 +181,24 @@ describe('paying for a seat', () => {
     expect(response.body.status).toBe('refunded');
   });
 
+  test('ends when the application is rejected', async () => {
+    const { seller, buyer, product, setStatus } = await createAcceptedApplication();
+    await createOrder(buyer, product);
+
+    await setStatus(seller, 'rejected');
+    await server.runQueuedJobs();
+
+    expect(await listItems(buyer, '/orders')).toEqual([]);
+  });
+
+  test('is not listed as an application too', async () => {
+    const { buyer, product } = await createAcceptedApplication();
+
+    await createOrder(buyer, product);
+
+    expect(await listItems(buyer, '/applications')).toEqual([]);
+  });
+
   test('prevents a later rejection', async () => {
     const { seller, buyer, product, setStatus } = await createAcceptedApplication();
     await buyProduct(server, buyer, product);

@@ -9,6 +9,8 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import Card from '../ui/Card';
 import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
 
 // The camera reports a code many times a second. It counts again after this long out of view.
 const RESCAN_DELAY_MS = 2500;
@@ -65,23 +67,30 @@ export default function TicketScanner({ onScan }) {
   if (permission.granted) {
     return <Viewfinder onScan={onScan} />;
   }
-  const prompt =
-    permission.status === 'denied'
-      ? {
-          icon: CameraOff,
-          title: 'The camera is off',
-          message: 'Allow it in Settings to scan tickets, or check people in by name.',
-          action: { label: 'Open Settings', onPress: () => Linking.openSettings() },
-        }
-      : {
-          icon: ScanLine,
-          title: 'Scan tickets',
-          message: 'Point the camera at a QR code, or check people in by name.',
-          action: { label: 'Turn on the camera', onPress: () => requestPermission() },
-        };
+  if (permission.status === 'denied') {
+    return (
+      <RowGroup>
+        <Row
+          icon={CameraOff}
+          tint={COLORS.accent}
+          title="The camera is off"
+          subtitle="Open Settings to allow it, or check people in by name."
+          hasChevron
+          onPress={() => Linking.openSettings()}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card tint={COLORS.accent}>
-      <EmptyState {...prompt} tint={COLORS.accent} isCompact />
+      <EmptyState
+        isCompact
+        icon={ScanLine}
+        tint={COLORS.accent}
+        title="Scan tickets"
+        message="Point the camera at a QR code, or check people in by name."
+        action={{ label: 'Turn on the camera', onPress: () => requestPermission() }}
+      />
     </Card>
   );
 }

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
 import Headphones from 'lucide-react-native/icons/headphones';
+import Users from 'lucide-react-native/icons/users';
 import { useCircleCounts, useCircleMembers } from '../../api/circle';
 import { usePosts } from '../../api/posts';
-import { COLORS } from '../../constants/theme';
+import { AREA_TINTS, COLORS } from '../../constants/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSheet } from '../../hooks/useSheet';
-import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import QueryView from '../ui/QueryView';
+import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import ScrollContent from '../ui/ScrollContent';
 import SectionHeader from '../ui/SectionHeader';
@@ -78,13 +80,21 @@ function LatestPosts() {
 }
 
 function RecentFollowers({ onSeeAll }) {
+  const navigation = useNavigation();
   const followersQuery = useCircleMembers('followers');
   const menu = useSheet();
   const renderFollowers = (members) =>
     members.length === 0 ? (
-      <AppText variant="caption">
-        Nobody yet. Share your link from Page, then pick who joins your Inner Circle.
-      </AppText>
+      <RowGroup>
+        <Row
+          icon={Users}
+          tint={AREA_TINTS.studio}
+          title="Share your link"
+          subtitle="Then pick who joins your Inner Circle."
+          hasChevron
+          onPress={() => navigation.setParams({ segment: 'page' })}
+        />
+      </RowGroup>
     ) : (
       <RowGroup>
         {members.slice(0, SHOWN_FOLLOWER_COUNT).map((member) => (
@@ -118,7 +128,21 @@ export default function CircleSegment() {
           <>
             <CountTiles counts={counts} onOpenGroup={openGroup} />
             <LatestPosts />
-            <FollowingRow action={{ label: 'Discover', onPress: () => openGroup('discover') }} />
+            <FollowingRow
+              action={{ label: 'Discover', onPress: () => openGroup('discover') }}
+              emptyState={
+                <RowGroup>
+                  <Row
+                    icon={Compass}
+                    tint={COLORS.accent}
+                    title="Find people to follow"
+                    subtitle="Hear what they’re working on."
+                    hasChevron
+                    onPress={() => openGroup('discover')}
+                  />
+                </RowGroup>
+              }
+            />
             <RecentFollowers onSeeAll={() => openGroup('followers')} />
           </>
         )}

@@ -11,14 +11,14 @@ import Touchable from '../ui/Touchable';
 const MAX_SHOWN_COUNT = 20;
 
 /** The most recently followed people, in a row that scrolls sideways. */
-export default function FollowingRow({ action }) {
+export default function FollowingRow({ action, emptyState }) {
   const navigation = useNavigation();
   const { data: members } = useCircleMembers('following');
   return (
     <>
       <SectionHeader title="Following" action={action} />
       {members?.length === 0 ? (
-        <AppText variant="caption">Follow people to hear what they’re working on.</AppText>
+        emptyState
       ) : (
         <ScrollView
           horizontal

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AREA_TINTS, COLORS } from '../../constants/theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { describeListeners, createPostTrack, describePostAudience } from '../../utils/posts';
+import { isLongTitle } from '../../utils/text';
 import PersonRow from '../people/PersonRow';
 import { InlinePlayer } from '../player/AudioFilePlayer';
 import VideoPlayer from '../player/VideoPlayer';
@@ -31,7 +32,7 @@ export default function PostDetails({ post }) {
       ) : (
         <Artwork id={postId} style={styles.artwork} />
       )}
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={isLongTitle(post.title) ? 'heading' : 'title'}>
         {post.title}
       </AppText>
       <Chip label={describePostAudience(post)} tint={AREA_TINTS.studio} />

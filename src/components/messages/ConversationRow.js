@@ -57,6 +57,6 @@ export default function ConversationRow({ conversation }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  text: { flex: 1 },
-  count: { alignSelf: 'center' },
+  text: { flex: 1, minWidth: 0 },
+  count: { flexShrink: 0, alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSetApplicationStatus, useSubmitApplication } from '../../api/camps';
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
@@ -40,12 +40,7 @@ export default function OfferPanel({ page }) {
   };
   const buttonProps = checkout.isInterrupted
     ? { label: 'Restore purchase', onPress: checkout.restorePurchase }
-    : {
-        label,
-        isDisabled: !step,
-        variant: step ? 'primary' : 'secondary',
-        ...buttonPropsByStep[step],
-      };
+    : { label, ...buttonPropsByStep[step] };
 
   return (
     <Card style={styles.panel}>
@@ -72,7 +67,15 @@ export default function OfferPanel({ page }) {
       </Stack>
       {note ? <AppText variant="caption">{note}</AppText> : null}
       <ErrorText message={checkout.errorMessage} />
-      <Button {...buttonProps} isLoading={checkout.isBusy} />
+      {buttonProps.onPress ? (
+        <Button {...buttonProps} isLoading={checkout.isBusy} />
+      ) : (
+        <View style={styles.status}>
+          <AppText variant="bodyStrong" color={COLORS.textMuted} isCentered>
+            {label}
+          </AppText>
+        </View>
+      )}
       <PromptSheet
         {...applicationSheet.props}
         title="Apply for a seat"
@@ -103,5 +106,11 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.sm,
     borderRadius: RADII.sheet,
     backgroundColor: COLORS.surfaceRaised,
+  },
+  status: {
+    padding: 14,
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    borderRadius: RADII.pill,
   },
 });

@@ -30,6 +30,7 @@ export default function StudioBanner({ studio, block }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 190, justifyContent: 'flex-end' },
+  // The padding keeps a long text below the artwork's disc.
+  banner: { minHeight: 190, justifyContent: 'flex-end', paddingTop: 64 },
   text: { padding: SPACING.lg, paddingTop: SPACING.xxl },
 });

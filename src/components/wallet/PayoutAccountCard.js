@@ -59,6 +59,7 @@ export default function PayoutAccountCard({ account }) {
         {...codeSheet.props}
         title="Verify your account"
         label="Code"
+        hint="It’s in the description of our transfer to you."
         inputMode="numeric"
         submitLabel="Verify"
         onSubmit={(code) => verifyAccount.mutateAsync({ code })}

@@ -7,9 +7,10 @@ import ConfirmSheet from '../ui/ConfirmSheet';
 
 function describeRefund({ buyer, quantity, amountMinor, currency }) {
   const name = buyer.displayName;
+  const allTickets = quantity === 2 ? 'both tickets' : `all ${quantity} tickets`;
   if (amountMinor === 0) {
     return {
-      title: quantity > 1 ? `Take back all ${quantity} tickets?` : 'Take back this ticket?',
+      title: quantity > 1 ? `Take back ${allTickets}?` : 'Take back this ticket?',
       message: `${name} is told, and the seats are free again.`,
       confirmLabel: 'Take back',
     };
@@ -20,7 +21,7 @@ function describeRefund({ buyer, quantity, amountMinor, currency }) {
       ? 'A refund covers the whole order: one ticket can’t be refunded alone.'
       : 'The purchase leaves their library.';
   return {
-    title: quantity > 1 ? `Refund all ${quantity} tickets?` : 'Refund this order?',
+    title: quantity > 1 ? `Refund ${allTickets}?` : 'Refund this order?',
     message: `${name} gets ${amount} back from your wallet. ${consequence}`,
     confirmLabel: `Refund ${amount}`,
   };

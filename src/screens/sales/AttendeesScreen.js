@@ -45,7 +45,7 @@ export default function AttendeesScreen({ route }) {
       <TicketList
         productId={productId}
         searchText={searchText}
-        emptyAction={{ label: 'Invite a guest', onPress: guestSheet.open }}
+        emptyAction={{ label: 'Add a guest', onPress: guestSheet.open }}
         renderItem={(ticket) => (
           <TicketRow
             ticket={ticket}

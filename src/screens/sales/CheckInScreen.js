@@ -83,7 +83,11 @@ export default function CheckInScreen({ route }) {
         searchText={searchText}
         header={searchText === '' ? <TicketScanner onScan={submitCode} /> : null}
         renderItem={(ticket) => (
-          <TicketRow ticket={ticket} action={ticket.isRefunded ? null : renderAction(ticket)} />
+          <TicketRow
+            ticket={ticket}
+            leading={null}
+            action={ticket.isRefunded ? null : renderAction(ticket)}
+          />
         )}
       />
       <DiscardGuard

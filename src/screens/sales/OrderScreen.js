@@ -23,6 +23,7 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { useSheet } from '../../hooks/useSheet';
 import { formatLongDay, formatTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+import { formatOrderTitle } from '../../utils/products';
 
 /** Ordering again on the same terms reuses the open order. */
 function PayButton({ order: { productId, quantity, amountMinor, currency } }) {
@@ -43,7 +44,7 @@ function PayButton({ order: { productId, quantity, amountMinor, currency } }) {
 }
 
 function PendingOrder({ order, onCancel }) {
-  const { title, quantity, amountMinor, currency, expiresAt, checkout } = order;
+  const { amountMinor, currency, expiresAt, checkout } = order;
   return (
     <>
       <Card tint={COLORS.highlight}>
@@ -52,7 +53,7 @@ function PendingOrder({ order, onCancel }) {
           {formatMoney(amountMinor, currency)}
         </AppText>
         <Stack gap="none">
-          <AppText variant="bodyStrong">{quantity > 1 ? `${title} × ${quantity}` : title}</AppText>
+          <AppText variant="bodyStrong">{formatOrderTitle(order)}</AppText>
           <AppText variant="caption">
             Held for you until {formatLongDay(expiresAt)}, {formatTime(expiresAt)}
           </AppText>

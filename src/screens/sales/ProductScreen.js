@@ -109,7 +109,7 @@ export default function ProductScreen({ route }) {
   return (
     <Screen
       header={
-        <Header title={page && getProductTypeLabel(page)}>
+        <Header title={page ? getProductTypeLabel(page) : 'Launch'}>
           {page ? (
             <IconButton icon={Share2} label="Share this page" onPress={linkSheet.open} />
           ) : null}

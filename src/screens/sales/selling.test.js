@@ -124,9 +124,8 @@ describe('check-in', () => {
 
     await scanCode(code);
 
-    expect(
-      await screen.findByRole('alert', { name: /Already checked in.*\d\d:\d\d/ })
-    ).toBeVisible();
+    await screen.findByText('Already checked in');
+    expect(screen.getByRole('alert')).toHaveTextContent(/\d\d:\d\d/);
   });
 
   test('shows the result of each of two codes that are read together', async () => {
@@ -177,7 +176,7 @@ describe('check-in', () => {
   test('links to Settings when the camera is denied', async () => {
     await openCheckIn('denied');
 
-    await pressButton('Open Settings');
+    await pressButton(/Open Settings/);
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

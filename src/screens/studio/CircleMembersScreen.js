@@ -6,6 +6,7 @@ import CreatorRow from '../../components/circle/CreatorRow';
 import FollowerRow from '../../components/circle/FollowerRow';
 import FollowingRow from '../../components/circle/FollowingRow';
 import MemberMenu from '../../components/circle/MemberMenu';
+import AppText from '../../components/ui/AppText';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import PagedList from '../../components/ui/PagedList';
@@ -79,7 +80,10 @@ export default function CircleMembersScreen({ navigation, route }) {
         header={
           group === 'discover' && query === '' && membersQuery.data ? (
             <>
-              <FollowingRow action={createGroupAction('See all', 'following')} />
+              <FollowingRow
+                action={createGroupAction('See all', 'following')}
+                emptyState={<AppText variant="caption">People you follow show here.</AppText>}
+              />
               <SectionHeader title="Recently published" />
             </>
           ) : null

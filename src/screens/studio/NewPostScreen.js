@@ -15,7 +15,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useSheet } from '../../hooks/useSheet';
 import { removeExtension } from '../../utils/files';
 
-function NewPostForm({ initialFile = null }) {
+function NewPostForm({ initialFile = null, initialTitle }) {
   const navigation = useNavigation();
   const createPost = useCreatePost();
   const typeMenu = useSheet();
@@ -23,7 +23,7 @@ function NewPostForm({ initialFile = null }) {
   const form = useApiForm({
     defaultValues: {
       file: initialFile,
-      title: removeExtension(initialFile?.name ?? ''),
+      title: initialTitle ?? removeExtension(initialFile?.name ?? ''),
       note: '',
       opensAt: null,
     },
@@ -70,15 +70,15 @@ function NewPostForm({ initialFile = null }) {
   );
 }
 
-function NewPostForFile({ fileId }) {
+function NewPostForFile({ fileId, title }) {
   return (
     <QueryScreen query={useFile(fileId)} title="New first listen">
-      {(file) => <NewPostForm key={file.id} initialFile={file} />}
+      {(file) => <NewPostForm key={file.id} initialFile={file} initialTitle={title} />}
     </QueryScreen>
   );
 }
 
 export default function NewPostScreen({ route }) {
-  const fileId = route.params?.fileId;
-  return fileId ? <NewPostForFile fileId={fileId} /> : <NewPostForm />;
+  const { fileId, title } = route.params ?? {};
+  return fileId ? <NewPostForFile fileId={fileId} title={title} /> : <NewPostForm />;
 }

@@ -8,6 +8,7 @@ import IconButton from '../../components/ui/IconButton';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Segments from '../../components/ui/Segments';
+import Skeleton from '../../components/ui/Skeleton';
 import { AREA_TINTS } from '../../constants/theme';
 
 const SEGMENTS = [
@@ -53,6 +54,7 @@ export default function PostsScreen({ navigation, route }) {
       <PagedList
         query={postsQuery}
         isGrouped={false}
+        skeleton={<Skeleton cardHeights={[118, 118]} rowCount={0} />}
         renderItem={(post) => <PostCard post={post} />}
         emptyState={
           <EmptyState

@@ -41,7 +41,7 @@ export function selectCampApplications(
   return queryList(executor, statement, options);
 }
 
-/** Paid applications are left out, because their Camp is in the library. */
+/** Leaves out those that the library already shows as a purchase or as an open order. */
 export function selectOwnApplications(executor, { userId, currentTime, cursor, limit }) {
   const statement = sql`
     SELECT ${APPLICATION_COLUMNS}, title, slug, users.summary AS seller
@@ -50,6 +50,11 @@ export function selectOwnApplications(executor, { userId, currentTime, cursor, l
     JOIN users ON users.id = owner_id
     WHERE user_id = ${userId} AND ${IS_PUBLIC_PRODUCT} AND date > ${currentTime}
       AND (applications.status IN ('pending', 'rejected', 'expired') OR payment_due_at IS NOT NULL)
+      AND NOT EXISTS (
+        SELECT FROM orders
+        WHERE buyer_id = ${userId} AND orders.product_id = products.id
+          AND orders.status = 'pending' AND expires_at > ${currentTime}
+      )
   `;
   return queryList(executor, statement, { sortColumn: 'created_at', cursor, limit });
 }

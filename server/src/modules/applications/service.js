@@ -3,6 +3,7 @@ import { min as getEarliestDate } from 'date-fns/min';
 import { assertCanSetApplicationStatus } from '../../access/camps.js';
 import { assertCanBuyProduct, assertCanManageProduct } from '../../access/products.js';
 import { assertNotBlocked } from '../../access/users.js';
+import { addJob } from '../../database/jobs.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { hasOwnership } from '../library/service.js';
 import {
@@ -96,6 +97,9 @@ export async function setApplicationStatus(context, { userId, applicationId, sta
     }
     const paymentDueAt = status === 'accepted' ? reserveSeat(product, currentTime) : null;
     await queries.updateStatus(transaction, { ...previous, status, paymentDueAt });
+    if (previous.status === 'accepted') {
+      await addJob(transaction, 'failPendingOrders', { productId, buyerId: previous.userId });
+    }
 
     const application = await getApplication(transaction, { applicationId, currentTime });
     if (status === 'withdrawn') {

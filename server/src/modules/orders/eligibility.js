@@ -66,8 +66,10 @@ export async function canFulfilOrder(executor, { order, product, currentTime }) 
   if (packId) {
     return true;
   }
-  const isWithdrawnFromSale = product.cancelledAt || !product.isPublic;
-  if (isWithdrawnFromSale || (await isRedundantPurchase(executor, { product, userId }))) {
+  // A reservation outlasts its event when the event is moved to an earlier date.
+  const isUndeliverable =
+    product.cancelledAt || !product.isPublic || (product.isEvent && product.hasDatePassed);
+  if (isUndeliverable || (await isRedundantPurchase(executor, { product, userId }))) {
     return false;
   }
   const isStillAvailable = isOnSale(product) && hasFreeSeats(product, quantity);

@@ -101,9 +101,11 @@ export function markExpiredOrdersFailed(executor, currentTime) {
   `);
 }
 
-export function markPendingOrdersFailed(executor, productId) {
+export function markPendingOrdersFailed(executor, { productId, buyerId }) {
   return executor.queryRows(sql`
-    UPDATE orders SET status = 'failed' WHERE status = 'pending' AND product_id = ${productId}
+    UPDATE orders SET status = 'failed'
+    WHERE status = 'pending' AND product_id = ${productId}
+      AND ${buyerId ? sql`buyer_id = ${buyerId}` : sql`TRUE`}
     RETURNING ${ORDER_COLUMNS}
   `);
 }

@@ -26,12 +26,12 @@ export function expireOrders({ database, clock }) {
   });
 }
 
-/** Ends the unpaid orders of a product that was cancelled or deleted. */
-export function failPendingOrders(context, { productId }) {
+/** Ends the unpaid orders of a product that was cancelled or deleted, or only that of `buyerId`. */
+export function failPendingOrders(context, { productId, buyerId }) {
   const text =
-    'It’s no longer on sale, so don’t send the transfer. If you already have, you’ll get your money back.';
+    'It’s no longer available, so don’t send the transfer. If you already have, you’ll get your money back.';
   return runWithProductLock(context, productId, async (transaction) => {
-    for (const order of await markPendingOrdersFailed(transaction, productId)) {
+    for (const order of await markPendingOrdersFailed(transaction, { productId, buyerId })) {
       await announceFailure(transaction, order, text);
     }
   });

@@ -27,7 +27,7 @@ export default function registerAppLinkRoutes(router, { settings }) {
     sendPage(response, 'templates/message', {
       icon: 'smartphone',
       title: 'Open in Roomtone',
-      text: 'This link opens in the Roomtone app. Sign in there with the address it was sent to.',
+      text: 'This link needs the Roomtone app on your phone. If you don’t have it yet, install it from your app store, then sign in with the address that this link was sent to.',
       action: { label: 'Open the app', url: `${APP_URL_PREFIX}${linkPath}` },
     });
   });

@@ -13,7 +13,7 @@ function drawWaveform(waveform, peaks) {
   waveform.querySelectorAll('path').forEach((path) => path.setAttribute('d', bars.join('')));
 }
 
-function enhancePlayer(player) {
+function enhancePlayer(player, nextPlayer) {
   const audio = player.querySelector('audio');
   const toggleButton = player.querySelector('.audio-toggle');
   const waveform = player.querySelector('.audio-waveform');
@@ -50,6 +50,7 @@ function enhancePlayer(player) {
   audio.addEventListener('play', () => {
     document.querySelectorAll('audio').forEach((other) => other !== audio && other.pause());
   });
+  audio.addEventListener('ended', () => nextPlayer?.querySelector('.audio-toggle').click());
   for (const eventName of ['play', 'pause', 'timeupdate', 'durationchange', 'error']) {
     audio.addEventListener(eventName, renderState);
   }
@@ -61,4 +62,5 @@ function enhancePlayer(player) {
   renderState();
 }
 
-document.querySelectorAll('.audio-player').forEach(enhancePlayer);
+const players = document.querySelectorAll('.audio-player');
+players.forEach((player, index) => enhancePlayer(player, players[index + 1]));

@@ -52,6 +52,10 @@ h3,
 h1 {
   font-size: clamp(28px, 4vw, 38px);
 }
+h1.long-title {
+  font-size: clamp(20px, 6vw, 28px);
+}
+
 h2 {
   font-size: 20px;
 }
@@ -83,6 +87,11 @@ img {
   margin-inline: auto;
   padding: 20px;
 }
+.narrow-page {
+  max-width: 480px;
+  padding-top: clamp(20px, 5vw, 56px);
+}
+
 .form-page,
 .message {
   justify-content: center;
@@ -96,6 +105,15 @@ body:has(.form-page, .message) {
   background: radial-gradient(90% 45% at 80% 0, rgb(109 40 245 / 38%), transparent) no-repeat
     var(--background);
 }
+.glow {
+  background: radial-gradient(
+      120% 560px at 50% 0,
+      color-mix(in srgb, var(--artwork-end) 60%, transparent),
+      transparent
+    )
+    no-repeat var(--background);
+}
+
 .stack {
   display: flex;
   flex-direction: column;

@@ -67,6 +67,18 @@
   outline-offset: -1px;
 }
 
+.field select {
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--text-muted) 50%),
+    linear-gradient(135deg, var(--text-muted) 50%, transparent 50%);
+  background-position:
+    right 22px center,
+    right 16px center;
+  background-repeat: no-repeat;
+  background-size: 6px 6px;
+  appearance: none;
+}
+
 .field textarea {
   resize: vertical;
 }

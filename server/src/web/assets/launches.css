@@ -30,10 +30,7 @@
 .launch + .site-footer {
   display: none;
 }
-/* On a phone the cover comes first, and the offer stays at the bottom of the screen. */
-.launch-side {
-  display: contents;
-}
+
 .launch-body {
   flex: 1;
 }
@@ -43,20 +40,18 @@
 .launch-block > img {
   border-radius: 20px;
 }
-.purchase-title {
-  font-size: clamp(20px, 6vw, 28px);
-}
 .launch-links {
   display: flex;
   flex-wrap: wrap;
   column-gap: 20px;
 }
+/* On a phone the offer stays at the bottom of the screen. */
 .offer {
   position: sticky;
   bottom: 0;
   z-index: 1;
   order: 1;
-  margin-inline: -20px;
+  margin: auto -20px 0;
   padding: 16px 20px max(20px, env(safe-area-inset-bottom));
   border-radius: 24px 24px 0 0;
   background: var(--surface-raised);
@@ -132,12 +127,6 @@
   text-align: right;
 }
 
-.release-cover {
-  align-self: center;
-  width: min(100%, 360px);
-  aspect-ratio: 1;
-}
-
 .video {
   width: 100%;
   border-radius: 12px;
@@ -164,15 +153,14 @@
   .launch + .site-footer {
     display: block;
   }
-  .launch-side {
+  .launch > .cover {
     position: sticky;
-    top: 32px;
-    display: grid;
-    gap: 16px;
+    top: 56px;
   }
   .offer {
     position: static;
-    margin: 0;
+    order: 0;
+    margin: 8px 0;
     border-radius: 24px;
     box-shadow: none;
   }

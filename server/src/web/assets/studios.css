@@ -1,13 +1,6 @@
 .studio-body {
   --tint: var(--avatar);
   --accent: var(--avatar);
-
-  background: radial-gradient(
-      120% 560px at 50% 0,
-      color-mix(in srgb, var(--artwork-end) 60%, transparent),
-      transparent
-    )
-    no-repeat var(--background);
 }
 
 .font-inter h2 {
@@ -42,6 +35,12 @@
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
   font-size: 16px;
+}
+
+.studio-header .small {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .studio .avatar {
@@ -97,6 +96,10 @@
   line-height: 1.1;
 }
 
+.banner .long-title {
+  font-size: clamp(20px, 5vw, 36px);
+}
+
 .block-title {
   margin-top: 12px;
 }
@@ -117,8 +120,8 @@
 }
 
 .product .thumbnail {
-  width: 88px;
-  height: 88px;
+  width: min(88px, 22vw);
+  height: min(88px, 22vw);
 }
 
 .product .chip {

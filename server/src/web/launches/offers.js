@@ -59,9 +59,10 @@ export function describeOffer(page) {
   if (availability !== 'available') {
     return { label: UNAVAILABLE_LABELS[availability] };
   }
+  const buyLabel = type === 'ticket' && page.isOwned ? 'Get more tickets' : BUY_LABELS[type];
   return {
     step: 'checkout',
-    label: page.hasDatePassed ? 'Buy' : BUY_LABELS[type],
+    label: page.hasDatePassed ? 'Buy' : buyLabel,
     maxQuantity: type === 'ticket' ? Math.min(seatsLeft ?? Infinity, MAX_TICKET_QUANTITY) : 1,
   };
 }

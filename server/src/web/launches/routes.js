@@ -1,5 +1,6 @@
 import { formatMoney } from '../../formats/money.js';
 import { getLaunchPage } from '../../modules/launchPages/service.js';
+import { getGlowClass } from '../rendering.js';
 import { describeOffer } from './offers.js';
 import { formatProductDay, sendSalesPage } from './sendSalesPage.js';
 
@@ -24,6 +25,7 @@ export default function registerLaunchRoutes(router, context) {
       title: product.title,
       linkPreview: product.isPublic && buildLinkPreview(context.settings, product),
       scripts: ['assets/audioPlayer.js', 'assets/quantityStepper.js'],
+      bodyClass: getGlowClass(product.id),
       product,
       offer: describeOffer(product),
     });

@@ -9,6 +9,11 @@ import { sendPage } from '../rendering.js';
 
 const TYPE_LABELS = { preorder: 'Preorder', ticket: 'Ticket', service: 'Service', camp: 'Camp' };
 const DATE_PREFIXES = { preorder: 'Out ', service: 'Book by ' };
+const MAX_SHORT_TITLE_LENGTH = 28;
+
+function getTitleClass(title) {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? 'long-title' : '';
+}
 
 export function formatProductDay(product) {
   return (DATE_PREFIXES[product.type] ?? '') + formatLaunchDay(product);
@@ -32,6 +37,7 @@ export function sendSalesPage(response, templatePath, data) {
     formatLaunchTime,
     formatMoney,
     formatProductDay,
+    getTitleClass,
     summarizeProduct,
   });
 }

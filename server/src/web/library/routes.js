@@ -13,6 +13,7 @@ import { findEmailAddress } from '../../modules/users/service.js';
 import { requireSignIn } from '../authCookie.js';
 import { readField, readId } from '../forms.js';
 import { sendSalesPage } from '../launches/sendSalesPage.js';
+import { getGlowClass } from '../rendering.js';
 
 const SHOWN_POST_COUNT = 10;
 
@@ -63,6 +64,7 @@ export default function registerWebLibraryRoutes(router, context) {
     sendSalesPage(response, 'library/item', {
       title: product.title,
       scripts: ['assets/audioPlayer.js'],
+      bodyClass: getGlowClass(product.id),
       product,
       tickets: await Promise.all(product.tickets.map(addQrCode)),
       isNewPurchase: readField(query, 'paid') !== '',

@@ -43,7 +43,7 @@ export default function registerWebStudioRoutes(router, context) {
       linkPreview: studio.publishedAt && buildLinkPreview(context.settings, studio),
       stylesheets: [`fonts/${FONT_DIRECTORIES[studio.font]}/700.css`, 'assets/studios.css'],
       scripts: ['assets/audioPlayer.js'],
-      bodyClass: `studio-body accent-${studio.accent} font-${studio.font}`,
+      bodyClass: `studio-body glow accent-${studio.accent} font-${studio.font}`,
       studio,
       isOwner: userId === studio.owner.id,
       formatLinkUrl,
