@@ -80,6 +80,10 @@ test('a page with long names, for a guest whose access shrinks', async ({ page }
   await openApp(page, guest, '/draft');
   await page.getByText('Updated', { exact: true }).waitFor();
   await captureScreen(page, 'pages-long');
+  await clickButtons(page, [/^Actions for/, 'Leave']);
+  await page.getByText('Leave page').waitFor();
+  await captureScreen(page, 'pages-leave');
+  await clickButton(page, 'Cancel');
   await clickButton(page, /^Songs for/);
   await page.getByText('Tap to comment').waitFor();
   await captureScreen(page, 'page-commenter');

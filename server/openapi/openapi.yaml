@@ -592,6 +592,8 @@ paths:
     $ref: modules/shares.yaml#/paths/~1shares
   /shares/{id}:
     $ref: modules/shares.yaml#/paths/~1shares~1{id}
+  /pages/{id}/leave:
+    $ref: modules/shares.yaml#/paths/~1pages~1{id}~1leave
   /storage:
     $ref: modules/storage.yaml#/paths/~1storage
   /storage/allocations:

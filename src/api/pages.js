@@ -50,6 +50,14 @@ export function useSetPageHidden() {
   });
 }
 
+export function useLeavePage() {
+  const pageStore = usePageStore();
+  return usePageMutation(async (api, { params }) => {
+    await api.post('/pages/{id}/leave', { params });
+    await pageStore.refreshPage(params.path.id);
+  });
+}
+
 /** Takes `{ pageId, version }`, and for an undo also the `baseVersion` being undone. */
 export function useRestoreVersion() {
   const pageStore = usePageStore();

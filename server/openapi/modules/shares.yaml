@@ -87,6 +87,17 @@ paths:
         '204': { $ref: '../common.yaml#/responses/NoContent' }
         default: { $ref: '../common.yaml#/responses/Problem' }
 
+  /pages/{id}/leave:
+    post:
+      operationId: leavePage
+      summary: Remove the user's own share of a page
+      description: Access through a session stays.
+      parameters:
+        - { $ref: '../common.yaml#/parameters/Id' }
+      responses:
+        '204': { $ref: '../common.yaml#/responses/NoContent' }
+        default: { $ref: '../common.yaml#/responses/Problem' }
+
 schemas:
   ShareResourceType: { type: string, enum: [page, file, folder, session] }
   SharePermission: { type: string, enum: [view, comment, edit] }

@@ -7,6 +7,8 @@ import { parseMarkdownPage } from './markdown/pages.js';
 import { assertValidBlocks } from './pageContent.js';
 
 const NOTION_ID_PATTERN = / [\da-f]{32}$/;
+// Android and Windows editors add .txt to a text file whose extension they do not know.
+const ADDED_EXTENSION_PATTERN = /(?<=\.(?:fountain|md|markdown))\.txt$/i;
 
 function createUnreadableError(reason, detail) {
   return new UnprocessableError('unreadable_file', detail, { reason });
@@ -30,7 +32,7 @@ export function parseTextFile({ bytes, fileName }) {
   if (text.trim() === '') {
     throw createUnreadableError('empty', 'The file is empty');
   }
-  const { name, ext } = path.posix.parse(fileName);
+  const { name, ext } = path.posix.parse(fileName.replace(ADDED_EXTENSION_PATTERN, ''));
   const defaultTitle = name
     .replace(NOTION_ID_PATTERN, '')
     .normalize('NFC')

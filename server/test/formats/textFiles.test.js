@@ -141,6 +141,13 @@ describe('Fountain', () => {
     ]);
   });
 
+  test('is recognized when .txt has been added to its name', () => {
+    expect(parseFile(SCENE, 'Ferry.fountain.txt')).toMatchObject({
+      title: 'Ferry',
+      kind: 'screenplay',
+    });
+  });
+
   test('exports the title page, notes, boneyard and forced elements as they came', () => {
     const source = [
       'Title: Ferry\nAuthor: Ada',

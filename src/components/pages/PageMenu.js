@@ -3,11 +3,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import LogOut from 'lucide-react-native/icons/log-out';
 import ShareIcon from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useSetPageHidden } from '../../api/pages';
+import { useLeavePage, useSetPageHidden } from '../../api/pages';
 import { useSavePageToDrive } from '../../api/pageTransfers';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useAccount } from '../../contexts/AccountContext';
 import { usePageRecord, usePageStore } from '../../contexts/PagesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
@@ -19,20 +21,24 @@ import ExportMenu from './ExportMenu';
 
 const COPY_SUFFIX = ' copy';
 
-export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
+export default function PageMenu({ pageId, onRemoved, ...sheetProps }) {
   const navigation = useNavigation();
   const openPath = useLinkTo();
+  const { userId } = useAccount();
   const pageStore = usePageStore();
   const { showToast } = useToast();
   const page = usePageRecord(pageId, (record) => record.summary);
   const hasContent = usePageRecord(pageId, (record) => record.content !== null);
   const setHidden = useSetPageHidden();
+  const leavePage = useLeavePage();
   const saveToDrive = useSavePageToDrive();
   const exportMenu = useSheet();
   const projectSheet = useSheet();
   const deleteSheet = useSheet();
+  const leaveSheet = useSheet();
   const title = page ? getPageTitle(page) : '';
   const canManage = page?.permission === 'owner' && !page.isSessionPlan;
+  const canLeave = page?.sharedWith.some((user) => user.id === userId);
 
   function duplicatePage() {
     const { content } = pageStore.getRecord(pageId);
@@ -46,8 +52,13 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
     showToast(`Saved to your Drive as “${file.name}”`, openAction);
   }
 
+  function confirmLeave() {
+    onRemoved?.();
+    leavePage.mutate({ pageId });
+  }
+
   async function deletePage() {
-    onDeleted?.();
+    onRemoved?.();
     await pageStore.deletePage(pageId);
   }
 
@@ -82,6 +93,13 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
             isDestructive: true,
             onPress: deleteSheet.open,
           },
+          canLeave && {
+            label: 'Leave',
+            icon: LogOut,
+            isDestructive: true,
+            requiresConnection: true,
+            onPress: leaveSheet.open,
+          },
         ]}
       />
       <AddToProjectSheet {...projectSheet.props} type="page" itemId={pageId} itemName={title} />
@@ -92,6 +110,13 @@ export default function PageMenu({ pageId, onDeleted, ...sheetProps }) {
         message="The page, its versions, its comments and the assistant’s replies about it go for good, for everyone it’s shared with."
         confirmLabel="Delete page"
         onConfirm={deletePage}
+      />
+      <ConfirmSheet
+        {...leaveSheet.props}
+        title={`Leave “${title}”?`}
+        message="Only its owner can share it with you again. Anything you wrote stays on the page."
+        confirmLabel="Leave page"
+        onConfirm={confirmLeave}
       />
     </>
   );

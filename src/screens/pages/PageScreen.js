@@ -66,7 +66,7 @@ function PageActions({ pageId, navigation }) {
       <FontSheet {...fontSheet.props} pageId={pageId} />
       <CommentsSheet {...commentsSheet.props} pageId={pageId} />
       <ShareSheet {...shareSheet.props} resourceType="page" resourceId={pageId} />
-      <PageMenu {...pageMenu.props} pageId={pageId} onDeleted={navigation.goBack} />
+      <PageMenu {...pageMenu.props} pageId={pageId} onRemoved={navigation.goBack} />
     </>
   );
 }

@@ -125,6 +125,16 @@ describe('the pages list', () => {
     expect(await screen.findByRole('button', { name: 'Actions for Salt air' })).toBeOnTheScreen();
   });
 
+  test('drops a shared page that the user leaves', async () => {
+    await launchApp((await createSharedPage('view')).user, '/draft');
+
+    await pressButton('Actions for Ferry');
+    await pressButton('Leave');
+    await pressButton('Leave page');
+
+    expect(await screen.findByText('Start with a line')).toBeOnTheScreen();
+  });
+
   test('names who a hidden page is shared with', async () => {
     const { owner } = await createSharedPage('view');
     await launchApp(owner, '/draft');

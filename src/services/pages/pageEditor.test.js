@@ -1,42 +1,16 @@
-import { createStore } from 'zustand';
-import { updateItem } from '../../utils/arrays';
-import { flattenBlocks } from '../../utils/pages/blockTree';
-import { deleteBlock, dropBlock, indentBlock, stepBlock } from './blockCommands';
-import { createPageEditor } from './pageEditor';
-import { deleteColumn } from './tableCommands';
 import {
-  changeText,
-  pressBackspaceAtStart,
-  pressReturn,
-  setLink,
-  toggleMark,
-} from './textCommands';
+  createBlock,
+  FIELD,
+  getBlocks,
+  listLines,
+  openEditor,
+  pressReturnAt,
+} from '../../../test/support/pageEditors';
+import { dropBlock, indentBlock, stepBlock } from './blockCommands';
+import { deleteColumn } from './tableCommands';
+import { changeText, pressBackspaceAtStart, setLink, toggleMark } from './textCommands';
 
-const FIELD = { blockId: 'a' };
-const createBlock = (id, fields) => ({ id, type: 'text', text: id, ...fields });
 const createParent = (id, childId) => createBlock(id, { children: [createBlock(childId)] });
-
-function openEditor(...blocks) {
-  const store = createStore(() => ({ content: { title: '', blocks }, foldState: {} }));
-  const editPage = (_pageId, changes) =>
-    store.setState(({ content }) => ({ content: { ...content, ...changes } }));
-  const setFolded = (_pageId, blockId, isFolded) =>
-    store.setState(({ foldState }) => ({ foldState: { ...foldState, [blockId]: isFolded } }));
-  const editor = createPageEditor({ store, getRecord: store.getState, editPage, setFolded });
-  editor.connect();
-  return { ...editor, receiveBlocks: (newBlocks) => editPage(null, { blocks: newBlocks }) };
-}
-
-const getBlocks = (editor) => editor.getState().content.blocks;
-
-/** Returns each block's text after one `>` for each level of nesting. */
-function listLines(editor) {
-  return flattenBlocks(getBlocks(editor)).map(({ block, depth }) => '>'.repeat(depth) + block.text);
-}
-
-function pressReturnAt(editor, index, field = FIELD) {
-  pressReturn(editor, field, { start: index, end: index });
-}
 
 describe('typing', () => {
   test.each([
@@ -252,99 +226,6 @@ describe('tables', () => {
     deleteColumn(editor, LAST_CELL);
 
     expect(getBlocks(editor)[0].rows).toEqual([{ id: 'r', cells: {} }]);
-  });
-});
-
-describe('undo', () => {
-  function openEditedPage() {
-    const editor = openEditor(createBlock('a'));
-    ['ab', 'abc'].forEach((text) => changeText(editor, FIELD, text));
-    return editor;
-  }
-
-  test('takes back a run of typing at once', () => {
-    const editor = openEditedPage();
-
-    editor.undo();
-
-    expect(listLines(editor)).toEqual(['a']);
-  });
-
-  test('is reversed by redo', () => {
-    const editor = openEditedPage();
-    editor.undo();
-
-    editor.redo();
-
-    expect(listLines(editor)).toEqual(['abc']);
-  });
-});
-
-describe('undo after a collaborator’s edit', () => {
-  const openSong = () => openEditor(...['a', 'b', 'c'].map((id) => createBlock(id)));
-
-  function receiveText(editor, blockId, text) {
-    const blocks = updateItem(getBlocks(editor), blockId, { text });
-    editor.receiveBlocks(JSON.parse(JSON.stringify(blocks)));
-  }
-
-  test.each([
-    ['typing', (editor) => changeText(editor, FIELD, 'mine')],
-    ['a new stanza', (editor) => changeText(editor, FIELD, 'a\n\nmine')],
-    ['a deletion', (editor) => deleteBlock(editor, 'b')],
-    ['a move', (editor) => stepBlock(editor, 'c', -1)],
-    ['an indent', (editor) => indentBlock(editor, 'b', 1)],
-  ])('takes back %s and keeps their text', (_name, editPage) => {
-    const editor = openSong();
-    editPage(editor);
-    receiveText(editor, 'c', 'theirs');
-
-    editor.undo();
-
-    expect(listLines(editor)).toEqual(['a', 'b', 'theirs']);
-  });
-
-  test('keeps the blocks that they added, moved and deleted', () => {
-    const editor = openSong();
-    changeText(editor, FIELD, 'mine');
-    editor.receiveBlocks([createBlock('c'), createBlock('theirs'), getBlocks(editor)[0]]);
-
-    editor.undo();
-
-    expect(listLines(editor)).toEqual(['c', 'theirs', 'a']);
-  });
-
-  test('skips the edits of a block that they have changed since', () => {
-    const editor = openSong();
-    changeText(editor, { blockId: 'c' }, 'first');
-    changeText(editor, FIELD, 'second');
-    receiveText(editor, 'a', 'theirs');
-
-    editor.undo();
-
-    expect(listLines(editor)).toEqual(['theirs', 'b', 'c']);
-  });
-
-  test('leaves both halves of a split alone when they have changed one', () => {
-    const editor = openEditor(createBlock('a', { type: 'bullet' }));
-    changeText(editor, FIELD, 'xy');
-    pressReturnAt(editor, 1);
-    receiveText(editor, getBlocks(editor)[1].id, 'y!');
-
-    editor.undo();
-
-    expect(listLines(editor)).toEqual(['x', 'y!']);
-  });
-
-  test('is reversed by a redo that keeps their later text', () => {
-    const editor = openSong();
-    changeText(editor, FIELD, 'mine');
-    editor.undo();
-    receiveText(editor, 'c', 'theirs');
-
-    editor.redo();
-
-    expect(listLines(editor)).toEqual(['mine', 'b', 'theirs']);
   });
 });
 

@@ -36,3 +36,12 @@ export async function deleteShare(executor, shareId) {
 export async function updatePermission(executor, { shareId, permission }) {
   await executor.execute(sql`UPDATE shares SET permission = ${permission} WHERE id = ${shareId}`);
 }
+
+/** Returns the deleted share, or undefined when the user had none. */
+export function deletePageShare(executor, { pageId, userId }) {
+  return executor.queryRow(sql`
+    DELETE FROM shares
+    WHERE resource_type = 'page' AND resource_id = ${pageId} AND user_id = ${userId}
+    RETURNING id, resource_type, resource_id, user_id
+  `);
+}

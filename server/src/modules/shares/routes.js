@@ -1,4 +1,4 @@
-import { createShare, listShares, revokeShare, updateShare } from './service.js';
+import { createShare, leavePage, listShares, revokeShare, updateShare } from './service.js';
 
 export default function registerShareRoutes(router, context) {
   router.get('/shares', async ({ userId, query }, response) => {
@@ -15,6 +15,11 @@ export default function registerShareRoutes(router, context) {
 
   router.delete('/shares/:id', async ({ userId, params }, response) => {
     await revokeShare(context, { ownerId: userId, shareId: params.id });
+    response.status(204).end();
+  });
+
+  router.post('/pages/:id/leave', async ({ userId, params }, response) => {
+    await leavePage(context, { userId, pageId: params.id });
     response.status(204).end();
   });
 }

@@ -1,3 +1,4 @@
+import { assertPagePermission } from '../../access/pages.js';
 import { assertCanManageShares } from '../../access/shares.js';
 import { NotFoundError } from '../../http/errors.js';
 import { publishChange } from '../events/service.js';
@@ -70,4 +71,12 @@ export async function revokeShare({ database }, { ownerId, shareId }) {
   const share = await getManagedShare(database, { ownerId, shareId });
   await queries.deleteShare(database, shareId);
   publishShareChange(database, { ownerId, share });
+}
+
+export async function leavePage({ database }, { userId, pageId }) {
+  const { ownerId } = await assertPagePermission(database, { userId, pageId, permission: 'view' });
+  const share = await queries.deletePageShare(database, { pageId, userId });
+  if (share) {
+    publishShareChange(database, { ownerId, share });
+  }
 }

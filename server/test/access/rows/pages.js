@@ -45,6 +45,7 @@ export default {
   savePage: definePageRow('edit', 200, () => ({ body: buildSaveBody({ baseVersion: 1 }) })),
   setPageHidden: definePageRow('owner', 204, () => ({ body: { hidden: true } })),
   deletePage: definePageRow('owner', 204),
+  leavePage: definePageRow('view', 204),
   updatePageView: definePageRow('view', 204, () => ({ body: { lastSeenVersion: 1 } })),
   listPageReaders: definePageRow('view', 200),
   listPageVersionGroups: definePageRow('view', 200),
