@@ -1,3 +1,4 @@
+import { GIGABYTE } from '../../src/utils/byteSizes';
 import { uploadFile } from '../../test/support/files';
 import { createUser } from '../../test/support/serverApi';
 import {
@@ -151,25 +152,18 @@ test('drive long names and odd files', async ({ page }) => {
   await captureWebPage(page, 'review-damaged');
 });
 
-test('storage sheets and full drive', async ({ page }) => {
-  const overrideResponse = (path, fields) =>
-    page.route(process.env.TEST_API_URL + path, async (route) => {
+async function overrideStorage(page, fields) {
+  const kinds = [{ kind: 'roll', sizeBytes: fields.storageUsedBytes, fileCount: 4 }];
+  for (const path of ['/me', '/storage']) {
+    await page.route(process.env.TEST_API_URL + path, async (route) => {
       const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields, kinds } });
     });
-  const storageUsedBytes = 500 * 1024 ** 2;
-  const kinds = [{ kind: 'roll', sizeBytes: storageUsedBytes, fileCount: 4 }];
-  const allocation = {
-    id: '1',
-    user: await signInDemoUser('aiko'),
-    sizeBytes: 1024 ** 3,
-    isGiven: true,
-  };
-  await overrideResponse('/me', { storageUsedBytes });
-  await overrideResponse('/storage', { storageUsedBytes, kinds, allocatableBytes: 24 * 1024 ** 3 });
-  await stubRoute(page, '/storage/allocations', {
-    json: { items: [allocation], nextCursor: null },
-  });
+  }
+}
+
+test('full drive', async ({ page }) => {
+  await overrideStorage(page, { storageUsedBytes: 500 * 1024 ** 2 });
   await openApp(page, await createUser(), '/make?segment=drive');
   await clickButton(page, 'Add to Drive');
   const fileChooser = page.waitForEvent('filechooser');
@@ -179,11 +173,20 @@ test('storage sheets and full drive', async ({ page }) => {
   ).setFiles({ name: 'Rooftop.mov', mimeType: 'video/quicktime', buffer: Buffer.alloc(90_000) });
   await page.getByRole('button', { name: 'Drive full – buy space' }).waitFor();
   await captureScreen(page, 'drive-full');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
-  await page
-    .getByRole('button', { name: /of 500 MB/ })
-    .last()
-    .click();
+});
+
+test('shared storage', async ({ page }) => {
+  const user = await signInDemoUser('aiko');
+  await overrideStorage(page, {
+    storageUsedBytes: 9 * GIGABYTE,
+    storageQuotaBytes: 24.5 * GIGABYTE,
+    allocatableBytes: 15 * GIGABYTE,
+  });
+  await stubRoute(page, '/storage/allocations', {
+    json: { items: [{ id: '1', user, sizeBytes: GIGABYTE, isGiven: true }], nextCursor: null },
+  });
+  await openApp(page, await createUser(), '/storage');
+  await page.getByRole('button', { name: 'Give space' }).waitFor();
   await captureScreen(page, 'storage-shared');
   await clickButton(page, 'Give space');
   await captureScreen(page, 'storage-give');

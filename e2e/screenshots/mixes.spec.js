@@ -89,6 +89,11 @@ test('workstation unreadable source', async ({ page }) => {
   await clickControl(page, 'button', 'Export');
   await clickControl(page, 'tab', 'Stems');
   await captureScreen(page, 'workstation-export-stems');
+  await page.evaluate(() => {
+    OfflineAudioContext.prototype.startRendering = () => new Promise(() => {});
+  });
+  await clickControl(page, 'button', 'Save to Drive');
+  await captureScreen(page, 'workstation-export-progress');
 });
 
 captureSheets('mixes', '/make?segment=mixes', { delete: ['Delete Last Ferry'] });

@@ -53,6 +53,9 @@ captureScreenStates('calendar', '/my-studio?segment=calendar');
 captureSheetStates('calendar-feed', '/my-studio?segment=calendar', {
   buttonNames: ['Add to your calendar app'],
 });
+captureSheetStates('session-attach-page', createPathFinder(LIVE_SESSION_NAME, '?segment=pages'), {
+  buttonNames: ['Attach a page'],
+});
 
 for (const [state, sessionName] of Object.entries({
   draft: 'EP listening party',
@@ -121,7 +124,9 @@ test('session long names, overtime and recorder', async ({ page }) => {
   await pressControl('tab', 'Files', 'session-files-empty');
   await pressControl('button', 'Upload', 'session-upload');
   await pressControl('button', 'Close');
-  await pressControl('button', 'Record a take', 'session-recorder');
+  await pressControl('button', 'Record a take');
+  await page.getByRole('dialog').getByText('Recording', { exact: true }).waitFor();
+  await captureScreen(page, 'session-recorder');
   await pressControl('button', 'Hide and keep recording', 'session-recorder-hidden');
 });
 

@@ -4,6 +4,10 @@ import { useMedia } from '../contexts/MediaProviders';
 import { getAccessibleData } from '../utils/errors';
 import { usePendingUploads } from './useUploads';
 
+export function useOfflineFiles() {
+  return useStore(useMedia().offlineFiles.store).records.map((record) => record.file);
+}
+
 export function useOfflineFile(fileId) {
   return useStore(
     useMedia().offlineFiles.store,

@@ -2,7 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useFiles } from '../../api/files';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useFilesWithUploads } from '../../hooks/useUploads';
+import { prependMissingItems } from '../../utils/arrays';
 import { matchesSearch } from '../../utils/text';
 import EmptyState from '../ui/EmptyState';
 import PagedList from '../ui/PagedList';
@@ -13,17 +13,17 @@ import FileRow from './FileRow';
  * A searchable list of drive files that fills a Sheet.
  *
  * @param {object} props.filter The query parameters of `GET /files`.
- * @param {(upload: object) => boolean} [props.isUploadListed] Selects unsent uploads to offer too.
+ * @param {object[]} [props.localFiles] Files on the device to offer too.
  * @param {(file: object) => object} props.getRowProps
  * @param {import('react').ReactNode} [props.children] Shown below the search field.
  */
-export default function FileChoiceList({ filter, isUploadListed, getRowProps, children }) {
+export default function FileChoiceList({ filter, localFiles = [], getRowProps, children }) {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const filesQuery = useFiles({ ...filter, query: query || undefined });
-  const files = useFilesWithUploads(
-    filesQuery.data,
-    (upload) => isUploadListed?.(upload) && matchesSearch(upload.name, query)
+  const files = prependMissingItems(
+    filesQuery.data ?? [],
+    localFiles.filter((file) => matchesSearch(file.name, query))
   );
   return (
     <PagedList

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTrackProgress } from '../../hooks/usePlayback';
 import { formatDuration } from '../../utils/dates';
+import AppText from '../ui/AppText';
 import Row from '../ui/Row';
 import Waveform from '../ui/Waveform';
 import PlayButton from './PlayButton';
@@ -17,11 +18,11 @@ export default function TrackRow({ track, caption, ...rowProps }) {
   const progress = useTrackProgress(track);
   const width = useWindowDimensions().width - RESERVED_WIDTH;
   const durationText = track.durationMs ? formatDuration(track.durationMs) : null;
+  const subtitle = [durationText, caption].filter(Boolean).join(' · ');
   return (
     <Row
       leadingAction={<PlayButton track={track} />}
       title={track.title}
-      subtitle={[durationText, caption].filter(Boolean).join(' · ')}
       trailing={
         <Waveform
           peaks={track.peaks}
@@ -31,10 +32,16 @@ export default function TrackRow({ track, caption, ...rowProps }) {
         />
       }
       {...rowProps}
-    />
+    >
+      {subtitle ? (
+        <AppText variant="caption" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  waveform: { maxWidth: 160 },
+  waveform: { maxWidth: 100 },
 });

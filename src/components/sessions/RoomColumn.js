@@ -89,12 +89,12 @@ export default function RoomColumn({ room, bookings, hours, currentTime, width }
           />
         )
       )}
-      {hasCurrentTime ? (
-        <View style={[styles.currentTime, { top: getVerticalOffset(hours, currentTime) }]} />
-      ) : null}
       {bookings.map((booking) => (
         <BookingBlock key={booking.id} booking={booking} hours={hours} />
       ))}
+      {hasCurrentTime ? (
+        <View style={[styles.currentTime, { top: getVerticalOffset(hours, currentTime) }]} />
+      ) : null}
     </View>
   );
 }

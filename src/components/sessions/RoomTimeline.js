@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
@@ -21,6 +22,16 @@ function listVisibleHours(day, bookings) {
       (hour) => hour.startAt.getHours() >= FIRST_DEFAULT_HOUR || findOverlap(bookings, hour)
     )
   );
+}
+
+/** Shortly before `currentTime`, or the start of a running booking, where its name is. */
+function getInitialScrollOffset(hours, bookings, currentTime) {
+  const firstVisibleTime = subHours(currentTime, VISIBLE_PAST_HOUR_COUNT);
+  const unfinishedBookings = bookings.filter(({ endAt }) => new Date(endAt) > currentTime);
+  const hourIndex = hours.findIndex(
+    (hour) => hour.endAt > firstVisibleTime || findOverlap(unfinishedBookings, hour)
+  );
+  return Math.max(hourIndex, 0) * HOUR_HEIGHT;
 }
 
 function TimeColumn({ hours }) {
@@ -53,8 +64,7 @@ export default function RoomTimeline({ day, rooms, bookings, onRefresh }) {
   const hours = listVisibleHours(day, bookings);
 
   function scrollToCurrentHour() {
-    const hourIndex = hours.findIndex((hour) => hour.endAt > currentTime);
-    const y = Math.max(hourIndex - VISIBLE_PAST_HOUR_COUNT, 0) * HOUR_HEIGHT;
+    const y = getInitialScrollOffset(hours, bookings, currentTime);
     hoursRef.current?.scrollTo({ y, animated: false });
   }
 

@@ -22,6 +22,7 @@ export default function SessionFiles({ session, header }) {
   const filesQuery = useFiles({ sessionId });
   const files = useFilesWithUploads(filesQuery.data, (upload) => upload.sessionId === sessionId);
   const uploadMenu = useSheet();
+  const isCancelled = session.status === 'cancelled';
 
   return (
     <>
@@ -49,7 +50,7 @@ export default function SessionFiles({ session, header }) {
             icon={Mic}
             tint={COLORS.accent}
             title="No takes yet"
-            message="Record one, or upload stems."
+            message={isCancelled ? 'You can still upload files.' : 'Record one, or upload stems.'}
           />
         }
       />

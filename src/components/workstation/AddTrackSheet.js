@@ -1,7 +1,9 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
+import { useIsOnline } from '../../contexts/ConnectivityContext';
 import { useToast } from '../../contexts/ToastContext';
-import { usePickAndUpload } from '../../hooks/useUploads';
+import { useOfflineFiles } from '../../hooks/useDriveFile';
+import { usePendingUploads, usePickAndUpload } from '../../hooks/useUploads';
 import { removeItem } from '../../utils/arrays';
 import { formatCount } from '../../utils/text';
 import { buildCheckboxRowProps } from '../drive/checkboxRowProps';
@@ -17,6 +19,14 @@ const SOURCE_OPTIONS = [
 ];
 const PICKER_OPTIONS = { source: 'documents', mediaType: 'audio', isMultiple: true };
 
+/** Returns the audio that the server cannot list: new unsent files, and offline the kept ones. */
+function useLocalAudioFiles() {
+  const uploads = usePendingUploads().filter((upload) => !upload.fileId);
+  const offlineFiles = useOfflineFiles();
+  const files = useIsOnline() ? uploads : [...uploads, ...offlineFiles];
+  return files.filter((file) => file.mediaType === 'audio');
+}
+
 /** Adds one track for each chosen file, in the order of choosing. */
 export default function AddTrackSheet(sheetProps) {
   const { addFiles } = useWorkstation();
@@ -25,11 +35,7 @@ export default function AddTrackSheet(sheetProps) {
   const sessionId = useMixSessionId();
   const [isSessionOnly, setIsSessionOnly] = useState(Boolean(sessionId));
   const [selectedFiles, setSelectedFiles] = useState([]);
-
-  const isUploadListed = (upload) =>
-    upload.mediaType === 'audio' &&
-    !upload.fileId &&
-    (!isSessionOnly || upload.sessionId === sessionId);
+  const localFiles = useLocalAudioFiles();
 
   function getRowProps(file) {
     const isSelected = selectedFiles.some(({ id }) => id === file.id);
@@ -78,7 +84,7 @@ export default function AddTrackSheet(sheetProps) {
     >
       <FileChoiceList
         filter={{ mediaType: 'audio', ...(isSessionOnly ? { sessionId } : { scope: 'readable' }) }}
-        isUploadListed={isUploadListed}
+        localFiles={localFiles.filter((file) => !isSessionOnly || file.sessionId === sessionId)}
         getRowProps={getRowProps}
       >
         {sessionId ? (

@@ -1,5 +1,4 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useStore } from 'zustand';
 import DriveItemMenu from '../../components/drive/DriveItemMenu';
 import DriveItemRow from '../../components/drive/DriveItemRow';
 import MiniPlayer from '../../components/player/MiniPlayer';
@@ -8,16 +7,17 @@ import Header from '../../components/ui/Header';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useMedia } from '../../contexts/MediaProviders';
+import { useOfflineFiles } from '../../hooks/useDriveFile';
 import { useSheet } from '../../hooks/useSheet';
 
 export default function OfflineFilesScreen() {
   const { offlineFiles } = useMedia();
-  const records = useStore(offlineFiles.store, (state) => state.records);
+  const files = useOfflineFiles();
   const menu = useSheet();
   return (
     <Screen header={<Header title="On this phone" />}>
       <PagedList
-        query={{ data: records.map((record) => record.file), refetch: offlineFiles.refreshFiles }}
+        query={{ data: files, refetch: offlineFiles.refreshFiles }}
         renderItem={(file) => <DriveItemRow item={file} onOpenMenu={() => menu.openWith(file)} />}
         emptyState={
           <EmptyState

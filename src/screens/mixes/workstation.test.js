@@ -116,6 +116,23 @@ describe('sources', () => {
     expect(await playAndMeasure(opened.device)).toBeGreaterThan(0.1);
   });
 
+  test('adds a kept file as a track while offline', async () => {
+    const opened = await openNewMix({ filesByTrackName: {} });
+    await uploadFile(opened.user, { name: 'Guide.wav' });
+    await opened.device.quitApp();
+    await opened.device.launchApp('/make?segment=drive');
+    await pressButton('Options for Guide.wav');
+    await pressButton('Keep offline');
+    await screen.findByText(/On this phone/);
+    await relaunchOffline(opened);
+
+    await pressButton('Add track');
+    await pressControl('checkbox', 'Guide.wav');
+    await pressButton('Add 1 track');
+
+    expect(await screen.findByRole('button', { name: 'Guide controls' })).toBeVisible();
+  });
+
   test('erases its copy of a file that was deleted', async () => {
     const { user, mix, device } = await openNewMix();
     await device.quitApp();
