@@ -4,13 +4,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useSheet } from '../../hooks/useSheet';
 import { moveItem, removeItem, updateItem } from '../../utils/arrays';
-import { useEditor } from '../editor/EditorContext';
 import { useUndoToast } from '../editor/useUndoToast';
 import MenuSheet from '../ui/MenuSheet';
 import PromptSheet from '../ui/PromptSheet';
 
 export default function ColumnMenu({ board, columnId, onChangeBoard, ...sheetProps }) {
-  const { editor } = useEditor();
   const showUndoToast = useUndoToast();
   const renamePrompt = useSheet();
   const fromIndex = board.columns.findIndex((column) => column.id === columnId);
