@@ -10,8 +10,11 @@ export async function enlargeText(page) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
       for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-        if (allowFontScaling === false || maxFontSizeMultiplier) {
-          return maxFontSizeMultiplier ?? 1;
+        if (allowFontScaling === false) {
+          return 1;
+        }
+        if (maxFontSizeMultiplier) {
+          return maxFontSizeMultiplier;
         }
       }
       return Infinity;

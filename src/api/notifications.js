@@ -15,6 +15,6 @@ export function useMarkNotificationsRead() {
       path: '/notifications/read',
       body: { ids },
       invalidates: ['notifications'],
-      label: 'Read notifications',
+      label: 'marking notifications read',
     }).catch(showError);
 }

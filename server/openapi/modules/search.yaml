@@ -44,6 +44,7 @@ schemas:
           excerpt: { type: string, nullable: true, description: The matching line of a page. }
           isSessionPlan: { type: boolean }
           sizeBytes: { type: integer }
+          mediaType: { type: string }
           priceMinor: { type: integer }
           currency: { type: string }
           user: { $ref: '../common.yaml#/schemas/UserSummary' }

@@ -1,7 +1,6 @@
-import Music from 'lucide-react-native/icons/music';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { FILE_KINDS } from '../../constants/fileKinds';
+import { getFileAppearance } from '../../constants/fileKinds';
 import { COLORS, RADII } from '../../constants/theme';
 import { useOfflineFile } from '../../hooks/useDriveFile';
 import { formatByteSize } from '../../utils/byteSizes';
@@ -22,9 +21,7 @@ function FileThumbnail({ file: { previewPath, kind, mediaType } }) {
       />
     );
   }
-  const { icon, tint } = FILE_KINDS[kind];
-  const isUnclassifiedAudio = mediaType === 'audio' && ['draft', 'other'].includes(kind);
-  return <IconCircle icon={isUnclassifiedAudio ? Music : icon} tint={tint} />;
+  return <IconCircle {...getFileAppearance({ kind, mediaType })} />;
 }
 
 /** A Row for a drive file or a pending upload. */

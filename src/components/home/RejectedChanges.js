@@ -1,3 +1,4 @@
+import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -13,15 +14,27 @@ import Card from '../ui/Card';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import Stack from '../ui/Stack';
 
+// The content of these entries is in their own records, and their editors show the reason.
+const PATH_BUILDERS_BY_TYPE = {
+  page: ({ pageId }) => `/pages/${pageId}`,
+  mix: ({ mixId }) => `/mixes/${mixId}`,
+};
+
 function RejectedChange({ entry }) {
   const { mutationQueue } = useAccount();
   const { showToast, showError } = useToast();
   const copyText = useCopyText();
   const discardSheet = useSheet();
+  const openPath = useLinkTo();
+  const editorPath = PATH_BUILDERS_BY_TYPE[entry.type]?.(entry.payload);
   const title = `Not sent: ${entry.label}`;
 
   // Home is always mounted, so the toast reaches the user on any screen.
-  useEffect(() => showToast(`${title}. It’s kept on Home.`), [showToast, title]);
+  useEffect(() => {
+    if (!editorPath) {
+      showToast(`${title}. It’s kept on Home.`);
+    }
+  }, [editorPath, showToast, title]);
 
   return (
     <Card tint={COLORS.danger}>
@@ -39,12 +52,16 @@ function RejectedChange({ entry }) {
         {entry.userText ? (
           <Button variant="link" label="Copy text" onPress={() => copyText(entry.userText)} />
         ) : null}
-        <Button variant="link" label="Discard" onPress={discardSheet.open} />
+        {editorPath ? (
+          <Button variant="link" label="Open" onPress={() => openPath(editorPath)} />
+        ) : (
+          <Button variant="link" label="Discard" onPress={discardSheet.open} />
+        )}
       </Stack>
       <ConfirmSheet
         {...discardSheet.props}
-        title="Discard this?"
-        message={`${entry.label} wasn’t sent, and is only on this phone.`}
+        title={`Discard ${entry.label}?`}
+        message="It wasn’t sent, and is only on this phone."
         confirmLabel="Discard it"
         cancelLabel="Keep it"
         onConfirm={() => mutationQueue.removeEntry(entry.id)}

@@ -1,5 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { FILE_KINDS } from '../../constants/fileKinds';
+import { getFileAppearance } from '../../constants/fileKinds';
 import { PAGE_KINDS } from '../../constants/pageKinds';
 import { PRODUCT_TYPES } from '../../constants/productTypes';
 import { SESSION_STATUSES } from '../../constants/sessions';
@@ -24,8 +24,8 @@ const DESCRIBERS_BY_TYPE = {
     ...pickIcon(PAGE_KINDS[kind]),
     facts: [isSessionPlan && 'Session plan', excerpt ?? formatRelativeTime(date)],
   }),
-  file: ({ kind, sizeBytes, date }) => ({
-    ...pickIcon(FILE_KINDS[kind]),
+  file: ({ kind, mediaType, sizeBytes, date }) => ({
+    ...getFileAppearance({ kind, mediaType }),
     facts: [formatByteSize(sizeBytes), formatRelativeTime(date)],
   }),
   session: ({ status, date }) => ({

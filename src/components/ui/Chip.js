@@ -14,7 +14,7 @@ export default function Chip({ label, icon: Icon, tint = COLORS.textMuted, onPre
       {...(onPress && { onPress, hitSlop: VERTICAL_HIT_SLOP })}
       style={[styles.chip, { backgroundColor }, style]}
     >
-      {Icon ? <Icon size={13} color={tint} /> : null}
+      {Icon ? <Icon size={13} color={tint} style={styles.icon} /> : null}
       <AppText variant="label" color={tint} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADII.pill,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

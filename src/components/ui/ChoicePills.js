@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import Button from './Button';
 import Stack from './Stack';
@@ -9,6 +10,22 @@ import Stack from './Stack';
  * @param {{ value: any, label: string, icon?: Function }[]} props.options
  */
 export default function ChoicePills({ options, value, onChange, isScrollable }) {
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [centersByIndex, setCentersByIndex] = useState({});
+  const selectedCenterX = centersByIndex[options.findIndex((option) => option.value === value)];
+
+  useEffect(() => {
+    if (selectedCenterX) {
+      const x = Math.max(SPACING.gutter + selectedCenterX - windowWidth / 2, 0);
+      scrollViewRef.current?.scrollTo({ x });
+    }
+  }, [selectedCenterX, windowWidth]);
+
+  function recordLayout(index, { x, width }) {
+    setCentersByIndex((centers) => ({ ...centers, [index]: x + width / 2 }));
+  }
+
   const pills = (
     <Stack role="radiogroup" isRow isWrapping={!isScrollable} gap="sm">
       {options.map((option, index) => (
@@ -21,6 +38,7 @@ export default function ChoicePills({ options, value, onChange, isScrollable }) 
           variant={option.value === value ? 'primary' : 'secondary'}
           isCompact
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => isScrollable && recordLayout(index, nativeEvent.layout)}
           style={!isScrollable && styles.wrappingPill}
         />
       ))}

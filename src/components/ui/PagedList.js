@@ -86,7 +86,7 @@ export default function PagedList({
       }
       ListEmptyComponent={
         <View style={!query.isPending && styles.placeholder}>
-          <QueryView query={query} skeleton={skeleton}>
+          <QueryView query={query} skeleton={skeleton} isCompact={Boolean(header)}>
             {() => emptyState}
           </QueryView>
         </View>

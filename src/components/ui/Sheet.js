@@ -65,7 +65,7 @@ export default function Sheet({
             ) : null}
           </SheetPanel>
         </SheetContext>
-        {isOpen ? <ToastHost /> : null}
+        {isOpen ? <ToastHost isAboveSheet /> : null}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,18 +1,20 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COLORS, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import AppText from './AppText';
 import Stack from './Stack';
 
 // The community Slider treats a value of 0 as missing, and then shows its minimum.
 const NEAR_ZERO = 1e-6;
+const LABEL_WIDTH = 96;
 
 /** A label, a slider and its value as text. Other props go to the community Slider. */
 export default function SliderRow({ label, value, valueText, isLabelHidden, ...sliderProps }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Stack isRow gap="sm">
       {isLabelHidden ? null : (
-        <AppText variant="caption" style={styles.label}>
+        <AppText variant="caption" style={[styles.label, { width: LABEL_WIDTH * fontScale }]}>
           {label}
         </AppText>
       )}
@@ -36,7 +38,7 @@ export default function SliderRow({ label, value, valueText, isLabelHidden, ...s
 }
 
 const styles = StyleSheet.create({
-  label: { width: 96 },
+  label: { maxWidth: '40%' },
   slider: { flex: 1, height: TOUCH_TARGET_SIZE },
   value: { minWidth: 58, textAlign: 'right' },
 });

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
@@ -12,11 +13,11 @@ import IconButton from './IconButton';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Below the header, where neither the keyboard nor a sheet's buttons can be.
-const TOP_OFFSET = 68;
+// Clears the tab bar, a toolbar or a screen's main button.
+const BOTTOM_OFFSET = 84;
 
 /** Shows the current toast. Each open sheet has its own host, and only the topmost one renders. */
-export default function ToastHost() {
+export default function ToastHost({ isAboveSheet }) {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const { store, hideToast } = useToast();
@@ -46,8 +47,15 @@ export default function ToastHost() {
     toast.action.onPress();
   }
 
+  const position = isAboveSheet
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View style={[styles.toast, { top: insets.top + TOP_OFFSET }, !toast.action && styles.passive]}>
+    <KeyboardStickyView
+      enabled={!isAboveSheet}
+      offset={{ opened: insets.bottom }}
+      style={[styles.toast, position, !toast.action && styles.passive]}
+    >
       {toast.isError ? <CircleAlert size={20} color={COLORS.danger} /> : null}
       <AppText role="alert" variant="captionStrong" style={styles.message}>
         {toast.message}
@@ -65,7 +73,7 @@ export default function ToastHost() {
           />
         </>
       ) : null}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

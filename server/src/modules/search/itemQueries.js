@@ -20,7 +20,8 @@ export const SESSION_COLUMNS = sql`
 export const FILE_COLUMNS = sql`
   'file' AS type, files.id, files.name AS title, '/files/' || files.id AS link_path,
   json_build_object(
-    'kind', files.kind, 'date', files.updated_at, 'sizeBytes', files.current_size_bytes
+    'kind', files.kind, 'date', files.updated_at, 'sizeBytes', files.current_size_bytes,
+    'mediaType', (SELECT media_type FROM stored_objects WHERE id = files.stored_object_id)
   ) AS details
 `;
 
