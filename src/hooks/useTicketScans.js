@@ -4,8 +4,8 @@ import { playHaptic } from '../services/device/haptics';
 import { removeItem, updateItem } from '../utils/arrays';
 import { isPermanentError } from '../utils/errors';
 
-// The camera can read several codes at once, so the next scan does not replace a fresh result.
-const MIN_RESULT_DISPLAY_MS = 2000;
+// The camera can read several codes at once, so the next scan does not replace a fresh refusal.
+const MIN_REFUSAL_DISPLAY_MS = 2000;
 
 /**
  * @typedef {object} Scan
@@ -13,11 +13,14 @@ const MIN_RESULT_DISPLAY_MS = 2000;
  * @property {'pending' | 'admitted' | 'refused' | 'failed'} status A failed scan got no decision.
  * @property {object} [ticket] The admitted ticket.
  * @property {Error} [error]
- * @property {number} [decidedAt]
+ * @property {number} [refusedAt]
  */
 
-function isOutdated({ decidedAt }) {
-  return decidedAt !== undefined && Date.now() - decidedAt > MIN_RESULT_DISPLAY_MS;
+function isOutdated({ status, refusedAt }) {
+  return (
+    status === 'admitted' ||
+    (status === 'refused' && Date.now() - refusedAt > MIN_REFUSAL_DISPLAY_MS)
+  );
 }
 
 /** Checks tickets in. `scans`, newest first, keeps each one until its decision has been shown. */
@@ -28,10 +31,10 @@ export function useTicketScans(productId) {
   async function requestDecision(code) {
     try {
       const ticket = await checkInTicket.mutateAsync(code);
-      return { status: 'admitted', ticket, decidedAt: Date.now() };
+      return { status: 'admitted', ticket };
     } catch (error) {
       return isPermanentError(error)
-        ? { status: 'refused', error, decidedAt: Date.now() }
+        ? { status: 'refused', error, refusedAt: Date.now() }
         : { status: 'failed', error };
     }
   }

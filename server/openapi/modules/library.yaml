@@ -34,9 +34,8 @@ paths:
                 allOf:
                   - { $ref: '#/schemas/LibraryItem' }
                   - type: object
-                    required: [hasDatePassed, files]
+                    required: [files]
                     properties:
-                      hasDatePassed: { type: boolean }
                       files: { type: array, items: { $ref: '#/schemas/PurchasedFile' } }
         default: { $ref: '../common.yaml#/responses/Problem' }
 
@@ -80,9 +79,11 @@ schemas:
         timeZone,
         venue,
         coverPath,
+        hasDatePassed,
         tickets,
       ]
     properties:
+      hasDatePassed: { type: boolean }
       productId: { $ref: '../common.yaml#/schemas/Id' }
       acquiredAt: { $ref: '../common.yaml#/schemas/Instant' }
       seller: { $ref: '../common.yaml#/schemas/UserSummary' }

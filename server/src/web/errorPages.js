@@ -5,7 +5,7 @@ const MESSAGES_BY_STATUS = {
   403: {
     icon: 'lock',
     title: 'Not allowed',
-    text: 'This page is for another email address, or your access has ended, as it does after a refund.',
+    text: 'This page is private. Ask its owner for access.',
   },
   404: {
     icon: 'search-x',
@@ -22,14 +22,22 @@ const DEFAULT_MESSAGE = {
   text: 'Go back and try again in a moment.',
 };
 
+function describeError(request, status) {
+  const message = MESSAGES_BY_STATUS[status] ?? DEFAULT_MESSAGE;
+  if (status !== 403 || !request.userId) {
+    return message;
+  }
+  return {
+    ...message,
+    text: 'This page is for another email address, or your access has ended, as it does after a refund.',
+    action: { label: 'Use another email', url: buildSignInPath(request) },
+  };
+}
+
 export function sendErrorPage(response, { status }) {
   if (response.headersSent) {
     response.destroy();
     return;
   }
-  const signInAction = { label: 'Use another email', url: buildSignInPath(response.req) };
-  sendPage(response.status(status), 'templates/message', {
-    ...(MESSAGES_BY_STATUS[status] ?? DEFAULT_MESSAGE),
-    action: status === 403 ? signInAction : null,
-  });
+  sendPage(response.status(status), 'templates/message', describeError(response.req, status));
 }

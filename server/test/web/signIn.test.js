@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createEmailAddress, readLatestCode } from '../support/emailCodes.js';
+import { createSale } from '../support/sales.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createWebVisitor } from '../support/webVisitors.js';
 
@@ -49,4 +50,13 @@ test('shows a mistyped address again as text', async () => {
   const response = await createWebVisitor(server).postForm('/web/sign-in', { email: '"><b>' });
 
   expect(response.text).toContain('value="&quot;&gt;&lt;b&gt;"');
+});
+
+test("offers another sign-in on the page of someone else's purchase", async () => {
+  const { product } = await createSale(server);
+  const visitor = createWebVisitor(server, await server.createUser());
+
+  const response = await visitor.get(`/web/library/${product.id}`).expect(403);
+
+  expect(response.text).toContain(`href="/web/sign-in?next=%2Fweb%2Flibrary%2F${product.id}"`);
 });

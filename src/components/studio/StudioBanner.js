@@ -7,8 +7,11 @@ import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
 import StudioTitle from './StudioTitle';
 
-// Keeps the text readable on any picture.
-const SCRIM_COLORS = [0, 0.6, 0.75].map((opacity) => applyOpacity(COLORS.background, opacity));
+// The scrim keeps text of any length readable on any picture, and fades in above it.
+const [CLEAR_COLOR, ...SCRIM_COLORS] = [0, 0.6, 0.75].map((opacity) =>
+  applyOpacity(COLORS.background, opacity)
+);
+const FADE_COLORS = [CLEAR_COLOR, SCRIM_COLORS[0]];
 
 export default function StudioBanner({ studio, block }) {
   const title = block.title || studio.owner.displayName;
@@ -19,6 +22,7 @@ export default function StudioBanner({ studio, block }) {
       imagePath={studio.mediaByVersionId[block.versionId]?.path}
       style={styles.banner}
     >
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
       <LinearGradient colors={SCRIM_COLORS} style={styles.text}>
         <StudioTitle font={studio.font} variant={isLongTitle(title) ? 'heading' : 'title'}>
           {title}
@@ -30,7 +34,7 @@ export default function StudioBanner({ studio, block }) {
 }
 
 const styles = StyleSheet.create({
-  // The padding keeps a long text below the artwork's disc.
-  banner: { minHeight: 190, justifyContent: 'flex-end', paddingTop: 64 },
-  text: { padding: SPACING.lg, paddingTop: SPACING.xxl },
+  banner: { minHeight: 190, justifyContent: 'flex-end' },
+  fade: { height: 40, marginTop: SPACING.xxl },
+  text: { padding: SPACING.lg, paddingTop: 0 },
 });
