@@ -6,20 +6,41 @@ import sql from 'sql-template-tag';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createDatabase } from '../../src/database/createDatabase.js';
-import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 
 const logger = pino({ level: 'silent' });
 
-function applyFirstMigrations(databaseUrl, migrationCount) {
+let databaseUrl;
+let database;
+
+/** Applies the migrations up to `lastNumber`. The suites below run in the order of theirs. */
+function migrateTo(lastNumber) {
   return runner({
     databaseUrl,
     dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
     direction: 'up',
-    count: migrationCount,
+    count: lastNumber,
+    timestamp: true,
     migrationsTable: 'migrations',
     logger,
   });
 }
+
+function insertUser(handle, { hasCompletedProfile = false } = {}) {
+  return database.queryRow(sql`
+    INSERT INTO users (handle, display_name, has_completed_profile)
+    VALUES (${handle}, ${handle}, ${hasCompletedProfile}) RETURNING id
+  `);
+}
+
+beforeAll(async () => {
+  databaseUrl = await createTemporaryDatabase();
+  database = createDatabase({ databaseUrl, logger });
+});
+
+afterAll(async () => {
+  await database.close();
+  await dropDatabase(databaseUrl);
+});
 
 describe('012_approval_links', () => {
   const APPROVAL_DATE = '2026-03-10';
@@ -30,8 +51,6 @@ describe('012_approval_links', () => {
     noLink: [],
   };
   const fixturesByCase = {};
-  let databaseUrl;
-  let database;
 
   async function insertApprovedFile(ownerId, linkDates) {
     const [objectId, fileId, versionId] = [randomUUID(), randomUUID(), randomUUID()];
@@ -67,21 +86,12 @@ describe('012_approval_links', () => {
   }
 
   beforeAll(async () => {
-    databaseUrl = await createTemporaryDatabase();
-    database = createDatabase({ databaseUrl, logger });
-    await applyFirstMigrations(databaseUrl, 11);
-    const owner = await database.queryRow(
-      sql`INSERT INTO users (handle, display_name) VALUES ('rosa', 'Rosa') RETURNING id`
-    );
+    await migrateTo(11);
+    const owner = await insertUser('rosa');
     for (const [caseName, linkDates] of Object.entries(LINK_DATES_BY_CASE)) {
       fixturesByCase[caseName] = await insertApprovedFile(owner.id, linkDates);
     }
-    await migrateDatabase(database, logger);
-  });
-
-  afterAll(async () => {
-    await database.close();
-    await dropDatabase(databaseUrl);
+    await migrateTo(12);
   });
 
   test('assigns an approval to the only link of its file', async () => {
@@ -102,4 +112,35 @@ describe('012_approval_links', () => {
 
     expect(approval).toEqual({ guestName: 'Kemi', reviewLinkId: null });
   });
+});
+
+test('013_claimed_handles claims each chosen handle', async () => {
+  await migrateTo(12);
+  const user = await insertUser('ada', { hasCompletedProfile: true });
+  await insertUser('member-0a1b2c');
+
+  await migrateTo(13);
+
+  expect(await database.queryRows(sql`SELECT handle, user_id FROM claimed_handles`)).toEqual([
+    { handle: 'ada', userId: user.id },
+  ]);
+});
+
+test('014_launch_announcements leaves only drafts to announce', async () => {
+  await migrateTo(13);
+  const seller = await insertUser('kemi');
+  await database.execute(sql`
+    INSERT INTO products (
+      owner_id, type, title, slug, status, price_minor, currency, date, time_zone, venue,
+      description, blocks, payment_window_days
+    )
+    SELECT ${seller.id}, 'ticket', 'Show', status, status, 1000, 'EUR', now(), 'UTC', '', '', '[]', 7
+    FROM unnest(ARRAY['draft', 'live', 'closed']) AS status
+  `);
+
+  await migrateTo(14);
+
+  expect(await database.queryRows(sql`SELECT status FROM products WHERE NOT is_announced`)).toEqual(
+    [{ status: 'draft' }]
+  );
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { uploadFile } from '../../dev/uploads.js';
+import { listItems } from '../support/requests.js';
 import {
   buildProductFields,
   buyProduct,
@@ -23,6 +24,15 @@ describe('launching', () => {
     const { seller, product } = await createLaunch(server, { title: ' Première: Zoë’s Cut! ' });
 
     expect(product.publicUrl).toBe(`${server.url}/@${seller.handle}/premiere-zoes-cut`);
+  });
+
+  test('keeps the link working when the seller changes handle', async () => {
+    const { seller, product } = await createLaunch(server);
+    await seller.patch('/me', { handle: `${seller.handle}-new` }).expect(200);
+
+    const response = await openPublicPage(product);
+
+    expect(response.status).toBe(200);
   });
 
   test('gives parallel launches with one title different links', async () => {
@@ -223,5 +233,44 @@ describe('preorders', () => {
     const response = await seller.patch(`/products/${product.id}`, { date: getFutureDate(90) });
 
     expect(response.body.code).toBe('already_delivered');
+  });
+});
+
+describe('followers', () => {
+  async function createFollowedLaunch(overrides) {
+    const [seller, follower] = [await server.createUser(), await server.createUser()];
+    await follower.post('/follows', { followeeId: seller.id }).expect(201);
+    const { id } = await launchProduct(seller, overrides);
+    const setStatus = (status) => seller.patch(`/products/${id}`, { status }).expect(200);
+    return { seller, follower, setStatus };
+  }
+
+  async function listNotifications(user) {
+    await server.runQueuedJobs();
+    return listItems(user, '/notifications');
+  }
+
+  test('are told of a new launch', async () => {
+    const { seller, follower } = await createFollowedLaunch();
+
+    expect(await listNotifications(follower)).toMatchObject([
+      { linkPath: `/studios/${seller.handle}/release-show` },
+    ]);
+  });
+
+  test('are not told of a draft', async () => {
+    const { follower } = await createFollowedLaunch({ status: 'draft' });
+
+    expect(await listNotifications(follower)).toEqual([]);
+  });
+
+  test('are told once of a draft that is published twice', async () => {
+    const { follower, setStatus } = await createFollowedLaunch({ status: 'draft' });
+
+    for (const status of ['live', 'draft', 'live']) {
+      await setStatus(status);
+    }
+
+    expect(await listNotifications(follower)).toHaveLength(1);
   });
 });

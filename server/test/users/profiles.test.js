@@ -10,6 +10,12 @@ async function searchHandles(user, query) {
   return body.items.map((item) => item.handle);
 }
 
+async function renameUser(user, renameCount) {
+  for (let index = 0; index < renameCount; index += 1) {
+    await user.patch('/me', { handle: `${user.handle}-${index}` }).expect(200);
+  }
+}
+
 test('stores a handle without its @ sign, spaces and capitals', async () => {
   const user = await server.createUser();
 
@@ -26,6 +32,39 @@ test('rejects a handle that another user has', async () => {
 
   expect(response.body.code).toBe('handle_taken');
 });
+
+test('rejects a handle that another user had before', async () => {
+  const [renamedUser, user] = [await server.createUser(), await server.createUser()];
+  await renameUser(renamedUser, 1);
+
+  const response = await user.patch('/me', { handle: renamedUser.handle });
+
+  expect(response.body.code).toBe('handle_taken');
+});
+
+test('lets a user return to an earlier handle', async () => {
+  const user = await server.createUser();
+  await renameUser(user, 1);
+
+  const response = await user.patch('/me', { handle: user.handle });
+
+  expect(response.body.handle).toBe(user.handle);
+});
+
+test.each([
+  [4, 200],
+  [5, 404],
+])(
+  'after %i new handles, the first studio link answers %i',
+  async (renameCount, expectedStatus) => {
+    const user = await server.createUser();
+    await renameUser(user, renameCount);
+
+    const response = await server.anonymous.get(`/@${user.handle}`);
+
+    expect(response.status).toBe(expectedStatus);
+  }
+);
 
 test('rejects a handle that cannot be part of a link', async () => {
   const user = await server.createUser();

@@ -8,7 +8,6 @@ import FormSkeleton from '../../components/ui/FormSkeleton';
 import FormTextField from '../../components/ui/FormTextField';
 import QueryScreen from '../../components/ui/QueryScreen';
 import { MAX_BIO_LENGTH } from '../../constants/limits';
-import { COLORS } from '../../constants/theme';
 import { useApiForm } from '../../hooks/useApiForm';
 
 const TITLE = 'Edit profile';
@@ -30,8 +29,8 @@ function ProfileForm({ account }) {
       <AvatarEditor account={account} />
       <ProfileFields form={form} />
       {form.formState.dirtyFields.handle ? (
-        <AppText variant="caption" color={COLORS.highlight}>
-          Links and QR codes with @{account.handle} will stop working.
+        <AppText variant="caption">
+          Links and QR codes with @{account.handle} will still lead to you.
         </AppText>
       ) : null}
       <FormTextField

@@ -42,6 +42,7 @@ export function deleteAuthTokens(transaction, userId) {
 /** Deletes the user's rows that need no rule applied and no event sent. */
 export async function deletePersonalRows(transaction, userId) {
   const statements = [
+    sql`DELETE FROM claimed_handles WHERE user_id = ${userId}`,
     sql`DELETE FROM passkeys WHERE user_id = ${userId}`,
     sql`DELETE FROM passkey_challenges WHERE user_id = ${userId}`,
     sql`DELETE FROM shares WHERE user_id = ${userId}`,

@@ -8,6 +8,7 @@ export function buildRecordStatements(userId) {
       SELECT id, email, handle, display_name, bio, storage_quota_bytes, ai_credits, created_at
       FROM users WHERE id = ${userId}
     `,
+    handles: sql`SELECT handle, claimed_at FROM claimed_handles WHERE user_id = ${userId}`,
     devices: sql`SELECT device_name, created_at, last_used_at FROM auth_tokens WHERE user_id = ${userId}`,
     passkeys: sql`SELECT device_name, created_at, last_used_at FROM passkeys WHERE user_id = ${userId}`,
     notifications: sql`SELECT * FROM notifications WHERE user_id = ${userId}`,

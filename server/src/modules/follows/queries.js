@@ -86,10 +86,12 @@ export async function countInnerCircleMembers(executor, userId) {
 }
 
 /** Returns the followers inside the Inner Circle, or those outside it. */
+/** Without `isInner`, returns every follower. */
 export async function selectFollowerIds(executor, { followeeId, isInner }) {
+  const circleCondition = isInner ? sql`is_inner` : sql`NOT is_inner`;
   const rows = await executor.queryRows(sql`
     SELECT follower_id FROM follows
-    WHERE followee_id = ${followeeId} AND ${isInner ? sql`is_inner` : sql`NOT is_inner`}
+    WHERE followee_id = ${followeeId} AND ${isInner === undefined ? sql`TRUE` : circleCondition}
   `);
   return rows.map((row) => row.followerId);
 }

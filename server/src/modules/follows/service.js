@@ -6,13 +6,13 @@ import { notifyUsers } from '../notifications/service.js';
 import { getUserSummary, lockUser, resolveInvitee } from '../users/service.js';
 import * as queries from './queries.js';
 
+export { notifyFollowers } from './announcements.js';
 export {
   buildRelationship,
   countFollowers,
   deleteUserFollows as eraseFollows,
   selectFollowerIds as listFollowerIds,
   selectRelationship as getRelationship,
-  selectWebOnlyFollowerIds as listWebOnlyFollowerIds,
 } from './queries.js';
 
 const MAX_INNER_CIRCLE_MEMBERS = 40;

@@ -2,13 +2,33 @@ import { assertCanManageProduct } from '../../access/products.js';
 import { addJob } from '../../database/jobs.js';
 import { formatLaunchDate } from '../../formats/launchDates.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
-import { getProduct } from './availability.js';
+import { listFollowerIds, notifyFollowers } from '../follows/service.js';
+import { getProduct, runWithProductLock } from './availability.js';
+import { buildLaunchPath } from './links.js';
+import { markAnnounced } from './queries.js';
 
 const ANNOUNCEMENT_LIMIT = { name: 'announcements', maxCount: 20, windowSeconds: 86_400 };
 
 /** Mails and notifies everyone who has the product, after the transaction commits. */
 export function queueBuyerNotice(executor, { productId, subject, text }) {
   return addJob(executor, 'notifyBuyers', { productId, subject, text });
+}
+
+/** Tells the seller's followers about a live launch, once. */
+export function announceLaunch(context, { productId }) {
+  const { settings } = context;
+  return runWithProductLock(context, productId, async (transaction, { product }) => {
+    const { seller, slug, title, status, isPublic } = product;
+    if (status === 'live' && isPublic && (await markAnnounced(transaction, productId))) {
+      await notifyFollowers(transaction, settings, {
+        author: seller,
+        userIds: await listFollowerIds(transaction, { followeeId: seller.id }),
+        subject: `${seller.displayName} launched “${title}”`,
+        linkPath: `/studios/${seller.handle}/${slug}`,
+        linkText: `See it:\n${settings.publicUrl}${buildLaunchPath(product)}`,
+      });
+    }
+  });
 }
 
 export async function announceScheduleChange(executor, { previousProduct, product }) {

@@ -1,3 +1,7 @@
+import { announceLaunch } from './announcements.js';
 import { releaseDuePreorders } from './preorders.js';
 
-export default [{ name: 'releaseDuePreorders', run: releaseDuePreorders, schedule: '* * * * *' }];
+export default [
+  { name: 'announceLaunch', run: announceLaunch },
+  { name: 'releaseDuePreorders', run: releaseDuePreorders, schedule: '* * * * *' },
+];

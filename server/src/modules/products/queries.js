@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { buildManagedProductCondition, IS_PUBLIC_PRODUCT } from '../../access/products.js';
 import { buildAssignments } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
+import { buildHandleOwnerId } from '../users/service.js';
 
 /**
  * Builds a condition that a row of `applications` reserves a seat. An order that was opened in time
@@ -47,7 +48,8 @@ export function selectProduct(executor, { productId, currentTime }) {
 export function selectVisibleProduct(executor, { userId = null, handle, slug, currentTime }) {
   return executor.queryRow(sql`
     ${buildProductSelection(currentTime, userId)}
-    WHERE handle = lower(${handle}) AND slug = lower(${slug}) AND products.deleted_at IS NULL
+    WHERE owner_id = ${buildHandleOwnerId(handle)} AND slug = lower(${slug})
+      AND products.deleted_at IS NULL
       AND (${IS_PUBLIC_PRODUCT} OR ${buildManagedProductCondition(userId)})
   `);
 }
@@ -159,6 +161,14 @@ export function selectDuePreorders(executor, currentTime) {
   return executor.queryRows(sql`
     SELECT id FROM products WHERE type = 'preorder' AND released_at IS NULL AND date <= ${currentTime}
   `);
+}
+
+/** Resolves to false when the product has been announced before. */
+export async function markAnnounced(executor, productId) {
+  const rowCount = await executor.execute(sql`
+    UPDATE products SET is_announced = true WHERE id = ${productId} AND NOT is_announced
+  `);
+  return rowCount > 0;
 }
 
 /** Returns the preorder's title, or undefined when it was released or postponed meanwhile. */

@@ -90,7 +90,11 @@ export async function createProduct(context, { userId, templateFields = {}, ...f
     const currency = await openWallet(transaction, context, { userId, currency: fields.currency });
     const slug = await findFreeSlug(transaction, product);
     publishChange(transaction, { userIds: [userId], resource: 'products' });
-    return queries.insertProduct(transaction, { ...product, currency, slug });
+    const id = await queries.insertProduct(transaction, { ...product, currency, slug });
+    if (product.status === 'live') {
+      await addJob(transaction, 'announceLaunch', { productId: id });
+    }
+    return id;
   });
   return getManagedProduct(context, { userId, productId });
 }
@@ -135,6 +139,9 @@ export async function updateProduct(context, { userId, productId, ...fields }) {
 
     const releasedAt = isRescheduling ? null : undefined;
     await saveChanges(transaction, product, { ...fields, date, releasedAt });
+    if (isPublishing) {
+      await addJob(transaction, 'announceLaunch', { productId });
+    }
     await announceScheduleChange(transaction, {
       previousProduct: product,
       product: await getProduct(transaction, { productId, currentTime }),

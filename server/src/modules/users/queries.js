@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { buildBlockedCondition } from '../../access/users.js';
 import { buildAssignments, buildContainsCondition } from '../../database/fragments.js';
 import { queryList } from '../../http/pagination.js';
+import { buildHandleOwnerId } from './handleQueries.js';
 
 // An active account is searchable, so its name must not be derived from its address.
 const DEFAULT_DISPLAY_NAME = 'New member';
@@ -25,7 +26,7 @@ export async function selectUserSummary(executor, userId) {
 
 export async function selectProfileByHandle(executor, handle) {
   const row = await executor.queryRow(sql`
-    SELECT summary, bio FROM users WHERE handle = ${handle} AND ${IS_ACTIVE}
+    SELECT summary, bio FROM users WHERE id = ${buildHandleOwnerId(handle)} AND ${IS_ACTIVE}
   `);
   return row && { ...row.summary, bio: row.bio };
 }

@@ -4,8 +4,10 @@ import { ConflictError, NotFoundError, UnprocessableError } from '../../http/err
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { publishChange } from '../events/service.js';
 import { parseEmailAddress } from './emailAddresses.js';
+import { deleteSurplusHandles, upsertClaimedHandle } from './handleQueries.js';
 import * as queries from './queries.js';
 
+export { buildHandleOwnerId } from './handleQueries.js';
 export { lockUser } from './queries.js';
 
 const HANDLE_PATTERN = /^[a-z0-9][a-z0-9_-]{1,29}$/;
@@ -83,22 +85,33 @@ function parseHandle(text) {
   return handle;
 }
 
-export async function updateProfile({ database }, { userId, displayName, handle, bio }) {
+function createHandleTakenError() {
+  return new ConflictError('handle_taken', 'Another user has this handle');
+}
+
+async function claimHandle(transaction, { userId, handle }) {
+  if (!(await upsertClaimedHandle(transaction, { userId, handle }))) {
+    throw createHandleTakenError();
+  }
+  await deleteSurplusHandles(transaction, userId);
+}
+
+export function updateProfile({ database }, { userId, displayName, handle, bio }) {
   const changes = {
     displayName: displayName?.trim(),
     bio: bio?.trim(),
     ...(handle !== undefined && { handle: parseHandle(handle), hasCompletedProfile: true }),
   };
-  try {
-    const account = await queries.updateUser(database, userId, changes);
-    publishChange(database, { userIds: [userId], resource: 'me' });
-    return account;
-  } catch (error) {
-    if (error.constraint === 'users_handle_unique') {
-      throw new ConflictError('handle_taken', 'Another user has this handle');
+  return database.runTransaction(async (transaction) => {
+    const account = await queries.updateUser(transaction, userId, changes).catch((error) => {
+      throw error.constraint === 'users_handle_unique' ? createHandleTakenError() : error;
+    });
+    if (changes.handle) {
+      await claimHandle(transaction, { userId, handle: changes.handle });
     }
-    throw error;
-  }
+    publishChange(transaction, { userIds: [userId], resource: 'me' });
+    return account;
+  });
 }
 
 export function searchUsers({ database }, { query, ...options }) {
