@@ -14,7 +14,8 @@ function createFakeRecorder() {
   const recorder = {
     uri: null,
     isRecording: false,
-    getStatus: () => ({ durationMillis: durationMs, metering: -12 }),
+    metering: -12,
+    getStatus: () => ({ durationMillis: durationMs, metering: recorder.metering }),
 
     /** Adds audio to the file. As on iOS, its header claims no samples until `stop`. */
     captureAudio(addedMs) {

@@ -13,6 +13,7 @@ import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import AppText from '../ui/AppText';
 import EmptyState from '../ui/EmptyState';
+import ErrorText from '../ui/ErrorText';
 import IconButton from '../ui/IconButton';
 import Stack from '../ui/Stack';
 import Waveform from '../ui/Waveform';
@@ -45,6 +46,12 @@ function LevelDisplay() {
           ? `Interrupted · ${interruptedTakeName} is saved`
           : PHASE_TEXTS[phase] + markerText}
       </AppText>
+      <ErrorText
+        message={
+          state.isInputSilent &&
+          'No sound is coming in. A call or another app may have the microphone.'
+        }
+      />
       {state.canRecordInBackground ? null : (
         <AppText variant="caption" color={COLORS.highlight} isCentered>
           Keep Roomtone open, or allow its notifications to record with the screen locked.

@@ -173,6 +173,15 @@ test('saves an interrupted take and says so', async () => {
   expect((await waitForStoredTake()).durationMs).toBe(1000);
 });
 
+test('warns while the system silences the microphone', async () => {
+  await startTake(1000);
+
+  fakeAudio.recorder.metering = -160;
+  fakeAudio.recorder.captureAudio(3000);
+
+  expect(await screen.findByText(/^No sound is coming in/)).toBeVisible();
+});
+
 test('continues the same take after a pause', async () => {
   await startTake(1000);
   await pressButton('Pause recording');

@@ -14,6 +14,9 @@ const POLL_INTERVAL_MS = 100;
 const RECENT_LEVEL_COUNT = 80;
 const PEAK_COUNT = 80;
 const MAX_MARKER_COUNT = 200;
+// At or below this level every sample is zero, which a live microphone never delivers.
+const DIGITAL_SILENCE_DB = -120;
+const SILENCE_WARNING_DELAY_MS = 2000;
 const IDLE_STATE = {
   /** @type {'idle' | 'starting' | 'recording' | 'paused' | 'saving'} */
   phase: 'idle',
@@ -21,6 +24,7 @@ const IDLE_STATE = {
   recentLevels: Array(RECENT_LEVEL_COUNT).fill(0),
   markersMs: [],
   canRecordInBackground: true,
+  isInputSilent: false,
 };
 
 /** The waveform of a take until the server has computed one. */
@@ -44,6 +48,7 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
   const listeners = new Set();
   let take = null;
   let levels = [];
+  let lastSignalMs = 0;
   let pollTimer;
   // The promise of the latest start or save.
   let pendingTransition;
@@ -96,7 +101,13 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
       const level = convertToLevel(status.metering);
       levels.push(level);
       const recentLevels = [...store.getState().recentLevels.slice(1), level];
-      store.setState({ elapsedMs: getElapsedMs(status), recentLevels });
+      const elapsedMs = getElapsedMs(status);
+      // Android goes on recording zeros while a call or its privacy switch has the microphone.
+      if (status.metering > DIGITAL_SILENCE_DB) {
+        lastSignalMs = elapsedMs;
+      }
+      const isInputSilent = elapsedMs - lastSignalMs > SILENCE_WARNING_DELAY_MS;
+      store.setState({ elapsedMs, recentLevels, isInputSilent });
     } else {
       pendingTransition = saveTake({ wasInterrupted: true });
     }
@@ -115,6 +126,7 @@ export function createRecorder({ nativeRecorder, takeJournal, player, onError })
     take = await takeJournal.openTake({ id: randomUUID(), sessionId, uri: nativeRecorder.uri });
     nativeRecorder.record();
     levels = [];
+    lastSignalMs = 0;
     store.setState({ phase: 'recording', canRecordInBackground });
     pollTimer = setInterval(pollRecorder, POLL_INTERVAL_MS);
   }
