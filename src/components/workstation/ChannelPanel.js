@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MASTER_ID } from '../../constants/mixing';
 import Segments from '../ui/Segments';
 import DockedPanel from './DockedPanel';
@@ -18,7 +19,11 @@ export default function ChannelPanel({ channelId, channel, ...panelProps }) {
     <DockedPanel
       title={isMaster ? 'Master' : channel.name}
       headerAction={
-        isMaster ? null : <Segments options={SECTIONS} value={section} onChange={setSection} />
+        isMaster ? null : (
+          <View style={styles.sections}>
+            <Segments options={SECTIONS} value={section} onChange={setSection} />
+          </View>
+        )
       }
       {...panelProps}
     >
@@ -30,3 +35,8 @@ export default function ChannelPanel({ channelId, channel, ...panelProps }) {
     </DockedPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  // Without a width, Yoga gives a view with flexGrow children the whole row.
+  sections: { width: 152 },
+});

@@ -69,7 +69,7 @@ export default function Workstation() {
       hasOfflineNotice={false}
       header={
         <WorkstationHeader onExport={exportSheet.open}>
-          {isLandscape ? transportBar : null}
+          {isLandscape ? <View style={styles.headerTransport}>{transportBar}</View> : null}
         </WorkstationHeader>
       }
     >
@@ -108,5 +108,7 @@ const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   transport: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.gutter },
+  // Without a width, Yoga gives a view with flexGrow children the whole row.
+  headerTransport: { width: 324, flexShrink: 1 },
   notice: { flexShrink: 0, marginTop: SPACING.sm, marginHorizontal: SPACING.gutter },
 });
