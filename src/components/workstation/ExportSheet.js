@@ -63,7 +63,7 @@ function usePreviousExport(format) {
   );
 }
 
-function ExportForm({ onExported }) {
+function ExportForm({ onSaved }) {
   const navigation = useNavigation();
   const { exporter } = useWorkstation();
   const { showToast } = useToast();
@@ -94,7 +94,10 @@ function ExportForm({ onExported }) {
     } else if (target === 'drive') {
       showToast(`“${result.name}” is on its way to your Drive.`, openAction);
     }
-    onExported();
+    // On iOS the share sheet may still be open, and closing would dismiss it instead of this modal.
+    if (target === 'drive') {
+      onSaved();
+    }
   }
 
   if (progress !== null) {
@@ -131,7 +134,7 @@ export default function ExportSheet({ isOpen, onClose }) {
 
   return (
     <Sheet title="Export" isOpen={isOpen} onClose={cancelAndClose}>
-      <ExportForm onExported={onClose} />
+      <ExportForm onSaved={onClose} />
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
-import { Platform } from 'react-native';
 import { AppError } from '../../utils/errors';
 import { sanitizeFileName } from '../../utils/files';
 import { pickDocuments, pickFromCameraRoll } from './filePickers';
@@ -129,10 +128,8 @@ export const deviceFileStore = {
       file.create();
       file.write(bytes);
     }
+    // The file must outlive this call. Android resolves while the receiving app may be reading it,
+    // and iOS when the user cancels one activity and returns to the share sheet to pick another.
     await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
-    // Android resolves while the receiving app may still be reading the file.
-    if (Platform.OS === 'ios') {
-      deleteIfPresent(file.parentDirectory);
-    }
   },
 };
