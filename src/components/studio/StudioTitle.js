@@ -16,9 +16,12 @@ const SIZE_FACTORS = { caveat: 1.25 };
 /** A heading in the font that the studio has chosen. */
 export default function StudioTitle({ font, variant = 'heading', ...textProps }) {
   const [areFontsLoaded] = useFonts(TITLE_FONT_ASSETS);
+  const sizeFactor = SIZE_FACTORS[font] ?? 1;
   const fontStyle = {
     fontFamily: getTitleFamily(font),
-    fontSize: TYPOGRAPHY[variant].fontSize * (SIZE_FACTORS[font] ?? 1),
+    fontSize: TYPOGRAPHY[variant].fontSize * sizeFactor,
+    // Unlike a browser, iOS clips accents that rise above the first line.
+    lineHeight: TYPOGRAPHY[variant].lineHeight * sizeFactor,
   };
   return (
     <AppText role="heading" variant={variant} {...textProps} style={areFontsLoaded && fontStyle} />

@@ -24,6 +24,7 @@ export default function AppText({
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
@@ -33,4 +34,7 @@ const styles = StyleSheet.create({
   text: { color: COLORS.text },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS does not scale lineHeight. When rounding makes the frame a fraction shorter than the line,
+  // no font size fits, and the text is drawn at the minimum of 4 pt.
+  fitted: { lineHeight: undefined },
 });
