@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -17,6 +18,8 @@ const RESCAN_DELAY_MS = 2500;
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 function Viewfinder({ onScan }) {
+  // Scanning needs no touch, and expo-camera does not stop the screen from locking.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isFocused = useIsFocused();
   const lastSeenTimesRef = useRef(new Map());
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -67,7 +70,8 @@ export default function TicketScanner({ onScan }) {
   if (permission.granted) {
     return <Viewfinder onScan={onScan} />;
   }
-  if (permission.status === 'denied') {
+  // Android also reports an expired “Only this time” as denied, but can ask again.
+  if (!permission.canAskAgain) {
     return (
       <RowGroup>
         <Row

@@ -9,8 +9,8 @@ import { anonymous, createUser } from '../../../test/support/serverApi';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 
-async function openCheckIn(cameraStatus) {
-  const permission = { status: cameraStatus, granted: cameraStatus === 'granted' };
+async function openCheckIn(cameraStatus, { canAskAgain = false } = {}) {
+  const permission = { status: cameraStatus, granted: cameraStatus === 'granted', canAskAgain };
   jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn(), jest.fn()]);
   const { seller, buyer, product } = await createSale();
   const { tickets } = await buyer.get(`/library/${product.id}`);
@@ -171,6 +171,12 @@ describe('check-in', () => {
     await pressButton('Check in: Ben Okafor');
 
     expect(await screen.findByText('Checked in')).toBeVisible();
+  });
+
+  test('offers the camera again after a one-time permission has expired', async () => {
+    await openCheckIn('denied', { canAskAgain: true });
+
+    expect(await screen.findByRole('button', { name: 'Turn on the camera' })).toBeVisible();
   });
 
   test('links to Settings when the camera is denied', async () => {
