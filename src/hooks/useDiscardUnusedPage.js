@@ -13,14 +13,18 @@ export function useDiscardUnusedPage(pageId) {
   const navigation = useNavigation();
   const { getRecord, deletePage } = usePageStore();
   const hasComments = usePageComments(pageId).comments.length > 0;
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        const record = getRecord(pageId);
-        if (record && isUnused(record) && !hasComments) {
-          deletePage(pageId);
-        }
-      }),
-    [navigation, getRecord, deletePage, pageId, hasComments]
-  );
+  useEffect(() => {
+    let isLeaving = false;
+    const unsubscribe = navigation.addListener('beforeRemove', () => {
+      isLeaving = true;
+    });
+    // The screen stays mounted while it slides out, and would show the page as deleted.
+    return () => {
+      unsubscribe();
+      const record = getRecord(pageId);
+      if (isLeaving && record && isUnused(record) && !hasComments) {
+        deletePage(pageId);
+      }
+    };
+  }, [navigation, getRecord, deletePage, pageId, hasComments]);
 }

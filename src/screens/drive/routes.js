@@ -1,5 +1,13 @@
+import { SPACING } from '../../constants/theme';
+
 export default [
-  { name: 'File', path: 'files/:fileId', getComponent: () => require('./FileScreen').default },
+  {
+    name: 'File',
+    path: 'files/:fileId',
+    // By default the back swipe of iOS takes 50 pt, which include the start of the scrubber.
+    options: { gestureResponseDistance: SPACING.gutter },
+    getComponent: () => require('./FileScreen').default,
+  },
   {
     name: 'FileVersions',
     path: 'files/:fileId/versions',

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useConversation, useMarkConversationRead } from '../../api/messages';
 import PersonMenu from '../../components/circle/PersonMenu';
 import ConversationFooter from '../../components/messages/ConversationFooter';
@@ -21,7 +22,8 @@ function LoadedConversation({ conversation, fetchTime }) {
 
   // fetchTime is a dependency because a new message can leave unreadCount as it was.
   useEffect(() => {
-    if (isFocused && unreadCount > 0) {
+    // Messages still arrive behind a locked screen. Returning to the app fetches them again.
+    if (isFocused && unreadCount > 0 && AppState.currentState !== 'background') {
       markRead().catch(() => {
         // The count stays above zero, so the next fetch repeats the request.
       });
