@@ -1,8 +1,9 @@
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { useToast } from '../contexts/ToastContext';
 
 export function useShareLink() {
   const { showError } = useToast();
-  // Android shares only `message`.
-  return ({ title, url }) => Share.share({ title, message: url }).catch(showError);
+  // Android shares only `message`, which iOS would send as plain text instead of a link.
+  return ({ title, url }) =>
+    Share.share(Platform.OS === 'ios' ? { url } : { title, message: url }).catch(showError);
 }
