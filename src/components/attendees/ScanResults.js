@@ -4,6 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { formatDayAndTime } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
@@ -31,6 +32,7 @@ function describeScan({ status, ticket, error }) {
 }
 
 function ResultCard({ tint, ...rowProps }) {
+  useIosAnnouncement([rowProps.title, rowProps.subtitle].filter(Boolean).join(', '));
   return (
     <Card tint={tint} style={[styles.card, { borderColor: tint }]}>
       <Row

@@ -38,7 +38,15 @@ function BlockContent({ block }) {
   }
   if (type === 'image') {
     const style = [styles.image, { aspectRatio: media.aspectRatio ?? 1 }];
-    return <ServerImage path={media.path} accessibilityLabel={text} style={style} />;
+    // expo-image hides the label from screen readers unless `accessible` is set.
+    return (
+      <ServerImage
+        path={media.path}
+        accessible={Boolean(text)}
+        accessibilityLabel={text}
+        style={style}
+      />
+    );
   }
   if (type === 'audio') {
     const track = { ...media, id: fileId, title: title || 'Preview', streamPath: media.path };

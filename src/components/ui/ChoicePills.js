@@ -49,6 +49,7 @@ export default function ChoicePills({ options, value, onChange, isScrollable }) 
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

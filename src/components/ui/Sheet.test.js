@@ -2,25 +2,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
 import { Platform, TextInput } from 'react-native';
-import { createFakeNetwork } from '../../../test/support/fakeNetwork';
-import { ConnectivityProvider } from '../../contexts/ConnectivityContext';
-import { ServicesProvider } from '../../contexts/ServicesContext';
-import { ToastProvider } from '../../contexts/ToastContext';
+import UiProviders from '../../../test/support/UiProviders';
 import Sheet from './Sheet';
 import TextField from './TextField';
 import { SHEET_ANIMATION_MS } from './useSheetVisibility';
-
-const services = { networkMonitor: createFakeNetwork() };
-
-function Providers({ children }) {
-  return (
-    <ServicesProvider services={services}>
-      <ConnectivityProvider>
-        <ToastProvider>{children}</ToastProvider>
-      </ConnectivityProvider>
-    </ServicesProvider>
-  );
-}
 
 function NestedSheets({ isOpen }) {
   return (
@@ -37,7 +22,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 test('hides a nested sheet before its parent when both close at once', () => {
-  render(<NestedSheets isOpen />, { wrapper: Providers });
+  render(<NestedSheets isOpen />, { wrapper: UiProviders });
   screen.rerender(<NestedSheets isOpen={false} />);
 
   finishAnimation();
@@ -60,7 +45,7 @@ test('closes when its screen loses the focus', () => {
     <NavigationContext value={navigation}>
       <Sheet title="Share" isOpen onClose={onClose} />
     </NavigationContext>,
-    { wrapper: Providers }
+    { wrapper: UiProviders }
   );
 
   events.emit('blur');
@@ -74,7 +59,7 @@ test('focuses an autoFocus field on Android once the sheet has opened', () => {
     <Sheet title="Rename" isOpen onClose={jest.fn()}>
       <TextField label="Name" autoFocus />
     </Sheet>,
-    { wrapper: Providers }
+    { wrapper: UiProviders }
   );
 
   finishAnimation();
