@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useMedia } from '../contexts/MediaProviders';
 import { hasUnsentChange } from '../services/mixing/mixRecords';
 import { getMixEndFrame } from '../utils/mixing/mixContent';
+import { compareText } from '../utils/text';
 import { useApiList } from './requests';
 
 // Access to a mix follows its session.
@@ -41,7 +42,7 @@ export function useMixes({ sessionId, isVisible }) {
   ];
   return {
     query,
-    mixes: mixes.sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
+    mixes: mixes.sort((first, second) => compareText(second.updatedAt, first.updatedAt)),
   };
 }
 

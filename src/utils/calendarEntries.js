@@ -4,6 +4,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { formatDay, formatIsoDate, formatLongDay, parseDate } from './dates';
 import { getDayRange } from './sessionTimes';
+import { compareText } from './text';
 
 function listItemDays({ startAt, endAt, dueDate }, { startDate, endDate }) {
   if (!endAt) {
@@ -25,7 +26,7 @@ export function listCalendarEntries(items, dateRange) {
     .flatMap((item) =>
       listItemDays(item, dateRange).map((day) => ({ id: `${day}:${item.id}`, day, item }))
     )
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+    .sort((first, second) => compareText(getSortKey(first), getSortKey(second)));
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or "Saturday 6 February". */

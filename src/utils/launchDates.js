@@ -1,6 +1,17 @@
 import { PRODUCT_TYPES } from '../constants/productTypes';
 import { getDeviceTimeZone, parseDate } from './dates';
 
+const formattersByOptions = new Map();
+
+/** On Android, Hermes takes milliseconds to create a formatter, which is too slow for list rows. */
+function getFormatter(options) {
+  const key = JSON.stringify(options);
+  if (!formattersByOptions.has(key)) {
+    formattersByOptions.set(key, new Intl.DateTimeFormat('en-GB', options));
+  }
+  return formattersByOptions.get(key);
+}
+
 /** Returns "Berlin time" for Europe/Berlin. */
 export function formatTimeZone(timeZone) {
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
@@ -9,7 +20,7 @@ export function formatTimeZone(timeZone) {
 /** A launch is shown in its own time zone, unless the phone's zone database lacks that name. */
 function getDisplayTimeZone({ timeZone }) {
   try {
-    new Intl.DateTimeFormat('en-GB', { timeZone });
+    getFormatter({ timeZone });
     return timeZone;
   } catch {
     return getDeviceTimeZone();
@@ -18,7 +29,7 @@ function getDisplayTimeZone({ timeZone }) {
 
 function formatInLaunchZone(product, options) {
   const timeZone = getDisplayTimeZone(product);
-  return new Intl.DateTimeFormat('en-GB', { ...options, timeZone }).format(parseDate(product.date));
+  return getFormatter({ ...options, timeZone }).format(parseDate(product.date));
 }
 
 function formatLaunchDay(product, options) {

@@ -3,6 +3,13 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+const collator = new Intl.Collator();
+
+/** For sorting. On Android, Hermes creates a native collator for each call of localeCompare. */
+export function compareText(first, second) {
+  return collator.compare(first, second);
+}
+
 export function getFirstName({ displayName }) {
   return displayName.split(' ')[0];
 }

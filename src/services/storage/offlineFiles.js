@@ -1,11 +1,12 @@
 import { createStore } from 'zustand';
 import { isAccessError } from '../../utils/errors';
 import { getExtension } from '../../utils/files';
+import { compareText } from '../../utils/text';
 
 const STORAGE_PREFIX = 'offlineFile:';
 
 function sortByName(records) {
-  return records.sort((first, second) => first.file.name.localeCompare(second.file.name));
+  return records.sort((first, second) => compareText(first.file.name, second.file.name));
 }
 
 /** The drive files that the user keeps on the device, each as `{ file, relativePath }`. */
