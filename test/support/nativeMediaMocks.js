@@ -5,7 +5,6 @@ jest.mock('expo-video', () => {
     currentTime: 0,
     play: jest.fn(),
     pause: jest.fn(),
-    seekBy: jest.fn(),
     addListener: () => ({ remove() {} }),
   };
   return { useVideoPlayer: jest.fn(() => videoPlayer), VideoView: 'VideoView' };

@@ -14,8 +14,9 @@ const DEFAULT_ASPECT_RATIO = 16 / 9;
 // A portrait video gets side bars, so that it does not fill the screen.
 const MIN_ASPECT_RATIO = 1;
 
+// On iOS, seekBy adds to the current time, which can be invalid until the source has loaded.
 function seekVideo(videoPlayer, positionMs) {
-  videoPlayer.seekBy(positionMs / 1000 - videoPlayer.currentTime);
+  videoPlayer.currentTime = positionMs / 1000;
 }
 
 function ActiveVideo({ request, onPositionChange, onError }) {

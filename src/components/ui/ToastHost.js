@@ -50,11 +50,12 @@ export default function ToastHost({ isAboveSheet }) {
   const position = isAboveSheet
     ? { top: insets.top + SPACING.sm }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const sideMargins = { marginLeft: insets.left, marginRight: insets.right };
   return (
     <KeyboardStickyView
       enabled={!isAboveSheet}
       offset={{ opened: insets.bottom }}
-      style={[styles.toast, position, !toast.action && styles.passive]}
+      style={[styles.toast, position, sideMargins, !toast.action && styles.passive]}
     >
       {toast.isError ? <CircleAlert size={20} color={COLORS.danger} /> : null}
       <AppText role="alert" variant="captionStrong" style={styles.message}>
