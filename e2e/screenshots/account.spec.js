@@ -1,5 +1,6 @@
 import { createPage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
+import { LONG_NAME } from '../support/longNames';
 import { clickButtons, openApp, stubRoute, test } from '../support/preview';
 import {
   captureScreen,
@@ -15,8 +16,7 @@ captureScreenStates('account-devices', '/account/devices', { hasEmptyState: fals
 captureScreenStates('account-delete', '/account/delete');
 
 test('account with a long name', async ({ page }) => {
-  const displayName = 'Maximiliane-Henriette von und zu Oberwiesenthal-Lichtenstein';
-  await openApp(page, await createUser({ displayName }));
+  await openApp(page, await createUser({ displayName: LONG_NAME }));
   await page.getByText('Wallet').waitFor();
   await captureScreen(page, 'home-long-name');
   await clickButtons(page, ['Account']);

@@ -1,6 +1,7 @@
 import { GIGABYTE } from '../../src/utils/byteSizes';
 import { uploadFile } from '../../test/support/files';
 import { createUser } from '../../test/support/serverApi';
+import { LONG_TITLE } from '../support/longNames';
 import {
   clickButton,
   clickButtons,
@@ -18,8 +19,6 @@ import {
   captureWebPage,
   signInDemoUser,
 } from '../support/screenshots';
-
-const LONG_NAME = 'Harbour Lights, the slow version with the second verse back';
 
 async function findPath(user, resource, name) {
   const { items } = await user.get(`/${resource}?query=${encodeURIComponent(name)}`);
@@ -123,13 +122,13 @@ test('drive long names and odd files', async ({ page }) => {
   const content = 'RIFF0000WAVE and no chunks';
   const damagedFile = await uploadFile(user, { name: 'Bounce.wav', content });
   await uploadFile(user, { name: 'Rider.pdf', kind: 'other', content: 'Two microphones' });
-  await user.post('/folders', { name: LONG_NAME });
-  const { id } = await uploadFile(user, { name: `${LONG_NAME}.wav`, kind: 'take' });
-  const comment = { text: `I like this better than “${LONG_NAME}” from Tuesday.`, timeMs: 500 };
+  await user.post('/folders', { name: LONG_TITLE });
+  const { id } = await uploadFile(user, { name: `${LONG_TITLE}.wav`, kind: 'take' });
+  const comment = { text: `I like this better than “${LONG_TITLE}” from Tuesday.`, timeMs: 500 };
   await user.put(`/files/${id}/comments/${crypto.randomUUID()}`, comment);
 
   await openApp(page, user, '/make');
-  await clickButton(page, `Play ${LONG_NAME}`);
+  await clickButton(page, `Play ${LONG_TITLE}`);
   await captureScreen(page, 'record-long');
   await page.getByRole('tab', { name: 'Drive' }).click();
   await captureScreen(page, 'drive-long');

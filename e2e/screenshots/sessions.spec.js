@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { createUser } from '../../test/support/serverApi';
 import { createSession, findTemplateId } from '../../test/support/sessions';
+import { LONG_TITLE } from '../support/longNames';
 import { openApp, stubRoute, test } from '../support/preview';
 import {
   captureScreen,
@@ -11,8 +12,6 @@ import {
 } from '../support/screenshots';
 
 const LIVE_SESSION_NAME = 'Last Ferry vocals';
-const LONG_NAME = 'Harbour Lights, strings and choir for the slow second version';
-const LONG_ROOM_NAME = 'The big live room on the second floor, behind the tape store';
 
 function createPathFinder(sessionName, suffix = '') {
   return async (user) => {
@@ -106,7 +105,7 @@ test('session long names, overtime and recorder', async ({ page }) => {
   const owner = await createUser({ displayName: 'Rosa Lindqvist' });
   const client = await createUser({ displayName: 'Maximiliane Oyelaran-Featherstonehaugh' });
   const members = [{ userId: client.id, role: 'Musical director' }];
-  const session = await createSession(owner, { name: LONG_NAME, room: LONG_ROOM_NAME, members });
+  const session = await createSession(owner, { name: LONG_TITLE, room: LONG_ROOM_NAME, members });
   await owner.post(`${session.path}/start`);
   await owner.post('/rooms', { name: 'Booth' });
   const attic = await owner.post('/rooms', { name: 'Attic' });
@@ -118,7 +117,7 @@ test('session long names, overtime and recorder', async ({ page }) => {
   await pressControl('button', 'Manage rooms', 'rooms-long');
   await pressControl('button', 'Back');
   await pressControl('tab', 'Upcoming', 'sessions-long');
-  await pressControl('button', LONG_NAME);
+  await pressControl('button', LONG_TITLE);
   await pressControl('tab', 'People', 'session-long');
   await pressControl('tab', 'Pages', 'session-pages-empty');
   await pressControl('tab', 'Files', 'session-files-empty');

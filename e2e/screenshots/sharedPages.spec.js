@@ -1,11 +1,10 @@
 import { createPage, sharePage } from '../../test/support/pages';
 import { createUser } from '../../test/support/serverApi';
+import { LONG_NAME, LONG_TITLE } from '../support/longNames';
 import { clickButton, clickButtons, clickControl, openApp, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 // Each is 60 characters long.
-const LONG_TITLE = 'Songs for the long way round, recorded in a borrowed kitchen';
-const LONG_NAME = 'Maximiliane Featherstonehaugh-Oyelaran and the Harbour Choir';
 
 function createLongBlocks(assigneeId) {
   const columns = [LONG_TITLE, 'Done'].map((title, index) => ({ id: `c${index}`, title }));

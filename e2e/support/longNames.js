@@ -2,8 +2,8 @@ import { uploadFile } from '../../test/support/files';
 import { buyProduct, launchProduct } from '../../test/support/sales';
 import { createUser } from '../../test/support/serverApi';
 
-const LONG_TITLE = 'Wintersonnenwendekonzert with the Northern Lights Orchestra!';
-const SELLER_NAME = 'Maximiliana Featherstonehaugh and the Long Way Home Ensemble';
+export const LONG_TITLE = 'Wintersonnenwendekonzert with the Northern Lights Orchestra!';
+export const LONG_NAME = 'Maximiliana Featherstonehaugh and the Long Way Home Ensemble';
 const BUYER_NAME = 'Bartholomew-Alexander Oyelaran-Whitcombe de Albuquerque Lima';
 
 function createNamedUser(displayName) {
@@ -15,7 +15,7 @@ function createNamedUser(displayName) {
 
 /** Returns a seller and a buyer with 60-character names, and their launches with such titles. */
 export async function createLongNameSales() {
-  const [seller, buyer] = await Promise.all([SELLER_NAME, BUYER_NAME].map(createNamedUser));
+  const [seller, buyer] = await Promise.all([LONG_NAME, BUYER_NAME].map(createNamedUser));
   const fields = { title: LONG_TITLE, priceMinor: 124_950, seats: 1200, timeZone: 'Europe/Berlin' };
   const event = await launchProduct(seller, { ...fields, venue: LONG_TITLE });
   const camp = await launchProduct(seller, { ...fields, type: 'camp' });

@@ -1,30 +1,15 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PAGE_FONTS } from '../../constants/pageFonts';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { getFontFamily } from '../../utils/pages/typography';
 import AppText from '../ui/AppText';
+import ChoiceScroller from '../ui/ChoiceScroller';
 import Touchable from '../ui/Touchable';
 
-/** A row of font specimens, which opens with the selected one in view. */
+/** A row of font specimens. */
 export default function FontChoices({ value, onChange }) {
-  const scrollViewRef = useRef(null);
-  const { width: windowWidth } = useWindowDimensions();
-
-  function scrollToTile({ nativeEvent: { layout } }) {
-    const x = Math.max(layout.x + layout.width + SPACING.gutter - windowWidth, 0);
-    scrollViewRef.current?.scrollTo({ x, animated: false });
-  }
-
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.tiles}
-    >
+    <ChoiceScroller selectedIndex={Object.keys(PAGE_FONTS).indexOf(value)}>
       {Object.entries(PAGE_FONTS).map(([font, { label }]) => (
         <Touchable
           key={font}
@@ -32,7 +17,6 @@ export default function FontChoices({ value, onChange }) {
           aria-checked={font === value}
           label={label}
           onPress={() => onChange(font)}
-          onLayout={(event) => font === value && scrollToTile(event)}
           style={[styles.tile, font === value && styles.selectedTile]}
         >
           <AppText style={[styles.specimen, { fontFamily: getFontFamily({ font }) }]}>Aa</AppText>
@@ -41,13 +25,11 @@ export default function FontChoices({ value, onChange }) {
           </AppText>
         </Touchable>
       ))}
-    </ScrollView>
+    </ChoiceScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  tiles: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
   tile: {
     minWidth: 76,
     alignItems: 'center',

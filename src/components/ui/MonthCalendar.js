@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Calendar } from 'react-native-calendars';
-import { applyOpacity, COLORS, FONTS } from '../../constants/theme';
+import { applyOpacity, COLORS, FONTS, RADII, TOUCH_TARGET_SIZE } from '../../constants/theme';
 
 const MONDAY_INDEX = 1;
 const THEME = {
@@ -11,7 +11,6 @@ const THEME = {
   todayTextColor: COLORS.accent,
   textSectionTitleColor: COLORS.textMuted,
   textDisabledColor: applyOpacity(COLORS.textMuted, 0.45),
-  selectedDayBackgroundColor: COLORS.primary,
   selectedDayTextColor: COLORS.text,
   textMonthFontFamily: FONTS.display,
   textMonthFontWeight: 'normal',
@@ -20,7 +19,19 @@ const THEME = {
   textDayFontSize: 15,
   textDayHeaderFontFamily: FONTS.semiBold,
   textDayHeaderFontSize: 12,
-  weekVerticalMargin: 6,
+  weekVerticalMargin: 0,
+  textDayStyle: { marginTop: 0 },
+  // The library's days are 32 pt, and have no hit slop.
+  'stylesheet.day.basic': {
+    base: {
+      width: '100%',
+      maxWidth: TOUCH_TARGET_SIZE,
+      height: TOUCH_TARGET_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    selected: { borderRadius: RADII.pill, backgroundColor: COLORS.primary },
+  },
 };
 
 function renderArrow(direction) {
