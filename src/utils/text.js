@@ -1,6 +1,13 @@
+// Hermes builds a formatter slowly, and toLocaleString builds one at each call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
+
+export function formatInteger(integer) {
+  return NUMBER_FORMAT.format(integer);
+}
+
 /** Returns "1 take" or "1,200 takes". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 const collator = new Intl.Collator();

@@ -7,6 +7,7 @@ import { usePosts } from '../../api/posts';
 import { AREA_TINTS, COLORS } from '../../constants/theme';
 import { useAccount } from '../../contexts/AccountContext';
 import { useSheet } from '../../hooks/useSheet';
+import { formatInteger } from '../../utils/text';
 import Button from '../ui/Button';
 import QueryView from '../ui/QueryView';
 import Row from '../ui/Row';
@@ -28,12 +29,12 @@ function CountTiles({ counts, onOpenGroup }) {
   return (
     <Stack isRow gap="sm">
       <StatCard
-        value={followerCount.toLocaleString('en')}
-        label="Followers"
+        value={formatInteger(followerCount)}
+        label={followerCount === 1 ? 'Follower' : 'Followers'}
         onPress={() => onOpenGroup('followers')}
       />
       <StatCard
-        value={followingCount.toLocaleString('en')}
+        value={formatInteger(followingCount)}
         label="Following"
         onPress={() => onOpenGroup('following')}
       />

@@ -7,7 +7,7 @@ import { requireText } from '../../hooks/useApiForm';
 import { formatIsoDate, getDeviceTimeZone } from '../../utils/dates';
 import { formatTimeZone } from '../../utils/launchDates';
 import { parseSeatCount } from '../../utils/launchForms';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatInteger } from '../../utils/text';
 import AppText from '../ui/AppText';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';
@@ -25,7 +25,7 @@ const PAYMENT_WINDOW_OPTIONS = [1, 3, 7, 14].map((value) => ({
 function validateSeats(text) {
   const seatCount = parseSeatCount(text);
   const isValid = seatCount === null || (seatCount >= 1 && seatCount <= MAX_SEAT_COUNT);
-  return isValid || `Enter a whole number from 1 to ${MAX_SEAT_COUNT.toLocaleString('en')}.`;
+  return isValid || `Enter a whole number from 1 to ${formatInteger(MAX_SEAT_COUNT)}.`;
 }
 
 function ChoiceField({ control, name, label, options }) {

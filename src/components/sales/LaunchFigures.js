@@ -1,5 +1,6 @@
 import { COLORS } from '../../constants/theme';
 import { formatMoney } from '../../utils/money';
+import { formatInteger } from '../../utils/text';
 import Stack from '../ui/Stack';
 import StatCard from '../ui/StatCard';
 
@@ -13,7 +14,10 @@ export default function LaunchFigures({ product }) {
           label="Earned"
           color={COLORS.highlight}
         />
-        <StatCard value={seats ? `${soldCount}/${seats}` : soldCount} label="Sold" />
+        <StatCard
+          value={(seats ? [soldCount, seats] : [soldCount]).map(formatInteger).join('/')}
+          label="Sold"
+        />
       </Stack>
       {product.isEvent ? (
         <Stack isRow gap="sm">

@@ -8,6 +8,7 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { useSheet } from '../../hooks/useSheet';
 import { describeOffer } from '../../utils/launchOffers';
 import { formatMoney } from '../../utils/money';
+import { formatInteger } from '../../utils/text';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -50,7 +51,7 @@ export default function OfferPanel({ page }) {
             {formatMoney(priceMinor * quantity, currency)}
           </AppText>
           {page.availability === 'available' && seatsLeft && !canWithdraw ? (
-            <AppText variant="caption">{seatsLeft} left</AppText>
+            <AppText variant="caption">{formatInteger(seatsLeft)} left</AppText>
           ) : null}
         </Stack>
         {maxQuantity > 1 ? (

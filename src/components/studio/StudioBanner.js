@@ -8,10 +8,9 @@ import Artwork from '../ui/Artwork';
 import StudioTitle from './StudioTitle';
 
 // The scrim keeps text of any length readable on any picture, and fades in above it.
-const [CLEAR_COLOR, ...SCRIM_COLORS] = [0, 0.6, 0.75].map((opacity) =>
-  applyOpacity(COLORS.background, opacity)
-);
-const FADE_COLORS = [CLEAR_COLOR, SCRIM_COLORS[0]];
+const getScrimColor = (opacity) => applyOpacity(COLORS.background, opacity);
+const FADE_COLORS = [0, 0.06, 0.22, 0.43, 0.55].map(getScrimColor);
+const SCRIM_COLORS = [0.55, 0.75].map(getScrimColor);
 
 export default function StudioBanner({ studio, block }) {
   const title = block.title || studio.owner.displayName;
@@ -35,6 +34,6 @@ export default function StudioBanner({ studio, block }) {
 
 const styles = StyleSheet.create({
   banner: { minHeight: 190, justifyContent: 'flex-end' },
-  fade: { height: 40, marginTop: SPACING.xxl },
+  fade: { flexGrow: 1, minHeight: 72 },
   text: { padding: SPACING.lg, paddingTop: 0 },
 });

@@ -1,21 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { PAGE_FONTS } from '../../constants/pageFonts';
 import { STUDIO_ACCENTS } from '../../constants/studio';
 import { COLORS, RADII, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useStudioEditor } from '../../hooks/useStudioEditor';
 import { getAccentTint } from '../../utils/studios';
+import FontChoices from '../pages/FontChoices';
 import Button from '../ui/Button';
-import ChoicePills from '../ui/ChoicePills';
 import ErrorText from '../ui/ErrorText';
 import Sheet from '../ui/Sheet';
 import Stack from '../ui/Stack';
 import Touchable from '../ui/Touchable';
 import StudioBanner from './StudioBanner';
-
-const FONT_OPTIONS = Object.entries(PAGE_FONTS).map(([value, { label }]) => ({ value, label }));
 
 function StyleForm({ draft, onClose }) {
   const { saveChanges } = useStudioEditor(draft);
@@ -43,11 +40,7 @@ function StyleForm({ draft, onClose }) {
           </Touchable>
         ))}
       </Stack>
-      <ChoicePills
-        options={FONT_OPTIONS}
-        value={studio.font}
-        onChange={(font) => setChanges({ ...changes, font })}
-      />
+      <FontChoices value={studio.font} onChange={(font) => setChanges({ ...changes, font })} />
       <ErrorText message={form.errorMessage} />
       <Button
         label="Save"

@@ -44,7 +44,7 @@ export default function Screen({
     >
       {hasGlow ? <Glow /> : null}
       <View style={[styles.content, safeAreaStyle]}>
-        {header}
+        {header ?? <View style={styles.topMargin} />}
         {hasOfflineNotice && !isOnline ? (
           <Chip icon={CloudOff} label="Offline" tint={COLORS.highlight} style={styles.notice} />
         ) : null}
@@ -63,6 +63,7 @@ export default function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
   content: { flex: 1 },
+  topMargin: { height: SPACING.md },
   notice: { flexShrink: 0, marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
   controls: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
   footer: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },

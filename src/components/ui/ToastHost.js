@@ -14,7 +14,7 @@ import IconButton from './IconButton';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tab bar, a toolbar or a screen's main button.
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 104;
 
 /** Shows the current toast. Each open sheet has its own host, and only the topmost one renders. */
 export default function ToastHost({ isAboveSheet }) {

@@ -62,7 +62,7 @@ export default function registerWebStudioRoutes(router, context) {
       sendPage(response, 'templates/confirmation', {
         icon: 'users',
         title: `Follow ${owner.displayName}?`,
-        text: 'We’ll tell you when they share a first listen with you. They’ll see your name, not your email address.',
+        text: 'We’ll tell you when they launch something or share a first listen with you. They’ll see your name, not your email address.',
         confirmLabel: 'Follow',
         cancelAction: { label: 'Not now', url: `/@${owner.handle}` },
       });
