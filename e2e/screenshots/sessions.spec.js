@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { createUser } from '../../test/support/serverApi';
 import { createSession, findTemplateId } from '../../test/support/sessions';
-import { LONG_TITLE } from '../support/longNames';
+import { LONG_NAME, LONG_TITLE } from '../support/longNames';
 import { openApp, stubRoute, test } from '../support/preview';
 import {
   captureScreen,
@@ -105,7 +105,7 @@ test('session long names, overtime and recorder', async ({ page }) => {
   const owner = await createUser({ displayName: 'Rosa Lindqvist' });
   const client = await createUser({ displayName: 'Maximiliane Oyelaran-Featherstonehaugh' });
   const members = [{ userId: client.id, role: 'Musical director' }];
-  const session = await createSession(owner, { name: LONG_TITLE, room: LONG_ROOM_NAME, members });
+  const session = await createSession(owner, { name: LONG_TITLE, room: LONG_NAME, members });
   await owner.post(`${session.path}/start`);
   await owner.post('/rooms', { name: 'Booth' });
   const attic = await owner.post('/rooms', { name: 'Attic' });

@@ -20,6 +20,7 @@ function ClipIndicator() {
   return (
     <Touchable
       label={hasClipped ? 'The mix clipped. Reset' : 'No clipping'}
+      disabled={!hasClipped}
       hitSlop={SPACING.md}
       onPress={transport.resetClipIndicator}
       style={[styles.indicator, hasClipped && styles.litIndicator]}

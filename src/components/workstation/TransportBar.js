@@ -60,6 +60,8 @@ export default function TransportBar({ canRecord, onOpenSettings }) {
   const { editor, transport, loopStore } = useWorkstation();
   const status = useStore(transport.store, (state) => state.status);
   const isLooping = useStore(loopStore, ({ loop }) => loop !== null);
+  const hasClips = useMixContent(({ tracks }) => tracks.some(({ clips }) => clips.length > 0));
+  const isIdleAndEmpty = status === 'stopped' && !hasClips;
   const isNarrow = useIsNarrow();
   const tempoText = useMixContent(({ tempoBpm, beatsPerBar }) =>
     isNarrow ? `${tempoBpm} BPM` : `${tempoBpm} BPM · ${beatsPerBar}/4`
@@ -87,11 +89,17 @@ export default function TransportBar({ canRecord, onOpenSettings }) {
         value={isLooping}
         onChange={setIsLooping}
       />
-      <IconButton icon={Square} label="Stop" onPress={transport.stopPlayback} />
+      <IconButton
+        icon={Square}
+        label="Stop"
+        isDisabled={isIdleAndEmpty}
+        onPress={transport.stopPlayback}
+      />
       <IconButton
         {...PLAY_BUTTONS_BY_STATUS[status]}
         variant="inverted"
         size={52}
+        isDisabled={isIdleAndEmpty}
         onPress={status === 'stopped' ? () => transport.playMix() : transport.pausePlayback}
       />
       <OverdubButton isDisabled={!canRecord} />
