@@ -31,7 +31,8 @@ module.exports = [
       'prefer-const': 'error',
       'import/default': 'error',
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's strongly connected component pass takes longer than the search that it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // On a phone, a leaked 0 or empty string outside <Text> throws.
       'no-restricted-syntax': [
         'error',
