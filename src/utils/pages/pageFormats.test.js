@@ -1,6 +1,7 @@
 import { parseGraphValue } from './graphValues';
 import { buildPrintOptions } from './pageHtml';
 import { getPageFileName } from './pageLabels';
+import { selectPrintedContent } from './printedContent';
 import { parseLink } from './richText';
 
 test.each([
@@ -97,4 +98,16 @@ test('prints a screenplay’s centred line without its markers', () => {
   const { html } = buildPrintOptions({ title: 'Ferry', kind: 'screenplay', blocks });
 
   expect(html).toMatch(/class="centered"[^>]*><p>THE END</);
+});
+
+test.each([
+  ['a note inside a line', ['She [[too slow?]] runs.'], ['She runs.']],
+  ['a boneyard across blocks', ['Dawn./* Old', 'scene', 'ends */ Dusk.'], ['Dawn.', 'Dusk.']],
+  ['nothing after an unclosed marker', ['5 /* 2', 'Dusk.'], ['5 /* 2', 'Dusk.']],
+])('leaves %s out of a printed screenplay', (_description, texts, expectedTexts) => {
+  const blocks = texts.map((text, index) => ({ id: `b${index}`, type: 'action', text }));
+
+  const { entries } = selectPrintedContent({ kind: 'screenplay', blocks });
+
+  expect(entries.map(({ block }) => block.text)).toEqual(expectedTexts);
 });
