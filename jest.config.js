@@ -13,8 +13,8 @@ function createProject(platform, testMatch) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|')
     ),
-    // Reading a global is slow inside Jest's sandbox, and audio tests read Math per sample.
-    sandboxInjectedGlobals: ['Math'],
+    // Reading a global is slow inside Jest's sandbox, and these are read per element or sample.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String', 'Symbol'],
     setupFiles: ['<rootDir>/test/support/nativeMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/testDefaults.js'],
   };
