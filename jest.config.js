@@ -10,9 +10,13 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|')
-    ),
+    transformIgnorePatterns: [
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(.pnpm|', '(.pnpm|lucide-react-native|')
+      ),
+      // React's renderer is large and already compiled.
+      '/Renderer/implementations/',
+    ],
     // Reading a global is slow inside Jest's sandbox, and these are read per element or sample.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String', 'Symbol'],
     setupFiles: ['<rootDir>/test/support/nativeMocks.js'],

@@ -12,7 +12,7 @@ import { createMemoryMailer, createTestClock } from './fakes.js';
 export function createTestServer() {
   const clock = createTestClock();
   const mailer = createMemoryMailer();
-  let httpServer;
+  let runningServer;
 
   const server = {
     clock,
@@ -58,13 +58,15 @@ export function createTestServer() {
         ...(await overrideAdapters?.(settings)),
       };
       server.context = await createContext({ settings, adapters });
-      httpServer = await startServer(server.context, { shouldRunJobs: false });
+      runningServer = await startServer(server.context, { shouldRunJobs: false });
       server.url = settings.publicUrl;
       server.anonymous = createApiClient(server.url);
     },
 
     async stop() {
-      await httpServer?.stop();
+      // After an aborted stream, fetch opens a connection that the shutdown would wait 20 s for.
+      runningServer?.httpServer.closeAllConnections();
+      await runningServer?.stop();
       await server.environment?.remove();
     },
   };
