@@ -1,5 +1,6 @@
+import { useFonts } from 'expo-font';
 import { StyleSheet } from 'react-native';
-import { PAGE_FONTS } from '../../constants/pageFonts';
+import { PAGE_FONT_ASSETS, PAGE_FONTS } from '../../constants/pageFonts';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { getFontFamily } from '../../utils/pages/typography';
 import AppText from '../ui/AppText';
@@ -8,6 +9,7 @@ import Touchable from '../ui/Touchable';
 
 /** A row of font specimens. */
 export default function FontChoices({ value, onChange }) {
+  const [areFontsLoaded] = useFonts(PAGE_FONT_ASSETS);
   return (
     <ChoiceScroller selectedIndex={Object.keys(PAGE_FONTS).indexOf(value)}>
       {Object.entries(PAGE_FONTS).map(([font, { label }]) => (
@@ -19,7 +21,11 @@ export default function FontChoices({ value, onChange }) {
           onPress={() => onChange(font)}
           style={[styles.tile, font === value && styles.selectedTile]}
         >
-          <AppText style={[styles.specimen, { fontFamily: getFontFamily({ font }) }]}>Aa</AppText>
+          <AppText
+            style={[styles.specimen, areFontsLoaded && { fontFamily: getFontFamily({ font }) }]}
+          >
+            Aa
+          </AppText>
           <AppText variant="label" color={COLORS.textMuted}>
             {label}
           </AppText>

@@ -11,18 +11,22 @@ import StudioTitle from './StudioTitle';
 const getScrimColor = (opacity) => applyOpacity(COLORS.background, opacity);
 const FADE_COLORS = [0, 0.06, 0.22, 0.43, 0.55].map(getScrimColor);
 const SCRIM_COLORS = [0.55, 0.75].map(getScrimColor);
+const LIGHT_SCRIM_COLORS = [0, 0.4, 0.55].map(getScrimColor);
 
 export default function StudioBanner({ studio, block }) {
   const title = block.title || studio.owner.displayName;
   const tagline = block.text ?? studio.bio;
+  const imagePath = studio.mediaByVersionId[block.versionId]?.path;
+  // Generated artwork is bright only at its disc, which a short title does not reach.
+  const needsScrim = Boolean(imagePath) || isLongTitle(title);
   return (
     <Artwork
       id={STUDIO_ACCENTS[studio.accent].artworkId}
-      imagePath={studio.mediaByVersionId[block.versionId]?.path}
+      imagePath={imagePath}
       style={styles.banner}
     >
-      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
-      <LinearGradient colors={SCRIM_COLORS} style={styles.text}>
+      {needsScrim ? <LinearGradient colors={FADE_COLORS} style={styles.fade} /> : null}
+      <LinearGradient colors={needsScrim ? SCRIM_COLORS : LIGHT_SCRIM_COLORS} style={styles.text}>
         <StudioTitle font={studio.font} variant={isLongTitle(title) ? 'heading' : 'title'}>
           {title}
         </StudioTitle>
@@ -34,6 +38,6 @@ export default function StudioBanner({ studio, block }) {
 
 const styles = StyleSheet.create({
   banner: { minHeight: 190, justifyContent: 'flex-end' },
-  fade: { flexGrow: 1, minHeight: 72 },
-  text: { padding: SPACING.lg, paddingTop: 0 },
+  fade: { flexGrow: 1, minHeight: 56 },
+  text: { padding: SPACING.lg },
 });

@@ -20,15 +20,13 @@ const THEME = {
   textDayHeaderFontFamily: FONTS.semiBold,
   textDayHeaderFontSize: 12,
   weekVerticalMargin: 0,
-  textDayStyle: { marginTop: 0 },
+  textDayStyle: { marginTop: 11, lineHeight: 20 },
   // The library's days are 32 pt, and have no hit slop.
   'stylesheet.day.basic': {
     base: {
-      width: '100%',
-      maxWidth: TOUCH_TARGET_SIZE,
+      width: TOUCH_TARGET_SIZE,
       height: TOUCH_TARGET_SIZE,
       alignItems: 'center',
-      justifyContent: 'center',
     },
     selected: { borderRadius: RADII.pill, backgroundColor: COLORS.primary },
   },
