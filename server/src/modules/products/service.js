@@ -151,9 +151,14 @@ export async function updateProduct(context, { userId, productId, ...fields }) {
 }
 
 /** Ends the orders and applications that are not paid yet, after the transaction commits. */
-async function queueUnpaidRequestClosure(transaction, productId) {
-  await addJob(transaction, 'failPendingOrders', { productId });
-  await addJob(transaction, 'closeApplications', { productId });
+async function queueUnpaidRequestClosure(transaction, { id: productId, type, reservedCount }) {
+  const isCamp = type === 'camp';
+  if (isCamp || reservedCount > 0) {
+    await addJob(transaction, 'failPendingOrders', { productId });
+  }
+  if (isCamp) {
+    await addJob(transaction, 'closeApplications', { productId });
+  }
 }
 
 /** Closes the product for good. Jobs then refund every buyer and tell every applicant. */
@@ -167,7 +172,7 @@ export async function cancelProduct(context, { userId, productId }) {
     const status = product.isPublic ? 'closed' : 'draft';
     await saveChanges(transaction, product, { status, cancelledAt: currentTime });
     await addJob(transaction, 'refundProductOrders', { productId });
-    await queueUnpaidRequestClosure(transaction, productId);
+    await queueUnpaidRequestClosure(transaction, product);
   });
   return getManagedProduct(context, { userId, productId });
 }
@@ -194,6 +199,6 @@ export async function deleteProduct(context, { userId, productId }) {
       );
     }
     await saveChanges(transaction, product, { status: 'closed', deletedAt: currentTime });
-    await queueUnpaidRequestClosure(transaction, productId);
+    await queueUnpaidRequestClosure(transaction, product);
   });
 }
