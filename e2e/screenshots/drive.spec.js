@@ -134,7 +134,7 @@ test('drive long names and odd files', async ({ page }) => {
   await captureScreen(page, 'drive-long');
   for (const [rowName, name] of [
     [/Empty$/, 'folder-empty'],
-    [/^Harbour.*\.wav/, 'file-long'],
+    [new RegExp(`^${LONG_TITLE}.wav`), 'file-long'],
     [/^Rider/, 'file-document'],
     [/^Bounce/, 'file-damaged'],
   ]) {

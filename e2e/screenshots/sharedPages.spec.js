@@ -83,7 +83,7 @@ test('a page with long names, for a guest whose access shrinks', async ({ page }
   await page.getByText('Leave page').waitFor();
   await captureScreen(page, 'pages-leave');
   await clickButton(page, 'Cancel');
-  await clickButton(page, /^Songs for/);
+  await clickButton(page, new RegExp(`^${LONG_TITLE}`));
   await page.getByText('Tap to comment').waitFor();
   await captureScreen(page, 'page-commenter');
   await page.getByText('The kettle keeps the tempo').click();
@@ -106,13 +106,13 @@ test('a film project with long names', async ({ page }) => {
   const pageId = await createPage(user, { title: LONG_TITLE, kind: 'screenplay' });
   const { id: projectId } = await user.post('/projects', { name: LONG_TITLE, pageIds: [pageId] });
   await user.post('/assistant/messages', { text: `Is “${LONG_TITLE}” too long?`, projectId });
-  await openApp(page, user, '/search?query=borrowed+kitchen');
+  await openApp(page, user, '/search?query=northern+lights');
   await page.getByRole('heading', { name: 'Pages' }).waitFor();
   await captureScreen(page, 'search-long');
   await clickButtons(page, ['Back', /^Draft/]);
   await clickControl(page, 'tab', 'Projects');
   await captureScreen(page, 'projects-long');
-  await clickButton(page, /^Songs for/);
+  await clickButton(page, new RegExp(`^${LONG_TITLE}`));
   await page.getByText('In this project').waitFor();
   await captureScreen(page, 'project-long');
   await clickButton(page, 'Ask about this project');
