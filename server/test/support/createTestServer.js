@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { createApiClient, createUserClient } from '../../dev/apiClients.js';
 import { createDevAdapters } from '../../dev/createDevAdapters.js';
@@ -7,6 +8,14 @@ import { createContext } from '../../src/createContext.js';
 import { runQueuedJobs } from '../../src/database/jobs.js';
 import { importJobs, startServer } from '../../src/startServer.js';
 import { createMemoryMailer, createTestClock } from './fakes.js';
+
+/** graphile-worker records a failure after its run has resolved, and reschedules no locked job. */
+async function waitUntilJobsUnlocked(database) {
+  const statement = sql`SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL`;
+  while (await database.queryRow(statement)) {
+    await setImmediate();
+  }
+}
 
 /** Returns a server that has its own database between `start` and `stop`. Jobs run on request. */
 export function createTestServer() {
@@ -21,6 +30,7 @@ export function createTestServer() {
     runQueuedJobs: async () => runQueuedJobs(server.context, await importJobs()),
     /** Runs failed jobs now instead of after their back-off. */
     async retryFailedJobs() {
+      await waitUntilJobsUnlocked(server.context.database);
       await server.context.database.execute(sql`
         SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())
       `);
